@@ -1,0 +1,1 @@
+"""HTTP clients and pure parsers for the league's two sites. No module here uses the database."""
