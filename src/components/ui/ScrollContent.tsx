@@ -1,0 +1,27 @@
+import { ScrollView, type ScrollViewProps, StyleSheet } from "react-native";
+import { spacing } from "@/constants/theme";
+import { PullToRefresh } from "./PullToRefresh";
+
+type Props = ScrollViewProps & { onRefresh?: () => Promise<unknown> };
+
+/** The scrolling body of a screen or tab: screen margins, card spacing and pull to refresh. */
+export function ScrollContent({ onRefresh, contentContainerStyle, ...props }: Props) {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
+      contentContainerStyle={[contentStyles.container, contentContainerStyle]}
+      {...props}
+    />
+  );
+}
+
+export const contentStyles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xl,
+  },
+});

@@ -1,0 +1,2 @@
+/** A labelled callback that a component renders as its button. */
+export type Action = { label: string; onPress: () => void };
