@@ -1,0 +1,12 @@
+"""Sample data. Every start runs each seed after the first league import, so each is idempotent."""
+
+from homestand.core.jobs import TransactionJob
+from homestand.core.runtime import Runtime
+
+SEEDS: list[TransactionJob] = []
+
+
+async def seed_database(runtime: Runtime) -> None:
+    async with runtime.database.begin() as session:
+        for seed in SEEDS:
+            await seed(session, now=runtime.clock.now())

@@ -1,0 +1,52 @@
+"""The API's surface: its routes and its OpenAPI document."""
+
+from typing import Any
+
+from fastapi import FastAPI
+from pydantic.json_schema import models_json_schema
+from starlette.types import Lifespan
+
+from homestand.accounts.router import router as accounts_router
+from homestand.core.error_handlers import register_error_handlers
+from homestand.core.errors import ErrorResponse
+from homestand.core.schemas import Schema
+from homestand.core.sockets import SocketCredentials
+
+# A route that takes more sets its own `max_body_size`.
+DEFAULT_MAX_BODY_BYTES = 64 * 1024
+
+# Routes are matched in order, so the most requested come first.
+ROUTERS = [
+    accounts_router,
+]
+# Socket.IO and push payloads, which no route refers to.
+EVENT_SCHEMAS: list[type[Schema]] = [
+    SocketCredentials,
+]
+
+
+def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
+    api = FastAPI(
+        title="Homestand",
+        version="1.0.0",
+        lifespan=lifespan,
+        openapi_url=None,
+        max_body_size=DEFAULT_MAX_BODY_BYTES,
+        responses={"default": {"model": ErrorResponse, "description": "Refusal or failure"}},
+        generate_unique_id_function=lambda route: route.name,
+    )
+    register_error_handlers(api)
+    for router in ROUTERS:
+        api.include_router(router)
+    return api
+
+
+def build_openapi_document() -> dict[str, Any]:
+    document = create_api().openapi()
+    _, event_document = models_json_schema(
+        [(schema, "serialization") for schema in EVENT_SCHEMAS],
+        ref_template="#/components/schemas/{model}",
+    )
+    schemas = event_document["$defs"] | document["components"]["schemas"]
+    document["components"]["schemas"] = dict(sorted(schemas.items()))
+    return document

@@ -1,0 +1,46 @@
+"""Operator commands: `python -m homestand --help`."""
+
+import json
+from pathlib import Path
+
+import typer
+import uvicorn
+
+from homestand.api import build_openapi_document
+from homestand.core.migrations import migrate_database
+from homestand.core.settings import DatabaseSettings, load_settings
+from homestand.core.sockets import MAX_FRAME_BYTES
+from homestand.main import ProductionSettings
+
+cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
+
+
+@cli.command()
+def run_api(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> None:
+    """Serve HTTP and Socket.IO."""
+    # Reports invalid settings once, before uvicorn starts its worker processes.
+    load_settings(ProductionSettings)
+    uvicorn.run(
+        "homestand.main:create_production_app",
+        factory=True,
+        host=host,
+        port=port,
+        workers=workers,
+        access_log=False,
+        ws_max_size=MAX_FRAME_BYTES,
+        # A compression context would quadruple the memory of each socket.
+        ws_per_message_deflate=False,
+    )
+
+
+@cli.command("migrate")
+def apply_migrations() -> None:
+    """Upgrade the database to the current schema."""
+    migrate_database(load_settings(DatabaseSettings).database_url)
+
+
+@cli.command()
+def export_openapi(output_path: Path) -> None:
+    """Write the OpenAPI document from which the app's types are generated."""
+    document = json.dumps(build_openapi_document(), indent=2, ensure_ascii=False)
+    output_path.write_text(document + "\n", encoding="utf-8")

@@ -1,0 +1,49 @@
+"""The error format shared by HTTP responses and Socket.IO acknowledgements."""
+
+from enum import StrEnum
+from typing import Self
+
+from homestand.core.schemas import Schema
+
+DetailValue = str | int | float
+
+
+class ErrorCode(StrEnum):
+    """The machine-readable cause of a refusal. The app translates it."""
+
+    status_code: int
+
+    def __new__(cls, value: str, status_code: int) -> Self:
+        member = str.__new__(cls, value)
+        member._value_ = value
+        member.status_code = status_code
+        return member
+
+    INVALID_REQUEST = "invalid_request", 422
+    NOT_FOUND = "not_found", 404
+    PAYLOAD_TOO_LARGE = "payload_too_large", 413
+    RATE_LIMITED = "rate_limited", 429
+    INTERNAL_ERROR = "internal_error", 500
+    SERVICE_UNAVAILABLE = "service_unavailable", 503
+
+    # Access
+    INVALID_TOKEN = "invalid_token", 401
+    SIGN_IN_REQUIRED = "sign_in_required", 403
+    PRO_REQUIRED = "pro_required", 403
+    MODERATOR_REQUIRED = "moderator_required", 403
+    SUSPENDED = "suspended", 403
+
+
+class ErrorResponse(Schema):
+    code: ErrorCode
+    message: str
+    details: dict[str, DetailValue]
+
+
+class ApiError(Exception):
+    """A refusal. `message` is technical English; `details` holds values for the app's text."""
+
+    def __init__(self, code: ErrorCode, message: str, **details: DetailValue) -> None:
+        super().__init__(message)
+        self.code = code
+        self.response = ErrorResponse(code=code, message=message, details=details)

@@ -1,0 +1,101 @@
+from contextlib import AsyncExitStack, aclosing
+
+import httpx
+import pytest
+from sqlalchemy import text
+from sqlmodel import SQLModel
+
+from dev.app import build_dev_settings
+from dev.databases import create_temporary_database
+from dev.http_server import serve_in_background
+from homestand.core.database import Database
+from homestand.core.migrations import migrate_database
+from homestand.main import ApiAdapters, create_app
+from tests.support.clock import FakeClock
+from tests.support.sockets import RecordingSocket
+from tests.support.users import build_access_token
+
+
+@pytest.fixture(scope="session")
+async def migrated_database():
+    with create_temporary_database() as database_url:
+        migrate_database(database_url)
+        async with aclosing(Database(database_url)) as database:
+            yield database
+
+
+@pytest.fixture
+async def database(migrated_database):
+    """A migrated database with no rows."""
+    tables = reversed(SQLModel.metadata.sorted_tables)
+    async with migrated_database.engine.begin() as connection:
+        await connection.execute(text(";".join(f'DELETE FROM "{table}"' for table in tables)))
+    return migrated_database
+
+
+@pytest.fixture
+def clock():
+    return FakeClock()
+
+
+@pytest.fixture
+def settings(database):
+    return build_dev_settings(database.url)
+
+
+@pytest.fixture
+def adapters(clock):
+    return ApiAdapters(
+        clock=clock,
+    )
+
+
+@pytest.fixture
+async def app(settings, adapters):
+    app = create_app(settings, adapters)
+    async with app.router.lifespan_context(app):
+        yield app
+
+
+@pytest.fixture
+def anonymous_client(app):
+    return httpx.AsyncClient(transport=httpx.ASGITransport(app), base_url="http://localhost")
+
+
+@pytest.fixture
+def create_client(app, settings):
+    """Returns a function that creates an HTTP client for a user, or for a guest given None."""
+
+    def create(user):
+        return httpx.AsyncClient(
+            transport=httpx.ASGITransport(app),
+            base_url="http://localhost",
+            headers={"Authorization": f"Bearer {build_access_token(user, settings)}"},
+        )
+
+    return create
+
+
+@pytest.fixture
+def guest_client(create_client):
+    return create_client(None)
+
+
+@pytest.fixture
+async def server_url(app):
+    async with serve_in_background(app, run_lifespan=False) as url:
+        yield url
+
+
+@pytest.fixture
+async def connect_socket(server_url, settings):
+    """Returns a function that connects a socket for a user, or for a guest given None."""
+    async with AsyncExitStack() as exit_stack:
+
+        async def connect(user, url=server_url):
+            socket = RecordingSocket()
+            exit_stack.push_async_callback(socket.disconnect)
+            await socket.connect(url, token=build_access_token(user, settings))
+            return socket
+
+        yield connect

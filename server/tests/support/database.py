@@ -1,0 +1,25 @@
+from sqlalchemy import text
+from sqlmodel import select
+
+
+async def insert_rows(database, *rows):
+    """Commit `rows` in the given order, so that a row can refer to an earlier one."""
+    async with database.begin() as session:
+        for row in rows:
+            session.add(row)
+            await session.flush()
+
+
+async def select_rows(database, model):
+    async with database.begin() as session:
+        return list(await session.exec(select(model)))
+
+
+async def disconnect_listeners(database):
+    """End every LISTEN connection to this database, as a PostgreSQL restart does."""
+    statement = text(
+        "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
+        " WHERE datname = current_database() AND application_name = 'homestand-listener'"
+    )
+    async with database.engine.begin() as connection:
+        await connection.execute(statement)
