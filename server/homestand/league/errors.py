@@ -23,6 +23,12 @@ class LeagueUnavailableError(LeagueError):
     """A timeout, a connection failure, an unexpected HTTP status or an oversized response."""
 
 
+class LeagueStatusError(LeagueUnavailableError):
+    def __init__(self, request_description: str, status_code: int) -> None:
+        super().__init__(f"{request_description} returned status {status_code}")
+        self.status_code = status_code
+
+
 class LeagueBlockedError(LeagueError):
     """The site refuses this client, which sends no request until `retry_at`."""
 

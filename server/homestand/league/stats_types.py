@@ -59,6 +59,20 @@ class StatCode(StrEnum):
     FIELDING_PERCENTAGE = "FPCT"
 
 
+LEADERBOARD_GROUPS = {
+    StatCode.BATTING_AVERAGE: StatGroup.BATTING,
+    StatCode.HOME_RUNS: StatGroup.BATTING,
+    StatCode.RUNS_BATTED_IN: StatGroup.BATTING,
+    StatCode.HITS: StatGroup.BATTING,
+    StatCode.STOLEN_BASES: StatGroup.BATTING,
+    StatCode.EARNED_RUN_AVERAGE: StatGroup.PITCHING,
+    StatCode.STRIKEOUTS: StatGroup.PITCHING,
+    StatCode.SAVES: StatGroup.PITCHING,
+    StatCode.WINS: StatGroup.PITCHING,
+    StatCode.HOLDS: StatGroup.PITCHING,
+}
+
+
 @dataclass(frozen=True, slots=True, kw_only=True)
 class Record:
     wins: int

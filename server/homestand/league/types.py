@@ -177,7 +177,8 @@ class Situation:
     """The state after the last event.
 
     After a completed plate appearance or the third out the count is 0-0, and `batter` and
-    `pitcher` remain those of the last event. With three outs the bases are empty.
+    `pitcher` remain those of the last event. Either is `None` while the log does not identify
+    the player. With three outs the bases are empty.
     """
 
     inning: int
@@ -254,13 +255,18 @@ class TeamReport:
 
 @dataclass(frozen=True, slots=True, kw_only=True)
 class GameReport:
-    """One read of a game. `events` is oldest first; `situation` is `None` while it is empty."""
+    """One read of a game. `events` is oldest first; `situation` is `None` while it is empty.
+
+    `has_score_conflict` is true if the site's header and its log gave different scores. The
+    score in `header` is then provisional, even for a final game.
+    """
 
     header: GameHeader
     away: TeamReport
     home: TeamReport
     events: tuple[LogEvent, ...]
     situation: Situation | None
+    has_score_conflict: bool = False
 
     @property
     def pitch_count(self) -> int:

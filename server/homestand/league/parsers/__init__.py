@@ -1,0 +1,1 @@
+"""Pure functions from response bodies to typed values. They raise only `LeagueError`."""
