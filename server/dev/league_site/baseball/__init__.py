@@ -1,0 +1,1 @@
+"""The game engine: invented players, plays and their statistics."""

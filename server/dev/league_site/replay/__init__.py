@@ -1,0 +1,1 @@
+"""Replays saved `getlive` responses as live games."""

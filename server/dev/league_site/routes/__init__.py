@@ -1,0 +1,1 @@
+"""The HTTP routes of the main site, the stats site and the controls."""

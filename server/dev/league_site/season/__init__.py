@@ -1,0 +1,1 @@
+"""The calendar, and the state of each game at a given time."""
