@@ -1,0 +1,12 @@
+/** The free limits that can open the paywall. */
+export const PAYWALL_REASONS = [
+  "diary_entries",
+  "diary_photos",
+  "messages",
+  "swap",
+  "pitch_data",
+  "export",
+  "ads",
+] as const;
+
+export type PaywallReason = (typeof PAYWALL_REASONS)[number];
