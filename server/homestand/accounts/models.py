@@ -32,3 +32,44 @@ class User(SQLModel, table=True):
 
     def is_suspended_at(self, now: datetime) -> bool:
         return self.suspended_until is not None and now < self.suspended_until
+
+
+class SignInCode(SQLModel, table=True):
+    """The latest code sent to an email address."""
+
+    __tablename__ = "sign_in_codes"
+
+    email_hash: str = Field(primary_key=True)
+    code_hash: str
+    attempt_count: int
+    created_at: datetime
+    expires_at: datetime = Field(index=True)
+
+
+class AuthSession(SQLModel, table=True):
+    """One sign-in on one device. `generation` counts the rotations of its refresh token."""
+
+    __tablename__ = "auth_sessions"
+
+    id: UUID = Field(default_factory=uuid4, primary_key=True)
+    user_id: UUID = Field(foreign_key="users.id", ondelete="CASCADE", index=True)
+    generation: int = 0
+    expires_at: datetime = Field(index=True)
+
+
+class RetainedSuspension(SQLModel, table=True):
+    """The suspension of a deleted account, which a new account with its email inherits."""
+
+    __tablename__ = "retained_suspensions"
+
+    email_hash: str = Field(primary_key=True)
+    expires_at: datetime = Field(index=True)
+
+
+class MailDeliveryStatus(SQLModel, table=True):
+    """The result of the latest delivery by any API process. The table has at most one row."""
+
+    __tablename__ = "mail_delivery_status"
+
+    id: int = Field(primary_key=True)
+    is_failing: bool

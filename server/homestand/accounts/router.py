@@ -1,20 +1,37 @@
-from datetime import timedelta
-from uuid import uuid4
+"""The signed-in user's own account."""
+
+from http import HTTPStatus
 
 from fastapi import APIRouter
 
-from homestand.accounts.schemas import GuestToken
-from homestand.core.dependencies import CurrentRuntime, CurrentTime
-from homestand.core.tokens import AccessClaims, encode_access_token
+from homestand.account_deletion import delete_account
+from homestand.accounts.dependencies import CurrentUser
+from homestand.accounts.schemas import ProfileUpdate, UserProfile
+from homestand.accounts.service import apply_profile_update, build_profile
+from homestand.core.dependencies import CurrentRuntime, CurrentTime, Session
 
-GUEST_TOKEN_LIFETIME = timedelta(days=30)
-
-router = APIRouter(tags=["accounts"])
+router = APIRouter(prefix="/me", tags=["accounts"])
 
 
-@router.post("/auth/guest")
-async def create_guest_token(runtime: CurrentRuntime, now: CurrentTime) -> GuestToken:
-    claims = AccessClaims(subject=uuid4(), is_guest=True, expires_at=now + GUEST_TOKEN_LIFETIME)
-    return GuestToken(
-        access_token=encode_access_token(claims, secret_key=runtime.settings.secret_key)
-    )
+@router.get("")
+async def get_profile(user: CurrentUser, now: CurrentTime) -> UserProfile:
+    return build_profile(user, now=now)
+
+
+@router.patch("")
+async def update_profile(body: ProfileUpdate, user: CurrentUser, now: CurrentTime) -> UserProfile:
+    apply_profile_update(user, body, now=now)
+    return build_profile(user, now=now)
+
+
+@router.post("/accept-rules")
+async def accept_community_rules(user: CurrentUser, now: CurrentTime) -> UserProfile:
+    user.rules_accepted_at = user.rules_accepted_at or now
+    return build_profile(user, now=now)
+
+
+@router.delete("", status_code=HTTPStatus.NO_CONTENT)
+async def delete_own_account(
+    user: CurrentUser, session: Session, runtime: CurrentRuntime, now: CurrentTime
+) -> None:
+    await delete_account(session, user=user, secret_key=runtime.settings.secret_key, now=now)
