@@ -4,23 +4,29 @@ from fastapi import APIRouter, FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from pydantic import SecretStr
 
+from dev.fakes.mail import FakeMailSender
+from dev.routers.accounts import router as accounts_router
 from homestand.core.clock import Clock
 from homestand.core.settings import ApiSettings
 from homestand.main import ApiAdapters, create_app
 
-DEV_ROUTERS: list[APIRouter] = []
+DEV_ROUTERS: list[APIRouter] = [
+    accounts_router,
+]
 
 
 def build_dev_settings(database_url: str) -> ApiSettings:
     return ApiSettings(
         database_url=database_url,
         secret_key=SecretStr("development-key-that-protects-no-real-data"),
+        contact_email="support@example.com",
     )
 
 
 def create_dev_app(database_url: str, clock: Clock) -> FastAPI:
     adapters = ApiAdapters(
         clock=clock,
+        mail_sender=FakeMailSender(),
     )
     app = create_app(build_dev_settings(database_url), adapters)
     for router in DEV_ROUTERS:

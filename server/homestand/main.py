@@ -7,6 +7,7 @@ from dataclasses import dataclass
 
 from fastapi import FastAPI
 
+from homestand.accounts.mail import MailSender, SmtpMailSender, SmtpSettings
 from homestand.api import create_api
 from homestand.core.clock import Clock, SystemClock
 from homestand.core.database import Database
@@ -25,9 +26,10 @@ class ApiAdapters:
     """The API's connections to the outside. Routes read them from `app.state.adapters`."""
 
     clock: Clock
+    mail_sender: MailSender
 
 
-class ProductionSettings(ApiSettings):
+class ProductionSettings(ApiSettings, SmtpSettings):
     """The API's settings together with those of its production adapters."""
 
 
@@ -54,6 +56,7 @@ def create_production_app() -> FastAPI:
     settings = load_settings(ProductionSettings)
     adapters = ApiAdapters(
         clock=SystemClock(),
+        mail_sender=SmtpMailSender(settings),
     )
     app = create_app(settings, adapters)
     gc.freeze()

@@ -7,6 +7,7 @@ from sqlmodel import SQLModel
 
 from dev.app import build_dev_settings
 from dev.databases import create_temporary_database
+from dev.fakes.mail import FakeMailSender
 from dev.http_server import serve_in_background
 from homestand.core.database import Database
 from homestand.core.migrations import migrate_database
@@ -47,6 +48,7 @@ def settings(database):
 def adapters(clock):
     return ApiAdapters(
         clock=clock,
+        mail_sender=FakeMailSender(),
     )
 
 

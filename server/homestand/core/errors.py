@@ -33,6 +33,15 @@ class ErrorCode(StrEnum):
     MODERATOR_REQUIRED = "moderator_required", 403
     SUSPENDED = "suspended", 403
 
+    # Accounts
+    EMAIL_REJECTED = "email_rejected", 422
+    MAIL_UNAVAILABLE = "mail_unavailable", 503
+    CODE_INCORRECT = "code_incorrect", 400
+    CODE_EXPIRED = "code_expired", 400
+    CODE_ATTEMPTS_EXHAUSTED = "code_attempts_exhausted", 400
+    SESSION_EXPIRED = "session_expired", 401
+    DISPLAY_NAME_REJECTED = "display_name_rejected", 422
+
 
 class ErrorResponse(Schema):
     code: ErrorCode

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import Field, SQLModel, case, col, delete
+from sqlmodel import Field, SQLModel, case, col, delete, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from homestand.core.errors import ApiError, ErrorCode
@@ -51,6 +51,15 @@ async def enforce_rate_limit(
             f"rate limit {limit.name} allows {limit.max_count} requests per {limit.window}",
             retry_after_seconds=math.ceil((counter.expires_at - now).total_seconds()),
         )
+
+
+async def refund_rate_limit(session: AsyncSession, limit: RateLimit, *, key: str) -> None:
+    """Undo the committed count of a request that the server then failed to serve."""
+    await session.exec(
+        update(RateLimitCounter)
+        .where(col(RateLimitCounter.name) == limit.name, col(RateLimitCounter.key) == key)
+        .values(request_count=col(RateLimitCounter.request_count) - 1)
+    )
 
 
 async def delete_expired_counters(session: AsyncSession, *, now: datetime) -> None:

@@ -2,7 +2,7 @@
 
 from typing import TypeVar
 
-from pydantic import Field, SecretStr, ValidationError
+from pydantic import EmailStr, Field, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 SettingsT = TypeVar("SettingsT", bound=BaseSettings)
@@ -18,6 +18,8 @@ class DatabaseSettings(EnvironmentSettings):
 
 class ApiSettings(DatabaseSettings):
     secret_key: SecretStr = Field(min_length=32)
+    # Published in the app and on the legal pages.
+    contact_email: EmailStr
 
 
 def load_settings(settings_class: type[SettingsT]) -> SettingsT:
