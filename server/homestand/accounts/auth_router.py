@@ -26,7 +26,7 @@ from homestand.core.tokens import AccessClaims, encode_access_token
 
 GUEST_TOKEN_LIFETIME = timedelta(days=30)
 
-router = APIRouter(prefix="/auth", tags=["auth"])
+router = APIRouter(prefix="/auth")
 
 
 async def get_mail_sender(request: Request) -> MailSender:

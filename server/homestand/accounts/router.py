@@ -1,36 +1,38 @@
-"""The signed-in user's own account."""
+"""The signed-in user's own account, together with the `/auth` routes."""
 
 from http import HTTPStatus
 
 from fastapi import APIRouter
 
 from homestand.account_deletion import delete_account
+from homestand.accounts.auth_router import router as auth_router
 from homestand.accounts.dependencies import CurrentUser
 from homestand.accounts.schemas import ProfileUpdate, UserProfile
 from homestand.accounts.service import apply_profile_update, build_profile
 from homestand.core.dependencies import CurrentRuntime, CurrentTime, Session
 
-router = APIRouter(prefix="/me", tags=["accounts"])
+router = APIRouter(tags=["accounts"])
+router.include_router(auth_router)
 
 
-@router.get("")
+@router.get("/me")
 async def get_profile(user: CurrentUser, now: CurrentTime) -> UserProfile:
     return build_profile(user, now=now)
 
 
-@router.patch("")
+@router.patch("/me")
 async def update_profile(body: ProfileUpdate, user: CurrentUser, now: CurrentTime) -> UserProfile:
     apply_profile_update(user, body, now=now)
     return build_profile(user, now=now)
 
 
-@router.post("/accept-rules")
+@router.post("/me/accept-rules")
 async def accept_community_rules(user: CurrentUser, now: CurrentTime) -> UserProfile:
     user.rules_accepted_at = user.rules_accepted_at or now
     return build_profile(user, now=now)
 
 
-@router.delete("", status_code=HTTPStatus.NO_CONTENT)
+@router.delete("/me", status_code=HTTPStatus.NO_CONTENT)
 async def delete_own_account(
     user: CurrentUser, session: Session, runtime: CurrentRuntime, now: CurrentTime
 ) -> None:

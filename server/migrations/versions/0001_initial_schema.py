@@ -39,6 +39,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id"),
     )
     op.create_table(
+        "mail_delivery_status",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("is_failing", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_table(
         "players",
         sa.Column("id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
@@ -57,6 +63,30 @@ def upgrade() -> None:
         "rate_limit_counters",
         ["expires_at"],
         unique=False,
+    )
+    op.create_table(
+        "retained_suspensions",
+        sa.Column("email_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("email_hash"),
+    )
+    op.create_index(
+        op.f("ix_retained_suspensions_expires_at"),
+        "retained_suspensions",
+        ["expires_at"],
+        unique=False,
+    )
+    op.create_table(
+        "sign_in_codes",
+        sa.Column("email_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("code_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("email_hash"),
+    )
+    op.create_index(
+        op.f("ix_sign_in_codes_expires_at"), "sign_in_codes", ["expires_at"], unique=False
     )
     op.create_table(
         "teams",
@@ -108,6 +138,19 @@ def upgrade() -> None:
         sa.Column("recorded_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
         sa.PrimaryKeyConstraint("id"),
     )
+    op.create_table(
+        "auth_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("generation", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        op.f("ix_auth_sessions_expires_at"), "auth_sessions", ["expires_at"], unique=False
+    )
+    op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
     op.create_table(
         "games",
         sa.Column("id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
@@ -278,14 +321,22 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_games_next_read_at"), table_name="games")
     op.drop_index(op.f("ix_games_date"), table_name="games")
     op.drop_table("games")
+    op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
+    op.drop_index(op.f("ix_auth_sessions_expires_at"), table_name="auth_sessions")
+    op.drop_table("auth_sessions")
     op.drop_table("worker_heartbeat")
     op.drop_table("venues")
     op.drop_index(op.f("ix_users_favorite_team_id"), table_name="users")
     op.drop_table("users")
     op.drop_table("teams")
+    op.drop_index(op.f("ix_sign_in_codes_expires_at"), table_name="sign_in_codes")
+    op.drop_table("sign_in_codes")
+    op.drop_index(op.f("ix_retained_suspensions_expires_at"), table_name="retained_suspensions")
+    op.drop_table("retained_suspensions")
     op.drop_index(op.f("ix_rate_limit_counters_expires_at"), table_name="rate_limit_counters")
     op.drop_table("rate_limit_counters")
     op.drop_table("players")
+    op.drop_table("mail_delivery_status")
     op.drop_table("league_source")
     op.drop_table("dependency_failures")
     # ### end Alembic commands ###
