@@ -1,3 +1,16 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { onlineManager } from "@tanstack/react-query";
+import { cleanup, configure } from "@testing-library/react-native";
+import { i18n } from "@/locales/i18n";
+import { setApiUrl } from "@/services/apiClient";
+import { queryClient } from "@/services/queryClient";
+import { updatePreferences, usePreferencesStore } from "@/stores/preferencesStore";
+import { hideSnackbar } from "@/stores/snackbarStore";
+import { fakeSocket } from "./fakeSocket";
+import { API_URL, mockServer } from "./mockServer";
+
+jest.mock("socket.io-client", () => ({ io: () => require("./fakeSocket").fakeSocket }));
+jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
 jest.mock("react-native-worklets", () => require("react-native-worklets/lib/module/mock"));
 jest.mock("react-native-keyboard-controller", () =>
   require("react-native-keyboard-controller/jest"),
@@ -8,3 +21,26 @@ jest.mock("@react-native-community/netinfo", () =>
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
+
+configure({ asyncUtilTimeout: 10_000 });
+setApiUrl(API_URL);
+
+beforeAll(() => mockServer.listen());
+
+beforeEach(async () => {
+  await AsyncStorage.clear();
+  await i18n.changeLanguage("en");
+  updatePreferences({ ...usePreferencesStore.getInitialState(), hasCompletedOnboarding: true });
+  onlineManager.setOnline(true);
+  fakeSocket.emitWithAck.mockReset().mockResolvedValue({ data: null });
+});
+
+afterEach(() => {
+  cleanup();
+  hideSnackbar();
+  queryClient.clear();
+  mockServer.resetHandlers();
+  jest.useRealTimers();
+});
+
+afterAll(() => mockServer.close());

@@ -1,0 +1,27 @@
+import { registerRootComponent } from "expo";
+import { Dimensions, Platform } from "react-native";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import { App } from "@/App";
+import { setApiUrl } from "@/services/apiClient";
+import { API_URL } from "./devServer";
+import { fakeAdapters } from "./fakeAdapters";
+import { DevPanel } from "./panel/DevPanel";
+import { PhoneFrame } from "./PhoneFrame";
+
+const MAX_PHONE_WIDTH = 500;
+
+function DevApp() {
+  return (
+    <SafeAreaProvider>
+      <App adapters={fakeAdapters} />
+      <DevPanel />
+    </SafeAreaProvider>
+  );
+}
+
+setApiUrl(API_URL);
+const isBrowser = Platform.OS === "web";
+// Without a language, a browser draws Chinese text with Japanese or Simplified glyph forms.
+if (isBrowser) document.documentElement.lang = "zh-Hant-TW";
+const isDesktopBrowser = isBrowser && Dimensions.get("window").width > MAX_PHONE_WIDTH;
+registerRootComponent(isDesktopBrowser ? PhoneFrame : DevApp);

@@ -1,0 +1,36 @@
+import { useState } from "react";
+import { Pressable, StyleSheet, View } from "react-native";
+import { Sheet } from "@/components/ui/Sheet";
+import { colors, radii } from "@/constants/theme";
+
+/** Controls for the stand-ins, behind a handle in the screen's right margin. */
+export function DevPanel() {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Pressable
+        role="button"
+        aria-label="Dev panel"
+        style={styles.handle}
+        onPress={() => setIsOpen(true)}
+      >
+        <View style={styles.handleBar} />
+      </Pressable>
+      <Sheet title="Dev panel" visible={isOpen} onClose={() => setIsOpen(false)}>
+        <></>
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  handle: {
+    position: "absolute",
+    top: "45%",
+    right: 0,
+    width: 16,
+    height: 64,
+    alignItems: "center",
+  },
+  handleBar: { flex: 1, width: 5, borderRadius: radii.pill, backgroundColor: colors.inPlay },
+});

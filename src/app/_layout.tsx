@@ -1,0 +1,38 @@
+import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
+import { DarkTheme, Stack, ThemeProvider } from "expo-router";
+import { StatusBar } from "expo-status-bar";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { AppEffects } from "@/components/app/AppEffects";
+import { SnackbarHost } from "@/components/ui/SnackbarHost";
+import { colors } from "@/constants/theme";
+import { useAppStartup } from "@/hooks/useAppStartup";
+import { persistOptions, queryClient } from "@/services/queryClient";
+
+/** Keeps the tabs below a screen that a deep link opens on a cold start. */
+export const unstable_settings = { anchor: "(tabs)" };
+
+const navigationTheme = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, background: colors.background, primary: colors.accent },
+};
+
+export default function RootLayout() {
+  const isReady = useAppStartup();
+  if (!isReady) return null;
+
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+          <StatusBar style="light" />
+          <ThemeProvider value={navigationTheme}>
+            <Stack screenOptions={{ headerShown: false }} />
+          </ThemeProvider>
+          <SnackbarHost />
+          <AppEffects />
+        </PersistQueryClientProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,7 @@
+import { useSocketConnection } from "@/hooks/useSocket";
+
+/** Runs the effects that last as long as the app, without re-rendering the navigator. */
+export function AppEffects() {
+  useSocketConnection();
+  return null;
+}

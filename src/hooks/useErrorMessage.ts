@@ -1,0 +1,12 @@
+import { useTranslation } from "react-i18next";
+import { ApiError } from "@/services/apiError";
+
+/** Returns a function that explains an error in the fan's language. */
+export function useErrorMessage(): (error: unknown) => string {
+  const { t } = useTranslation();
+  return (error) => {
+    if (!(error instanceof ApiError)) return t("errors.unknown");
+    // A newer server can send a code that this version has no text for.
+    return t(`errors.${error.code}`, { replace: error.details, defaultValue: t("errors.unknown") });
+  };
+}

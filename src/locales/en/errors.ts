@@ -1,0 +1,18 @@
+import type { ApiErrorCode } from "@/services/apiError";
+
+export const errors = {
+  unknown: "Something went wrong. Please try again.",
+  network_error: "Can't reach Homestand. Check your connection and try again.",
+  invalid_request: "Something in that isn't valid. Check it and try again.",
+  not_found: "We couldn't find that. It may have been removed.",
+  payload_too_large: "That's too large to send.",
+  rate_limited: "Too many tries. Wait a little and try again.",
+  internal_error: "Something went wrong on our side. Please try again.",
+  service_unavailable: "Homestand is unavailable right now. Try again in a moment.",
+
+  invalid_token: "Your sign-in has expired. Sign in again to continue.",
+  sign_in_required: "Sign in to do this.",
+  pro_required: "This needs Homestand Pro.",
+  moderator_required: "Only moderators can do this.",
+  suspended: "Your account is suspended, so you can only read for now.",
+} satisfies Record<ApiErrorCode | "unknown", string>;

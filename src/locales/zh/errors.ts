@@ -1,0 +1,19 @@
+import type { errors as en } from "@/locales/en/errors";
+import type { Translation } from "@/locales/translation";
+
+export const errors: Translation<typeof en> = {
+  unknown: "發生錯誤，請再試一次。",
+  network_error: "連不上看台日和，請檢查網路後再試一次。",
+  invalid_request: "輸入的內容有誤，請檢查後再試一次。",
+  not_found: "找不到這個內容，可能已經被移除了。",
+  payload_too_large: "內容太大，無法送出。",
+  rate_limited: "操作太頻繁了，請稍後再試。",
+  internal_error: "我們這邊出了點問題，請再試一次。",
+  service_unavailable: "服務暫時無法使用，請稍後再試。",
+
+  invalid_token: "登入已過期，請重新登入。",
+  sign_in_required: "登入後才能使用這個功能。",
+  pro_required: "這是 Pro 專屬功能。",
+  moderator_required: "只有管理員可以使用這個功能。",
+  suspended: "你的帳號停權中，暫時只能瀏覽。",
+};

@@ -1,0 +1,67 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import NetInfo from "@react-native-community/netinfo";
+import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
+import { focusManager, onlineManager, type Query, QueryClient } from "@tanstack/react-query";
+import {
+  type PersistQueryClientOptions,
+  removeOldestQuery,
+} from "@tanstack/react-query-persist-client";
+import Constants from "expo-constants";
+import { AppState } from "react-native";
+import { isTransientError } from "./apiError";
+
+declare module "@tanstack/react-query" {
+  interface Register {
+    queryMeta: {
+      /** Keeps public data on the phone for this long after its last fetch. Set `gcTime` too. */
+      persistMs?: number;
+    };
+  }
+}
+
+const MAX_RETRY_COUNT = 1;
+const DEFAULT_STALE_TIME_MS = 10_000;
+const PERSIST_THROTTLE_MS = 2_000;
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      staleTime: DEFAULT_STALE_TIME_MS,
+      retry: (failureCount, error) => failureCount < MAX_RETRY_COUNT && isTransientError(error),
+    },
+    // The default would pause an offline mutation behind a spinner instead of failing it.
+    mutations: { networkMode: "always" },
+  },
+});
+
+function shouldPersistQuery({ meta, state }: Query): boolean {
+  if (meta?.persistMs === undefined || state.data === undefined) return false;
+  return Date.now() - state.dataUpdatedAt < meta.persistMs;
+}
+
+/** The whole cache is one AsyncStorage value, which Android cannot read back above about 2 MB. */
+export const persistOptions: Omit<PersistQueryClientOptions, "queryClient"> = {
+  persister: createAsyncStoragePersister({
+    storage: AsyncStorage,
+    key: "query-cache",
+    throttleTime: PERSIST_THROTTLE_MS,
+    retry: removeOldestQuery,
+  }),
+  // Another app version may expect other response shapes.
+  buster: Constants.expoConfig?.version,
+  maxAge: Infinity,
+  dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery },
+  hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
+};
+
+// NetInfo's reachability probe would contact a third party; a failed request tells the same.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+onlineManager.setEventListener((setOnline) =>
+  NetInfo.addEventListener((state) => setOnline(state.isConnected !== false)),
+);
+focusManager.setEventListener((setFocused) => {
+  const subscription = AppState.addEventListener("change", (state) =>
+    setFocused(state !== "background"),
+  );
+  return () => subscription.remove();
+});

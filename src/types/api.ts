@@ -1,0 +1,4 @@
+import type { components } from "./generated";
+
+export type Schemas = components["schemas"];
+export type ErrorResponse = Schemas["ErrorResponse"];

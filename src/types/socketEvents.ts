@@ -1,0 +1,7 @@
+/** The payload of each event that the server emits. */
+export type ServerEvents = {};
+
+/** The payload and the acknowledged result of each event that the app emits. */
+export type ClientEvents = {
+  [event: string]: { payload: unknown; result: unknown };
+};
