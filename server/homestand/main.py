@@ -16,6 +16,7 @@ from homestand.core.notifications import NotificationListener
 from homestand.core.runtime import Runtime
 from homestand.core.settings import ApiSettings, load_settings
 from homestand.core.sockets import SocketServer
+from homestand.games.snapshots import GameSnapshots
 
 # With the default of 700, collections during a broadcast to thousands of sockets triple its tail.
 GC_ALLOCATION_THRESHOLD = 50_000
@@ -37,6 +38,8 @@ def create_app(settings: ApiSettings, adapters: ApiAdapters) -> FastAPI:
     runtime = Runtime(settings, adapters.clock, Database(settings.database_url))
     listener = NotificationListener(settings.database_url)
     socket_server = SocketServer(runtime)
+    game_snapshots = GameSnapshots(runtime.database, socket_server)
+    game_snapshots.subscribe(listener)
 
     @asynccontextmanager
     async def run_background_tasks(_app: FastAPI) -> AsyncIterator[None]:
@@ -47,6 +50,7 @@ def create_app(settings: ApiSettings, adapters: ApiAdapters) -> FastAPI:
     app.state.runtime = runtime
     app.state.adapters = adapters
     app.state.socket_server = socket_server
+    app.state.game_snapshots = game_snapshots
     app.mount("/socket.io", socket_server.asgi_app)
     return app
 
