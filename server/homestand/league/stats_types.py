@@ -79,6 +79,10 @@ class Record:
     losses: int
     ties: int
 
+    @property
+    def game_count(self) -> int:
+        return self.wins + self.losses + self.ties
+
 
 @dataclass(frozen=True, slots=True)
 class Streak:

@@ -1,0 +1,1 @@
+"""League news: published by moderators or derived from game results."""

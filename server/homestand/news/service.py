@@ -1,0 +1,74 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlmodel import col, delete, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from homestand.core.errors import ApiError, ErrorCode
+from homestand.core.pagination import encode_cursor, select_page
+from homestand.core.schemas import Page
+from homestand.news.models import NewsItem
+from homestand.news.schemas import NewsDraft, NewsItemResponse, NewsText
+
+PAGE_SIZE = 20
+
+
+async def list_news_items(session: AsyncSession, *, cursor: str | None) -> Page[NewsItemResponse]:
+    statement = select_page(
+        select(NewsItem),
+        timestamp_column=col(NewsItem.published_at),
+        id_column=col(NewsItem.id),
+        cursor=cursor,
+        page_size=PAGE_SIZE + 1,
+    )
+    rows = (await session.exec(statement)).all()
+    items = rows[:PAGE_SIZE]
+    has_next_page = len(rows) > PAGE_SIZE
+    return Page(
+        items=[build_news_response(item) for item in items],
+        next_cursor=encode_cursor(items[-1].published_at, items[-1].id) if has_next_page else None,
+    )
+
+
+async def get_news_item(session: AsyncSession, *, item_id: UUID) -> NewsItem:
+    item = await session.get(NewsItem, item_id)
+    if item is None:
+        raise ApiError(ErrorCode.NOT_FOUND, f"news item_id={item_id} does not exist")
+    return item
+
+
+async def publish_news_item(session: AsyncSession, *, draft: NewsDraft, now: datetime) -> NewsItem:
+    item = NewsItem(
+        category=draft.category,
+        title_en=draft.title_en or draft.title_zh,
+        title_zh=draft.title_zh,
+        body_en=draft.body_en or draft.body_zh or None,
+        body_zh=draft.body_zh or draft.body_en or None,
+        team_id=draft.team_id,
+        should_alert=True,
+        published_at=now,
+    )
+    await insert_news_item(session, item)
+    return item
+
+
+async def insert_news_item(session: AsyncSession, item: NewsItem) -> None:
+    """Store a new item. Moderators' items and derived items both pass through here."""
+    session.add(item)
+    await session.flush()
+
+
+async def delete_news_item(session: AsyncSession, *, item_id: UUID) -> None:
+    await session.exec(delete(NewsItem).where(col(NewsItem.id) == item_id))
+
+
+def build_news_response(item: NewsItem) -> NewsItemResponse:
+    return NewsItemResponse(
+        id=item.id,
+        category=item.category,
+        title=NewsText(en=item.title_en, zh=item.title_zh),
+        body=NewsText(en=item.body_en, zh=item.body_zh) if item.body_en and item.body_zh else None,
+        team_id=item.team_id,
+        game_id=item.game_id,
+        published_at=item.published_at,
+    )

@@ -1,0 +1,1 @@
+"""Standings, team statistics and player leaderboards."""
