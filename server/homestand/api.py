@@ -11,12 +11,16 @@ from homestand.core.error_handlers import register_error_handlers
 from homestand.core.errors import ErrorResponse
 from homestand.core.schemas import Schema
 from homestand.core.sockets import SocketCredentials
+from homestand.news.router import router as news_router
+from homestand.stats.router import router as stats_router
 
 # A route that takes more sets its own `max_body_size`.
 DEFAULT_MAX_BODY_BYTES = 64 * 1024
 
 # Routes are matched in order, so the most requested come first.
 ROUTERS = [
+    stats_router,
+    news_router,
     accounts_router,
 ]
 # Socket.IO and push payloads, which no route refers to.

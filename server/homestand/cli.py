@@ -10,9 +10,11 @@ from homestand.api import build_openapi_document
 from homestand.core.migrations import migrate_database
 from homestand.core.settings import DatabaseSettings, load_settings
 from homestand.core.sockets import MAX_FRAME_BYTES
+from homestand.league.commands import commands as league_commands
 from homestand.main import ProductionSettings
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
+cli.add_typer(league_commands)
 
 
 @cli.command()

@@ -31,6 +31,62 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("dependency"),
     )
     op.create_table(
+        "leader_rows",
+        sa.Column("season", sa.Integer(), nullable=False),
+        sa.Column("row_index", sa.Integer(), nullable=False),
+        sa.Column("team_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("team_name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("updated_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column(
+            "stat",
+            sa.Enum(
+                "G",
+                "AB",
+                "R",
+                "RBI",
+                "H",
+                "HR",
+                "TB",
+                "SO",
+                "BB",
+                "SB",
+                "OBP",
+                "SLG",
+                "AVG",
+                "W",
+                "SV",
+                "HLD",
+                "BF",
+                "NP",
+                "WP",
+                "BK",
+                "ER",
+                "WHIP",
+                "ERA",
+                "TC",
+                "PO",
+                "A",
+                "E",
+                "DP",
+                "TP",
+                "PK",
+                "PB",
+                "CS",
+                "SBA",
+                "FPCT",
+                name="statcode",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("rank", sa.Integer(), nullable=False),
+        sa.Column("player_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("player_name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("value", sa.Float(), nullable=False),
+        sa.PrimaryKeyConstraint("season", "row_index", "stat"),
+    )
+    op.create_table(
         "league_source",
         sa.Column("id", sa.Integer(), nullable=False),
         sa.Column("read_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
@@ -43,6 +99,42 @@ def upgrade() -> None:
         sa.Column("id", sa.Integer(), nullable=False),
         sa.Column("is_failing", sa.Boolean(), nullable=False),
         sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_table(
+        "news_examined_seasons",
+        sa.Column("season", sa.Integer(), autoincrement=False, nullable=False),
+        sa.PrimaryKeyConstraint("season"),
+    )
+    op.create_table(
+        "news_items",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "champion",
+                "playoffs",
+                "trade",
+                "injury",
+                name="newscategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title_en", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("title_zh", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("body_en", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("body_zh", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("team_id", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("game_id", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("milestone_key", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("should_alert", sa.Boolean(), nullable=False),
+        sa.Column("published_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("milestone_key"),
+    )
+    op.create_index(
+        "ix_news_items_published_at_id", "news_items", ["published_at", "id"], unique=False
     )
     op.create_table(
         "players",
@@ -87,6 +179,71 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_sign_in_codes_expires_at"), "sign_in_codes", ["expires_at"], unique=False
+    )
+    op.create_table(
+        "standing_rows",
+        sa.Column("season", sa.Integer(), nullable=False),
+        sa.Column("row_index", sa.Integer(), nullable=False),
+        sa.Column("team_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("team_name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("updated_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column(
+            "period",
+            sa.Enum(
+                "first_half",
+                "second_half",
+                "full_year",
+                name="seasonperiod",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("rank", sa.Integer(), nullable=False),
+        sa.Column("wins", sa.Integer(), nullable=False),
+        sa.Column("losses", sa.Integer(), nullable=False),
+        sa.Column("ties", sa.Integer(), nullable=False),
+        sa.Column("win_percentage", sa.Float(), nullable=False),
+        sa.Column("games_behind", sa.Float(), nullable=False),
+        sa.Column(
+            "streak_kind",
+            sa.Enum("win", "loss", "tie", name="streakkind", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column("streak_length", sa.Integer(), nullable=True),
+        sa.Column(
+            "last_ten", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.PrimaryKeyConstraint("season", "row_index", "period"),
+    )
+    op.create_table(
+        "team_stat_rows",
+        sa.Column("season", sa.Integer(), nullable=False),
+        sa.Column("row_index", sa.Integer(), nullable=False),
+        sa.Column("team_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("team_name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("updated_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column(
+            "period",
+            sa.Enum(
+                "first_half",
+                "second_half",
+                "full_year",
+                name="seasonperiod",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "group",
+            sa.Enum(
+                "batting", "pitching", "fielding", name="statgroup", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("values", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.PrimaryKeyConstraint("season", "row_index", "period", "group"),
     )
     op.create_table(
         "teams",
@@ -329,6 +486,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_users_favorite_team_id"), table_name="users")
     op.drop_table("users")
     op.drop_table("teams")
+    op.drop_table("team_stat_rows")
+    op.drop_table("standing_rows")
     op.drop_index(op.f("ix_sign_in_codes_expires_at"), table_name="sign_in_codes")
     op.drop_table("sign_in_codes")
     op.drop_index(op.f("ix_retained_suspensions_expires_at"), table_name="retained_suspensions")
@@ -336,7 +495,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_rate_limit_counters_expires_at"), table_name="rate_limit_counters")
     op.drop_table("rate_limit_counters")
     op.drop_table("players")
+    op.drop_index("ix_news_items_published_at_id", table_name="news_items")
+    op.drop_table("news_items")
+    op.drop_table("news_examined_seasons")
     op.drop_table("mail_delivery_status")
     op.drop_table("league_source")
+    op.drop_table("leader_rows")
     op.drop_table("dependency_failures")
     # ### end Alembic commands ###
