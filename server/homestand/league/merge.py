@@ -28,8 +28,11 @@ def add_tracking(report: GameReport, tracking: Mapping[str, PitchTracking]) -> G
     """Fill the untracked pitches of `report` from `tracking`, which is keyed by event number.
 
     The stats site withdraws all tracking for an hour or more after a game and then publishes
-    reviewed values. Passing the stored tracking keeps it until those replace it.
+    reviewed values. Passing the stored tracking keeps it until then. The reviewed values replace
+    all of it, because live measurements can be attached to the wrong pitch.
     """
+    if report.header.status is GameStatus.FINAL and report.tracked_pitch_count:
+        return report
     events = tuple(
         replace(event, tracking=tracking[event.event_number])
         if event.kind is EventKind.PITCH and not event.tracking and event.event_number in tracking

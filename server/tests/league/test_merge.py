@@ -122,9 +122,15 @@ def test_stored_tracking_survives_a_response_without_tracking():
     assert get_speeds(add_tracking(build_stats_report(PITCH), stored_tracking)) == [150]
 
 
-def test_reviewed_tracking_replaces_stored_tracking():
-    stored_tracking = get_tracking(build_stats_report(build_tracked_row(150)))
+def test_stored_tracking_fills_the_gaps_of_a_live_response():
+    stored_report = build_stats_report(build_tracked_row(150), build_tracked_row(130))
+    live_report = build_stats_report(build_tracked_row(148), PITCH)
 
-    report = add_tracking(build_stats_report(build_tracked_row(148)), stored_tracking)
+    assert get_speeds(add_tracking(live_report, get_tracking(stored_report))) == [148, 130]
 
-    assert get_speeds(report) == [148]
+
+def test_reviewed_tracking_replaces_all_stored_tracking():
+    stored_report = build_stats_report(build_tracked_row(150), build_tracked_row(130))
+    reviewed_report = build_stats_report(build_tracked_row(130), PITCH, GameStatus="FINISHED")
+
+    assert get_speeds(add_tracking(reviewed_report, get_tracking(stored_report))) == [130, None]

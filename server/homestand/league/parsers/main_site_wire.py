@@ -1,9 +1,9 @@
 """The envelope and the game members that the main site's schedule and game responses share."""
 
-import json
 from typing import Annotated, TypeVar
 
 from pydantic import BeforeValidator, Field
+from pydantic_core import from_json
 
 from homestand.league.codes import GameKind, GameStatus, SeasonPeriod
 from homestand.league.errors import LeagueNoDataError
@@ -31,7 +31,7 @@ _SEASON_HALVES: dict[str | None, SeasonPeriod] = {
 
 def decode_member(value: object) -> object:
     """Decode a data member, which is JSON text inside the JSON response."""
-    return json.loads(value or "null") if isinstance(value, str) else value
+    return from_json(value.encode() or b"null") if isinstance(value, str) else value
 
 
 def _decode_rows(value: object) -> object:
