@@ -1,0 +1,71 @@
+import { type Query, useQuery, useQueryClient } from "@tanstack/react-query";
+import { router } from "expo-router";
+import { useEffect, useEffectEvent, useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { refreshCurrentUser, uploadPreferences } from "@/services/accountService";
+import { revokePendingTokens } from "@/services/authService";
+import { useAuthStore } from "@/stores/authStore";
+import { showSnackbar } from "@/stores/snackbarStore";
+import { useCurrentUserId } from "./useCurrentUser";
+import { useFavoriteTeamId } from "./useFavoriteTeam";
+import { useLanguage } from "./useLanguage";
+
+const ACCOUNT_SYNC_KEY = "account-sync";
+const SYNC_INTERVAL_MS = 5 * 60_000;
+const SYNC_RETRY_INTERVAL_MS = 30_000;
+
+export function useAccountEffects(): void {
+  useQueryResetOnUserChange();
+  useAccountSync();
+  useSessionExpiryPrompt();
+}
+
+/** Only public data is persisted, so every other query may hold something of one account. */
+function isAccountScoped(query: Query): boolean {
+  return query.meta?.persistMs === undefined && query.queryKey[0] !== ACCOUNT_SYNC_KEY;
+}
+
+function useQueryResetOnUserChange(): void {
+  const queryClient = useQueryClient();
+  const userId = useCurrentUserId();
+  const previousUserId = useRef(userId);
+  useEffect(() => {
+    if (previousUserId.current === userId) return;
+    previousUserId.current = userId;
+    void queryClient.resetQueries({ predicate: isAccountScoped });
+  }, [queryClient, userId]);
+}
+
+/** As a query, the sync also runs on reconnect, on foreground and when a value in its key changes. */
+function useAccountSync(): void {
+  const userId = useCurrentUserId();
+  const favoriteTeamId = useFavoriteTeamId();
+  const language = useLanguage();
+  useQuery({
+    queryKey: [ACCOUNT_SYNC_KEY, userId, favoriteTeamId, language],
+    queryFn: async () => {
+      await refreshCurrentUser();
+      await uploadPreferences(language);
+      await revokePendingTokens();
+      return null;
+    },
+    staleTime: 0,
+    gcTime: 0,
+    refetchInterval: ({ state }) => (state.error ? SYNC_RETRY_INTERVAL_MS : SYNC_INTERVAL_MS),
+    notifyOnChangeProps: [],
+  });
+}
+
+function useSessionExpiryPrompt(): void {
+  const { t } = useTranslation();
+  const isSessionExpired = useAuthStore((state) => state.isSessionExpired);
+  const showPrompt = useEffectEvent(() =>
+    showSnackbar(t("account.expired.prompt"), {
+      tone: "info",
+      action: { label: t("common.signIn"), onPress: () => router.push("/sign-in") },
+    }),
+  );
+  useEffect(() => {
+    if (isSessionExpired) showPrompt();
+  }, [isSessionExpired]);
+}
