@@ -2,6 +2,7 @@ import { useState } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import { Sheet } from "@/components/ui/Sheet";
 import { colors, radii } from "@/constants/theme";
+import { AccountSection } from "./AccountSection";
 
 /** Controls for the stand-ins, behind a handle in the screen's right margin. */
 export function DevPanel() {
@@ -17,7 +18,7 @@ export function DevPanel() {
         <View style={styles.handleBar} />
       </Pressable>
       <Sheet title="Dev panel" visible={isOpen} onClose={() => setIsOpen(false)}>
-        <></>
+        <AccountSection />
       </Sheet>
     </>
   );

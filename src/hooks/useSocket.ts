@@ -6,6 +6,7 @@ import {
   subscribeToSocketEvent,
 } from "@/services/socketClient";
 import type { ServerEvents } from "@/types/socketEvents";
+import { useCurrentUserId } from "./useCurrentUser";
 import { useIsForeground } from "./useIsForeground";
 import { useIsOnline } from "./useIsOnline";
 
@@ -13,9 +14,11 @@ import { useIsOnline } from "./useIsOnline";
 export function useSocketConnection(): void {
   const isOnline = useIsOnline();
   const isForeground = useIsForeground();
+  // A connection keeps the identity of its token, so another user needs a new one.
+  const userId = useCurrentUserId();
   useEffect(() => {
     if (isOnline && isForeground) return connectSocket();
-  }, [isOnline, isForeground]);
+  }, [isOnline, isForeground, userId]);
 }
 
 export function useIsSocketConnected(): boolean {

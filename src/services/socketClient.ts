@@ -26,6 +26,7 @@ function getSocket(): Socket {
 export function connectSocket(): () => void {
   const socket = getSocket();
   let token = "";
+  let isStopped = false;
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
 
   // Socket.IO retries a transport failure itself, but not a connection that the server refused.
@@ -38,11 +39,13 @@ export function connectSocket(): () => void {
   socket.auth = async (sendCredentials) => {
     // An empty token is refused, which schedules the next attempt.
     token = await getAccessToken().catch(() => "");
-    sendCredentials({ token });
+    // A late token must not authenticate the connection of the next user.
+    if (!isStopped) sendCredentials({ token });
   };
   socket.on("connect_error", handleConnectError).connect();
 
   return () => {
+    isStopped = true;
     clearTimeout(reconnectTimer);
     socket.off("connect_error", handleConnectError).disconnect();
   };

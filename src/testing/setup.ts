@@ -6,6 +6,7 @@ import { setApiUrl } from "@/services/apiClient";
 import { queryClient } from "@/services/queryClient";
 import { updatePreferences, usePreferencesStore } from "@/stores/preferencesStore";
 import { hideSnackbar } from "@/stores/snackbarStore";
+import { resetAuthSession } from "./accounts";
 import { fakeSocket } from "./fakeSocket";
 import { API_URL, mockServer } from "./mockServer";
 
@@ -29,6 +30,7 @@ beforeAll(() => mockServer.listen());
 
 beforeEach(async () => {
   await AsyncStorage.clear();
+  await resetAuthSession();
   await i18n.changeLanguage("en");
   updatePreferences({ ...usePreferencesStore.getInitialState(), hasCompletedOnboarding: true });
   onlineManager.setOnline(true);

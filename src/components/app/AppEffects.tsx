@@ -1,7 +1,9 @@
+import { useAccountEffects } from "@/hooks/useAccountEffects";
 import { useSocketConnection } from "@/hooks/useSocket";
 
 /** Runs the effects that last as long as the app, without re-rendering the navigator. */
 export function AppEffects() {
+  useAccountEffects();
   useSocketConnection();
   return null;
 }
