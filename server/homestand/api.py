@@ -11,6 +11,10 @@ from homestand.core.error_handlers import register_error_handlers
 from homestand.core.errors import ErrorResponse
 from homestand.core.schemas import Schema
 from homestand.core.sockets import SocketCredentials
+from homestand.games.router import router as games_router
+from homestand.games.schemas import GameUpdatedEvent
+from homestand.health.errors import DependencyError, handle_dependency_error
+from homestand.health.router import router as health_router
 from homestand.news.router import router as news_router
 from homestand.stats.router import router as stats_router
 
@@ -19,6 +23,8 @@ DEFAULT_MAX_BODY_BYTES = 64 * 1024
 
 # Routes are matched in order, so the most requested come first.
 ROUTERS = [
+    games_router,
+    health_router,
     stats_router,
     news_router,
     accounts_router,
@@ -26,6 +32,7 @@ ROUTERS = [
 # Socket.IO and push payloads, which no route refers to.
 EVENT_SCHEMAS: list[type[Schema]] = [
     SocketCredentials,
+    GameUpdatedEvent,
 ]
 
 
@@ -40,6 +47,7 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
         generate_unique_id_function=lambda route: route.name,
     )
     register_error_handlers(api)
+    api.exception_handler(DependencyError)(handle_dependency_error)
     for router in ROUTERS:
         api.include_router(router)
     return api

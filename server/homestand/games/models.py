@@ -78,6 +78,8 @@ class Game(SQLModel, table=True):
     is_delayed: bool = False
     away_score: int
     home_score: int
+    # The site's header and its log disagree, so even a final score may change.
+    has_score_conflict: bool = False
     # After the game, the situation is that of the last play.
     situation: Situation | None = Field(default=None, sa_type=JsonDocument(Situation))
     last_scoring_play: LogEvent | None = Field(default=None, sa_type=JsonDocument(LogEvent))

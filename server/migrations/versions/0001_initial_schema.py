@@ -368,6 +368,7 @@ def upgrade() -> None:
         sa.Column("is_delayed", sa.Boolean(), nullable=False),
         sa.Column("away_score", sa.Integer(), nullable=False),
         sa.Column("home_score", sa.Integer(), nullable=False),
+        sa.Column("has_score_conflict", sa.Boolean(), nullable=False),
         sa.Column("situation", postgresql.JSONB(), nullable=True),
         sa.Column("last_scoring_play", postgresql.JSONB(), nullable=True),
         sa.Column("away_starter_id", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
