@@ -106,9 +106,10 @@ def _get_pairings(series_index: int) -> list[tuple[Club, Club]]:
 
 def _choose_ballpark(seed: str, series_index: int, away: Club, home: Club) -> Ballpark:
     rng = Random(f"{seed}-{series_index}-{home.code}")
-    # The Dragons' game is the live one from series 0 on, and home ballparks always track pitches.
-    can_be_live = series_index >= 0 and DRAGONS in (away, home)
-    if can_be_live or rng.random() >= NEUTRAL_BALLPARK_RATE:
+    # Home ballparks always track pitches. Series 0 is that of the first run, and on any later run
+    # the Dragons' game is the live one.
+    needs_tracking = series_index == 0 or (series_index > 0 and DRAGONS in (away, home))
+    if needs_tracking or rng.random() >= NEUTRAL_BALLPARK_RATE:
         return HOME_BALLPARKS[home]
     return rng.choices(list(NEUTRAL_BALLPARK_WEIGHTS), list(NEUTRAL_BALLPARK_WEIGHTS.values()))[0]
 

@@ -8,7 +8,7 @@ from typing import NamedTuple
 
 from dev.league_site.baseball.plays import RUNNER_OUTCOMES, Outcome
 
-SEQUENCE_POOL_SIZE = 1500
+SEQUENCE_POOL_SIZE = 1000
 
 
 class Pitch(StrEnum):
@@ -22,7 +22,7 @@ class Pitch(StrEnum):
     HIT_BATTER = "H"
 
 
-PITCH_WEIGHTS = (37, 17, 9, 18, 18, 1)
+PITCH_WEIGHTS = (38, 17, 9, 20, 15, 1)
 
 
 class Count(NamedTuple):

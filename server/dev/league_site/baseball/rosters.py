@@ -9,8 +9,8 @@ from random import Random
 from dev.league_site.baseball.clubs import CLUBS, Club
 
 SURNAMES = "陳林黃張李王吳劉蔡楊許鄭謝郭洪曾邱廖賴周徐蘇葉莊呂江何蕭羅高潘簡"
-GIVEN_NAME_INITIALS = "柏宥睿昱晉品彥秉奕紹禹定"
-GIVEN_NAME_FINALS = "勛澄謙綸楷霆樺燁碩洋棠齊"
+GIVEN_NAME_INITIALS = "柏宥睿昱晉品彥秉奕紹冠俊家承建宗育政書士"
+GIVEN_NAME_FINALS = "勛謙綸楷霆碩洋齊翰哲廷偉瑋緯賢安恩宏豪銘誠毅"
 FOREIGN_PITCHER_NAMES = ("艾德森", "洛瑞斯", "柯爾頓", "麥席恩", "韋斯里", "杜蘭德")
 
 

@@ -9,7 +9,7 @@ from pathlib import Path
 from dev.league_site.baseball.box_score import calculate_box_score
 from dev.league_site.baseball.clubs import Ballpark, Club
 from dev.league_site.baseball.decisions import Decisions
-from dev.league_site.baseball.plays import Outcome
+from dev.league_site.baseball.plays import PLATE_APPEARANCE_OUTCOMES
 from dev.league_site.baseball.rosters import Player
 from dev.league_site.replay.plays import convert_rows_to_plays
 from dev.league_site.schedule import ScheduledGame
@@ -64,7 +64,7 @@ class ReplayedGame:
         if snapshot.status is GameStatus.FINAL:
             return self._tables
         last_play = snapshot.plays[-1]
-        is_pending = last_play.outcome is Outcome.PENDING
+        is_pending = last_play.outcome not in PLATE_APPEARANCE_OUTCOMES
         pending_key = last_play.situation.plate_appearance_key if is_pending else None
         log = [
             row | NO_RESULT if play.situation.plate_appearance_key == pending_key else row

@@ -20,6 +20,7 @@ from dev.league_site.baseball.plays import (
 )
 from dev.league_site.baseball.rosters import Player
 from dev.league_site.wire.fields import SIDE_PREFIXES, Row
+from dev.league_site.wire.narration import BASE_NAMES
 
 # Matched in order against `BattingActionName`. Any other result is an at-bat without a hit.
 RESULT_PATTERNS = {
@@ -36,10 +37,12 @@ RESULT_PATTERNS = {
     "失": Outcome.ERROR,
     ".": Outcome.FLYOUT,
 }
-SCORING_RUNNER_PATTERN = re.compile(r"壘跑者([^\s。-]+?)(?:[\s-][^。]*)?回本壘")
+SCORING_RUNNER_PATTERN = re.compile(r"(.)壘跑者([^\s。-]+?)(?:[\s-][^。]*)?回本壘")
+STEALING_RUNNER_PATTERN = re.compile(r"(.)壘跑者(\S+) 雙?盜壘上")
 PINCH_RUNNER_PATTERN = re.compile(r"更換代跑：(.+?)=>(.+?)。")
 OUTS_PATTERN = re.compile(r"(\d)人出局")
 RBI_PATTERN = re.compile(r"(\d)分打點")
+BASE_NUMBERS = {name: base for base, name in BASE_NAMES.items()}
 REGISTRATION_MARKS = "*◎＃✽▲"
 
 
@@ -62,31 +65,48 @@ def _parse_pitch(row: Row) -> str:
     return Pitch.CALLED_STRIKE if row["IsStrike"] == "1" else ""
 
 
-def convert_rows_to_plays(rows: Sequence[Row], players: dict[str, Player]) -> list[Play]:
-    """Return one play for each row. `players` is keyed by id; `rows` has no end marker."""
+def _strip_marks(name: str) -> str:
+    return name.lstrip(REGISTRATION_MARKS)
+
+
+def _parse_action(
+    row: Row, result: str, runners_by_name: dict[str, Runner]
+) -> tuple[Outcome, list[Advance]]:
+    """Return the row's outcome, and the advances that a box score counts: runs and steals."""
+
+    def find_runners(pattern: re.Pattern[str]) -> list[tuple[Runner, int]]:
+        matches = pattern.findall(row["Content"])
+        return [(runners_by_name[_strip_marks(name)], BASE_NUMBERS[base]) for base, name in matches]
+
+    outcome = _parse_outcome(result)
+    scorers = find_runners(SCORING_RUNNER_PATTERN)
+    stealers = find_runners(STEALING_RUNNER_PATTERN)
+    if outcome is Outcome.PENDING and stealers and not scorers:
+        return Outcome.STOLEN_BASE, [Advance(runner, base, base + 1) for runner, base in stealers]
+    if outcome is Outcome.HOME_RUN:
+        scorers.append((runners_by_name[_strip_marks(row["HitterName"])], BATTERS_BOX))
+    return outcome, [Advance(runner, base, HOME_PLATE) for runner, base in scorers]
+
+
+def convert_rows_to_plays(rows: Sequence[Row], players_by_id: dict[str, Player]) -> list[Play]:
+    """Return one play for each of `rows`, which must not include the end marker."""
     last_rows = {_get_plate_appearance_key(row): row for row in rows}
-    by_name = {player.name.lstrip(REGISTRATION_MARKS): player for player in players.values()}
-
-    def find_player(name: str) -> Player:
-        return by_name[name.lstrip(REGISTRATION_MARKS)]
-
-    runners: dict[Player, Runner] = {}
+    players_by_name = {_strip_marks(player.name): player for player in players_by_id.values()}
+    runners: dict[str, Runner] = {}
     outs_by_half: dict[tuple[int, Side], int] = {}
     scores = dict.fromkeys(Side, 0)
     plays = []
     for row in rows:
         inning, side, content = row["InningSeq"], Side(int(row["VisitingHomeType"])), row["Content"]
-        batter, pitcher = players[row["HitterAcnt"]], players[row["PitcherAcnt"]]
-        runners[batter] = Runner(batter, row["HitterLineup"], pitcher)
-        for replaced_name, name in PINCH_RUNNER_PATTERN.findall(content):
-            player = find_player(name)
-            runners[player] = runners[find_player(replaced_name)]._replace(player=player)
+        batter, pitcher = players_by_id[row["HitterAcnt"]], players_by_id[row["PitcherAcnt"]]
+        runners[_strip_marks(row["HitterName"])] = Runner(batter, row["HitterLineup"], pitcher)
+        for names in PINCH_RUNNER_PATTERN.findall(content):
+            replaced_name, name = map(_strip_marks, names)
+            runners[name] = runners[replaced_name]._replace(player=players_by_name[name])
 
         is_last_row = row is last_rows[_get_plate_appearance_key(row)]
-        outcome = _parse_outcome(row["BattingActionName"] if is_last_row else "")
-        scorers = [find_player(name) for name in SCORING_RUNNER_PATTERN.findall(content)]
-        if outcome is Outcome.HOME_RUN:
-            scorers.append(batter)
+        result = row["BattingActionName"] if is_last_row else ""
+        outcome, advances = _parse_action(row, result, runners)
         outs = outs_by_half.get((inning, side), 0)
         outs_by_half[inning, side] = max(map(int, OUTS_PATTERN.findall(content)), default=outs)
         previous_score, scores[side] = scores[side], row[f"{SIDE_PREFIXES[side]}Score"]
@@ -98,7 +118,7 @@ def convert_rows_to_plays(rows: Sequence[Row], players: dict[str, Player]) -> li
                 situation,
                 outcome,
                 pitches=_parse_pitch(row),
-                advances=[Advance(runners[scorer], BATTERS_BOX, HOME_PLATE) for scorer in scorers],
+                advances=advances,
                 out_count=outs_by_half[inning, side] - outs,
                 run_count=scores[side] - previous_score,
                 rbi_count=sum(map(int, RBI_PATTERN.findall(content))),

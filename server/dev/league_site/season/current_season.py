@@ -4,7 +4,7 @@ from dataclasses import dataclass, replace
 from datetime import date, datetime, time, timedelta
 from itertools import islice, takewhile
 
-from dev.league_site.baseball.clubs import HUALIEN
+from dev.league_site.baseball.clubs import HOME_BALLPARKS, HUALIEN
 from dev.league_site.baseball.plays import count_pitches
 from dev.league_site.schedule import (
     FIRST_RUN_ROUND_INDEX,
@@ -23,7 +23,7 @@ from dev.league_site.season.simulated_game import SimulatedGame
 from homestand.core.clock import TAIPEI, get_taipei_date
 
 # With this seed the first half has a sole winner.
-SEED = "current-1"
+SEED = "current-6"
 MIN_FUTURE_ROUND_COUNT = 14
 MAKE_UP_START_TIME = time(14, 5)
 INNINGS_BEFORE_SUSPENSION = 3
@@ -60,8 +60,14 @@ def _make_final(game: SimulatedGame, now: datetime) -> SimulatedGame:
 
 def _postpone_game(game: SimulatedGame, day: date, pitch_interval: timedelta) -> SimulatedGame:
     starts_at = datetime.combine(day, MAKE_UP_START_TIME, TAIPEI)
-    original_start = game.scheduled.starts_at
-    scheduled = replace(game.scheduled, day=day, starts_at=starts_at, original_start=original_start)
+    scheduled = replace(
+        game.scheduled,
+        day=day,
+        starts_at=starts_at,
+        original_start=game.scheduled.starts_at,
+        # Every home ballpark is open to the rain, which the dome is not.
+        ballpark=HOME_BALLPARKS[game.scheduled.home],
+    )
     return SimulatedGame(scheduled, Playback(starts_at, pitch_interval))
 
 

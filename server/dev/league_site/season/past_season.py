@@ -17,9 +17,9 @@ from dev.league_site.season.simulated_game import SimulatedGame
 from dev.league_site.season.standings import calculate_standings
 
 # With this seed each half has a sole winner and the Taiwan Series leaves a game unplayed.
-SEED = "past-1"
+SEED = "past-4"
 GAME_WEEKDAYS = (1, 2, 4, 5, 6)
-NEVER = timedelta(days=365_000)
+UNPLAYED_GAME_DELAY = timedelta(days=365_000)
 
 
 class SeriesFormat(NamedTuple):
@@ -64,7 +64,7 @@ def _play_series(
             is_if_necessary=index + credited_win_count >= series.required_win_count,
         )
         if series.required_win_count in win_counts.values():
-            playback = Playback(scheduled.starts_at + NEVER, REAL_PITCH_INTERVAL)
+            playback = Playback(scheduled.starts_at + UNPLAYED_GAME_DELAY, REAL_PITCH_INTERVAL)
             games.append(SimulatedGame(scheduled, playback))
             continue
         game = _create_finished_game(scheduled)
