@@ -18,7 +18,7 @@ SUBSTITUTE_CODES = {"代打": "PH", "代跑": "PR"}
 
 
 def _format_period(period: Row) -> str:
-    code: str = SUBSTITUTE_CODES.get(period["PinchHitterRunner"], period["DefendStationCode"])
+    code: str = SUBSTITUTE_CODES.get(period["PinchHitterRunner"]) or period["DefendStationCode"]
     return code if period["MainEventNoS"] == STARTER_EVENT_NUMBER else f"({code})"
 
 
@@ -55,7 +55,7 @@ def _build_player(detail: Row, role: str) -> Row | None:
 
 
 def build_stats_game(detail: Row, tables: GameTables) -> Row:
-    last_row = tables.log[-1] if tables.log else {"InningSeq": 1, "VisitingHomeType": "1"}
+    last_row: Row = tables.log[-1] if tables.log else {"InningSeq": 1, "VisitingHomeType": "1"}
     return {
         "GameId": f"{detail['Year']}-{detail['KindCode']}-{detail['GameSno']}",
         "KindCode": detail["KindCode"],
