@@ -5,6 +5,7 @@ from itertools import chain, count
 from random import Random
 
 from dev.league_site.baseball.engine import GameEngine
+from dev.league_site.baseball.pitches import get_count
 from dev.league_site.baseball.plays import Play, Side, count_pitches, count_runs
 from dev.league_site.baseball.rosters import Lineup, create_lineup
 from dev.league_site.schedule import ScheduledGame
@@ -65,12 +66,22 @@ def play_extra_inning_walk_off(scheduled: ScheduledGame) -> list[Play]:
     )
 
 
+def _is_opening_candidate(play: Play) -> bool:
+    """The scoreboard must have something to show for runners, outs, balls and strikes."""
+    situation = play.situation
+    return (
+        situation.inning == OPENING_INNING
+        and len(situation.bases) == 2
+        and situation.outs > 0
+        and len(play.pitches) > OPENING_BATTER_PITCH_COUNT
+        and min(get_count(play.pitches[:OPENING_BATTER_PITCH_COUNT])) > 0
+    )
+
+
 def find_opening_pitch_count(plays: Sequence[Play]) -> int | None:
-    """Find a fifth-inning moment with two runners on, a lead at stake and a long way to go."""
+    """Find the pitch on which the live game opens: a one-run margin, with enough pitches left."""
     for index, play in enumerate(plays):
-        situation = play.situation
-        is_rally = situation.inning == OPENING_INNING and len(situation.bases) == 2
-        if not is_rally or not situation.outs or len(play.pitches) <= OPENING_BATTER_PITCH_COUNT:
+        if not _is_opening_candidate(play):
             continue
         earlier_plays = plays[:index]
         pitch_count = count_pitches(earlier_plays) + OPENING_BATTER_PITCH_COUNT
