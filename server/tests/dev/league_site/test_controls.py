@@ -4,14 +4,15 @@ from homestand.league.codes import GameStatus
 from tests.dev.league_site.clients import get_score
 
 
-@pytest.mark.parametrize(("side", "expected_score"), [("away", (3, 3)), ("home", (2, 4))])
-async def test_score_run_appends_a_play_that_scores_one_run(site, side, expected_score):
+@pytest.mark.parametrize(("side", "away_runs", "home_runs"), [("away", 1, 0), ("home", 0, 1)])
+async def test_score_run_appends_a_play_that_scores_one_run(site, side, away_runs, home_runs):
     before = await site.fetch_game("live")
 
     await site.post_control("score-run", side=side)
 
     after = await site.fetch_game("live")
-    assert (get_score(before), get_score(after)) == ((2, 3), expected_score)
+    away_score, home_score = get_score(before)
+    assert get_score(after) == (away_score + away_runs, home_score + home_runs)
     assert after.events[: len(before.events)] == before.events
     assert after.events[-1].runs_scored == 1
 
