@@ -1,13 +1,12 @@
 """Prepares the development database. The `homestand_dev` schema marks it as disposable."""
 
-from datetime import date, timedelta
+from datetime import date
 
 import psycopg
 
 from dev.databases import create_database_if_missing, drop_database
+from dev.league_site.schedule import get_opening_day
 from homestand.core.migrations import migrate_database
-
-SEASON_AGE_ON_FIRST_RUN = timedelta(days=125)
 
 
 def prepare_dev_database(database_url: str, *, today: date, should_reset: bool) -> date:
@@ -17,7 +16,7 @@ def prepare_dev_database(database_url: str, *, today: date, should_reset: bool) 
     if should_reset:
         drop_database(database_url)
         create_database_if_missing(database_url)
-    opening_day = _get_or_store_opening_day(database_url, today - SEASON_AGE_ON_FIRST_RUN)
+    opening_day = _get_or_store_opening_day(database_url, get_opening_day(today))
     migrate_database(database_url)
     return opening_day
 

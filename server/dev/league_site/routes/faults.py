@@ -47,9 +47,9 @@ class FaultInjectingRoute(APIRoute):
                 return PlainTextResponse("Service Unavailable", 503)
             if state is SiteState.BLOCKED:
                 return PlainTextResponse("NOT FOUND", 404, headers={"X-Cache": "RULE"})
+            response = await handle_request(request)
             if state is SiteState.SLOW:
                 await request.app.state.league.clock.sleep(SLOW_RESPONSE_SECONDS)
-            response = await handle_request(request)
             response.body = _corrupt_body(bytes(response.body), state)
             response.headers["Content-Length"] = str(len(response.body))
             return response
