@@ -4,14 +4,18 @@ from fastapi import APIRouter, FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from pydantic import SecretStr
 
+from dev.databases import get_data_directory
 from dev.fakes.mail import FakeMailSender
+from dev.fakes.storage import BaseUrlMiddleware, FakeObjectStorage
 from dev.routers.accounts import router as accounts_router
+from dev.routers.storage import router as storage_router
 from homestand.core.clock import Clock
 from homestand.core.settings import ApiSettings
 from homestand.main import ApiAdapters, create_app
 
 DEV_ROUTERS: list[APIRouter] = [
     accounts_router,
+    storage_router,
 ]
 
 
@@ -27,10 +31,12 @@ def create_dev_app(database_url: str, clock: Clock) -> FastAPI:
     adapters = ApiAdapters(
         clock=clock,
         mail_sender=FakeMailSender(),
+        storage=FakeObjectStorage(get_data_directory(database_url), clock),
     )
     app = create_app(build_dev_settings(database_url), adapters)
     for router in DEV_ROUTERS:
         app.include_router(router, prefix="/dev")
+    app.add_middleware(BaseUrlMiddleware)
     # The browser preview is served from another port. A phone sends no cross-origin request.
     app.add_middleware(
         CORSMiddleware,

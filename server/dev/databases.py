@@ -1,8 +1,11 @@
 """Creates and drops databases on the PostgreSQL server at DATABASE_URL."""
 
 import os
+import shutil
 from collections.abc import Iterator
 from contextlib import contextmanager
+from pathlib import Path
+from urllib.parse import quote
 from uuid import uuid4
 
 import psycopg
@@ -10,6 +13,7 @@ from psycopg import sql
 from sqlalchemy import make_url
 
 DEFAULT_DATABASE_URL = "postgresql:///homestand_dev"
+DATA_ROOT = Path(__file__).parent.parent / ".dev-data"
 POSTGRESQL_HELP = """\
 Homestand needs a running PostgreSQL server and a role that may create databases:
   sudo -u postgres createuser --createdb "$USER"
@@ -19,6 +23,11 @@ For another server or role, set its address:
 
 def get_database_url() -> str:
     return os.environ.get("DATABASE_URL", DEFAULT_DATABASE_URL)
+
+
+def get_data_directory(database_url: str) -> Path:
+    """Return the directory of the files that belong to the database, and are dropped with it."""
+    return DATA_ROOT / f"{quote(_get_database_name(database_url), safe='')}-files"
 
 
 def create_database_if_missing(database_url: str) -> None:
@@ -34,6 +43,7 @@ def drop_database(database_url: str) -> None:
     name = sql.Identifier(_get_database_name(database_url))
     with _connect_to_server(database_url) as connection:
         connection.execute(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(name))
+    shutil.rmtree(get_data_directory(database_url), ignore_errors=True)
 
 
 @contextmanager

@@ -11,10 +11,12 @@ from homestand.core.error_handlers import register_error_handlers
 from homestand.core.errors import ErrorResponse
 from homestand.core.schemas import Schema
 from homestand.core.sockets import SocketCredentials
+from homestand.diary.router import router as diary_router
 from homestand.games.router import router as games_router
 from homestand.games.schemas import GameUpdatedEvent
 from homestand.health.errors import DependencyError, handle_dependency_error
 from homestand.health.router import router as health_router
+from homestand.media.router import router as media_router
 from homestand.news.router import router as news_router
 from homestand.stats.router import router as stats_router
 
@@ -27,6 +29,8 @@ ROUTERS = [
     health_router,
     stats_router,
     news_router,
+    diary_router,
+    media_router,
     accounts_router,
 ]
 # Socket.IO and push payloads, which no route refers to.

@@ -17,6 +17,7 @@ from homestand.core.runtime import Runtime
 from homestand.core.settings import ApiSettings, load_settings
 from homestand.core.sockets import SocketServer
 from homestand.games.snapshots import GameSnapshots
+from homestand.media.storage import ObjectStorage, S3Settings, S3Storage
 
 # With the default of 700, collections during a broadcast to thousands of sockets triple its tail.
 GC_ALLOCATION_THRESHOLD = 50_000
@@ -28,9 +29,10 @@ class ApiAdapters:
 
     clock: Clock
     mail_sender: MailSender
+    storage: ObjectStorage
 
 
-class ProductionSettings(ApiSettings, SmtpSettings):
+class ProductionSettings(ApiSettings, SmtpSettings, S3Settings):
     """The API's settings together with those of its production adapters."""
 
 
@@ -61,6 +63,7 @@ def create_production_app() -> FastAPI:
     adapters = ApiAdapters(
         clock=SystemClock(),
         mail_sender=SmtpMailSender(settings),
+        storage=S3Storage(settings),
     )
     app = create_app(settings, adapters)
     gc.freeze()

@@ -8,6 +8,7 @@ from sqlmodel import SQLModel
 from dev.app import build_dev_settings
 from dev.databases import create_temporary_database
 from dev.fakes.mail import FakeMailSender
+from dev.fakes.storage import FakeObjectStorage
 from dev.http_server import serve_in_background
 from homestand.core.database import Database
 from homestand.core.migrations import migrate_database
@@ -45,10 +46,11 @@ def settings(database):
 
 
 @pytest.fixture
-def adapters(clock):
+def adapters(clock, tmp_path):
     return ApiAdapters(
         clock=clock,
         mail_sender=FakeMailSender(),
+        storage=FakeObjectStorage(tmp_path, clock),
     )
 
 

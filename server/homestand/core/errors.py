@@ -42,6 +42,12 @@ class ErrorCode(StrEnum):
     SESSION_EXPIRED = "session_expired", 401
     DISPLAY_NAME_REJECTED = "display_name_rejected", 422
 
+    # Media
+    INVALID_IMAGE = "invalid_image", 422
+    IMAGE_TOO_LARGE = "image_too_large", 413
+    PHOTO_NOT_FOUND = "photo_not_found", 404
+    STORAGE_UNAVAILABLE = "storage_unavailable", 503
+
 
 class ErrorResponse(Schema):
     code: ErrorCode

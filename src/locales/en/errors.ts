@@ -15,4 +15,9 @@ export const errors = {
   pro_required: "This needs Homestand Pro.",
   moderator_required: "Only moderators can do this.",
   suspended: "Your account is suspended, so you can only read for now.",
+
+  invalid_image: "That file isn't a photo we can read. Choose another one.",
+  image_too_large: "That photo is over 50 megapixels. Choose a smaller one.",
+  photo_not_found: "A photo is no longer available. Add it again.",
+  storage_unavailable: "We can't store photos right now. Try again in a moment.",
 } satisfies Record<ApiErrorCode | "unknown", string>;

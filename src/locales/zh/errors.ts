@@ -16,4 +16,9 @@ export const errors: Translation<typeof en> = {
   pro_required: "這是 Pro 專屬功能。",
   moderator_required: "只有管理員可以使用這個功能。",
   suspended: "你的帳號停權中，暫時只能瀏覽。",
+
+  invalid_image: "無法讀取這張照片，請換一張試試。",
+  image_too_large: "照片超過 5,000 萬畫素，請選小一點的照片。",
+  photo_not_found: "有照片已經失效，請重新加入。",
+  storage_unavailable: "目前無法上傳照片，請稍後再試。",
 };
