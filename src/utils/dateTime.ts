@@ -4,8 +4,7 @@ import { enUS } from "date-fns/locale/en-US";
 import { zhTW } from "date-fns/locale/zh-TW";
 import { parseISO } from "date-fns/parseISO";
 import { formatInTimeZone } from "date-fns-tz/formatInTimeZone";
-
-type Language = "en" | "zh";
+import type { Language } from "@/types/language";
 
 /** A `Date`, epoch milliseconds, an ISO timestamp with an offset, or a `yyyy-MM-dd` date. */
 export type DateInput = Date | number | string;

@@ -11,19 +11,23 @@ export type AppTextProps = TextProps & {
   variant?: TextVariant;
   color?: ColorName;
   align?: "left" | "center" | "right";
+  /** One line that grows only slightly with the system text size: for tables and scoreboards. */
+  compact?: boolean;
 };
 
 export function AppText({
   variant = "body",
   color = "text",
   align,
+  compact = false,
   style,
   ...props
 }: AppTextProps) {
-  const isNumeral = variant.startsWith("numeral");
+  const hasLimitedScale = compact || variant.startsWith("numeral");
   return (
     <Text
-      maxFontSizeMultiplier={isNumeral ? maxFontScale.compact : maxFontScale.standard}
+      numberOfLines={compact ? 1 : undefined}
+      maxFontSizeMultiplier={hasLimitedScale ? maxFontScale.compact : maxFontScale.standard}
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}
       {...props}
     />

@@ -1,0 +1,44 @@
+import { useQueryClient } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
+import {
+  TodayGameLists,
+  TodayHeadline,
+  TodayLastUpdated,
+  TodaySkeleton,
+} from "@/components/games/TodaySections";
+import { QueryState } from "@/components/ui/QueryState";
+import { RootHeader } from "@/components/ui/RootHeader";
+import { Screen } from "@/components/ui/Screen";
+import { ScrollContent } from "@/components/ui/ScrollContent";
+import { useTodayPolling } from "@/hooks/useGamePolling";
+import { useTodayGames } from "@/hooks/useGames";
+import { useLanguage } from "@/hooks/useLanguage";
+import { formatShortDate, getTaipeiDate } from "@/utils/dateTime";
+
+export default function TodayScreen() {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const queryClient = useQueryClient();
+  const query = useTodayGames();
+  useTodayPolling();
+
+  return (
+    <Screen edges={["top"]}>
+      <RootHeader
+        title={t("common.tabs.today")}
+        subtitle={formatShortDate(query.data?.date ?? getTaipeiDate(), language)}
+      />
+      <ScrollContent onRefresh={() => queryClient.refetchQueries({ type: "active" })}>
+        <TodayLastUpdated />
+        <QueryState query={query} skeleton={<TodaySkeleton />}>
+          {(today) => (
+            <>
+              <TodayHeadline today={today} />
+              <TodayGameLists today={today} />
+            </>
+          )}
+        </QueryState>
+      </ScrollContent>
+    </Screen>
+  );
+}
