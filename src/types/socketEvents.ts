@@ -1,5 +1,9 @@
+import type { Schemas } from "./api";
+
 /** The payload of each event that the server emits. */
-export type ServerEvents = {};
+export type ServerEvents = {
+  "game:updated": Schemas["GameUpdatedEvent"];
+};
 
 /** The payload and the acknowledged result of each event that the app emits. */
 export type ClientEvents = {
