@@ -44,10 +44,6 @@ export function getActiveSituation(game: GameListing) {
   return game.status === "live" && !game.is_delayed ? game.situation : null;
 }
 
-export function getBattingSide({ half }: HalfInning): Side {
-  return half === "top" ? "away" : "home";
-}
-
 export function isSameHalfInning(first: HalfInning, second: HalfInning): boolean {
   return first.inning === second.inning && first.half === second.half;
 }
@@ -56,11 +52,16 @@ export function isHit({ result }: Pick<PlateAppearance, "result">): boolean {
   return HIT_RESULTS.includes(result);
 }
 
+/** A third out on the bases ends a plate appearance without a result. */
+export function hasPlateAppearanceEnded({ result, outs }: PlateAppearance): boolean {
+  return result !== null || outs >= OUTS_PER_HALF_INNING;
+}
+
 /** Returns the plate appearance in progress, or null between two batters. */
 export function getCurrentPlateAppearance(game: GameDetail): PlateAppearance | null {
   const latest = game.plate_appearances.at(-1);
   if (game.status !== "live" || !latest?.batter) return null;
-  return latest.result === null && latest.outs < OUTS_PER_HALF_INNING ? latest : null;
+  return hasPlateAppearanceEnded(latest) ? null : latest;
 }
 
 /** Returns the theme color of a pitch's marker. */

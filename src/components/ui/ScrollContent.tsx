@@ -9,6 +9,7 @@ export function ScrollContent({ onRefresh, contentContainerStyle, ...props }: Pr
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={16}
       refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
       contentContainerStyle={[contentStyles.container, contentContainerStyle]}
       {...props}
