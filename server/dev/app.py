@@ -7,14 +7,17 @@ from pydantic import SecretStr
 from dev.databases import get_data_directory
 from dev.fakes.mail import FakeMailSender
 from dev.fakes.storage import BaseUrlMiddleware, FakeObjectStorage
+from dev.fakes.store import FakePurchaseVerifier
 from dev.routers.accounts import router as accounts_router
 from dev.routers.storage import router as storage_router
+from dev.routers.store import router as store_router
 from homestand.core.clock import Clock
 from homestand.core.settings import ApiSettings
 from homestand.main import ApiAdapters, create_app
 
 DEV_ROUTERS: list[APIRouter] = [
     accounts_router,
+    store_router,
     storage_router,
 ]
 
@@ -31,6 +34,7 @@ def create_dev_app(database_url: str, clock: Clock) -> FastAPI:
     adapters = ApiAdapters(
         clock=clock,
         mail_sender=FakeMailSender(),
+        purchase_verifier=FakePurchaseVerifier(),
         storage=FakeObjectStorage(get_data_directory(database_url), clock),
     )
     app = create_app(build_dev_settings(database_url), adapters)

@@ -7,6 +7,8 @@ from pydantic.json_schema import models_json_schema
 from starlette.types import Lifespan
 
 from homestand.accounts.router import router as accounts_router
+from homestand.ads.router import router as ads_router
+from homestand.billing.router import router as billing_router
 from homestand.core.error_handlers import register_error_handlers
 from homestand.core.errors import ErrorResponse
 from homestand.core.schemas import Schema
@@ -32,6 +34,8 @@ ROUTERS = [
     diary_router,
     media_router,
     accounts_router,
+    ads_router,
+    billing_router,
 ]
 # Socket.IO and push payloads, which no route refers to.
 EVENT_SCHEMAS: list[type[Schema]] = [

@@ -6,6 +6,7 @@ from pathlib import Path
 import typer
 import uvicorn
 
+from homestand.ads.commands import commands as sponsor_commands
 from homestand.api import build_openapi_document
 from homestand.core.migrations import migrate_database
 from homestand.core.settings import DatabaseSettings, load_settings
@@ -15,6 +16,7 @@ from homestand.main import ProductionSettings
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 cli.add_typer(league_commands)
+cli.add_typer(sponsor_commands, name="sponsors")
 
 
 @cli.command()

@@ -9,6 +9,8 @@ from fastapi import FastAPI
 
 from homestand.accounts.mail import MailSender, SmtpMailSender, SmtpSettings
 from homestand.api import create_api
+from homestand.billing.app_store import AppStoreSettings, AppStoreVerifier
+from homestand.billing.verifier import PurchaseVerifier
 from homestand.core.clock import Clock, SystemClock
 from homestand.core.database import Database
 from homestand.core.log_config import configure_logging
@@ -29,10 +31,11 @@ class ApiAdapters:
 
     clock: Clock
     mail_sender: MailSender
+    purchase_verifier: PurchaseVerifier
     storage: ObjectStorage
 
 
-class ProductionSettings(ApiSettings, SmtpSettings, S3Settings):
+class ProductionSettings(ApiSettings, AppStoreSettings, SmtpSettings, S3Settings):
     """The API's settings together with those of its production adapters."""
 
 
@@ -63,6 +66,7 @@ def create_production_app() -> FastAPI:
     adapters = ApiAdapters(
         clock=SystemClock(),
         mail_sender=SmtpMailSender(settings),
+        purchase_verifier=AppStoreVerifier(settings),
         storage=S3Storage(settings),
     )
     app = create_app(settings, adapters)

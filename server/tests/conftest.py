@@ -9,6 +9,7 @@ from dev.app import build_dev_settings
 from dev.databases import create_temporary_database
 from dev.fakes.mail import FakeMailSender
 from dev.fakes.storage import FakeObjectStorage
+from dev.fakes.store import FakePurchaseVerifier
 from dev.http_server import serve_in_background
 from homestand.core.database import Database
 from homestand.core.migrations import migrate_database
@@ -50,6 +51,7 @@ def adapters(clock, tmp_path):
     return ApiAdapters(
         clock=clock,
         mail_sender=FakeMailSender(),
+        purchase_verifier=FakePurchaseVerifier(),
         storage=FakeObjectStorage(tmp_path, clock),
     )
 

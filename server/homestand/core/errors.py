@@ -48,6 +48,10 @@ class ErrorCode(StrEnum):
     PHOTO_NOT_FOUND = "photo_not_found", 404
     STORAGE_UNAVAILABLE = "storage_unavailable", 503
 
+    # Billing
+    INVALID_PURCHASE_PROOF = "invalid_purchase_proof", 400
+    PURCHASE_BOUND_TO_OTHER_ACCOUNT = "purchase_bound_to_other_account", 409
+
 
 class ErrorResponse(Schema):
     code: ErrorCode

@@ -181,6 +181,15 @@ def upgrade() -> None:
         op.f("ix_sign_in_codes_expires_at"), "sign_in_codes", ["expires_at"], unique=False
     )
     op.create_table(
+        "sponsors",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("headline", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("link_url", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("last_date", sa.Date(), nullable=True),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_table(
         "standing_rows",
         sa.Column("season", sa.Integer(), nullable=False),
         sa.Column("row_index", sa.Integer(), nullable=False),
@@ -465,6 +474,28 @@ def upgrade() -> None:
     op.create_index(op.f("ix_photos_expires_at"), "photos", ["expires_at"], unique=False)
     op.create_index(op.f("ix_photos_user_id"), "photos", ["user_id"], unique=False)
     op.create_table(
+        "subscriptions",
+        sa.Column("original_transaction_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("has_had_yearly_plan", sa.Boolean(), nullable=False),
+        sa.Column(
+            "plan",
+            sa.Enum("pro_monthly", "pro_yearly", name="plan", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("is_trial", sa.Boolean(), nullable=False),
+        sa.Column("purchased_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("revoked_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("transaction_signed_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("will_renew", sa.Boolean(), nullable=False),
+        sa.Column("grace_period_ends_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("renewal_signed_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="SET NULL"),
+        sa.PrimaryKeyConstraint("original_transaction_id"),
+    )
+    op.create_index(op.f("ix_subscriptions_user_id"), "subscriptions", ["user_id"], unique=False)
+    op.create_table(
         "theme_days",
         sa.Column("date", sa.Date(), nullable=False),
         sa.Column("team_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
@@ -544,6 +575,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_batting_totals_player_id"), table_name="batting_totals")
     op.drop_table("batting_totals")
     op.drop_table("theme_days")
+    op.drop_index(op.f("ix_subscriptions_user_id"), table_name="subscriptions")
+    op.drop_table("subscriptions")
     op.drop_index(op.f("ix_photos_user_id"), table_name="photos")
     op.drop_index(op.f("ix_photos_expires_at"), table_name="photos")
     op.drop_table("photos")
@@ -565,6 +598,7 @@ def downgrade() -> None:
     op.drop_table("teams")
     op.drop_table("team_stat_rows")
     op.drop_table("standing_rows")
+    op.drop_table("sponsors")
     op.drop_index(op.f("ix_sign_in_codes_expires_at"), table_name="sign_in_codes")
     op.drop_table("sign_in_codes")
     op.drop_index(op.f("ix_retained_suspensions_expires_at"), table_name="retained_suspensions")

@@ -20,4 +20,8 @@ export const errors = {
   image_too_large: "That photo is over 50 megapixels. Choose a smaller one.",
   photo_not_found: "A photo is no longer available. Add it again.",
   storage_unavailable: "We can't store photos right now. Try again in a moment.",
+
+  invalid_purchase_proof: "We couldn't verify that purchase. If you were charged, contact us.",
+  purchase_bound_to_other_account:
+    "This subscription belongs to another Homestand account. Sign in to that one to use Pro.",
 } satisfies Record<ApiErrorCode | "unknown", string>;

@@ -21,4 +21,7 @@ export const errors: Translation<typeof en> = {
   image_too_large: "照片超過 5,000 萬畫素，請選小一點的照片。",
   photo_not_found: "有照片已經失效，請重新加入。",
   storage_unavailable: "目前無法上傳照片，請稍後再試。",
+
+  invalid_purchase_proof: "無法驗證這筆購買。如果已經扣款，請與我們聯絡。",
+  purchase_bound_to_other_account: "這筆訂閱屬於另一個看台日和帳號，請登入該帳號使用 Pro。",
 };

@@ -1,0 +1,63 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlmodel import Field, SQLModel
+
+from homestand.core.database import build_enum_type
+
+
+class Plan(StrEnum):
+    """Each value is the plan's product id in the store."""
+
+    MONTHLY = "pro_monthly"
+    YEARLY = "pro_yearly"
+
+
+class SubscriptionState(StrEnum):
+    TRIAL = "trial"
+    ACTIVE = "active"
+    GRACE_PERIOD = "grace_period"
+    EXPIRED = "expired"
+    REFUNDED = "refunded"
+
+
+class Subscription(SQLModel, table=True):
+    """The latest known billing period and renewal status of one store subscription."""
+
+    __tablename__ = "subscriptions"
+
+    original_transaction_id: str = Field(primary_key=True)
+    # The row outlives its account, so that a new account cannot replay a proof signed before a
+    # refund.
+    user_id: UUID | None = Field(
+        default=None, foreign_key="users.id", ondelete="SET NULL", index=True
+    )
+    has_had_yearly_plan: bool = False
+
+    plan: Plan = Field(sa_type=build_enum_type(Plan))
+    is_trial: bool
+    purchased_at: datetime
+    expires_at: datetime
+    revoked_at: datetime | None
+    transaction_signed_at: datetime
+
+    will_renew: bool = True
+    grace_period_ends_at: datetime | None = None
+    renewal_signed_at: datetime | None = None
+
+    @property
+    def ends_at(self) -> datetime:
+        """The time at which this subscription stops granting Pro."""
+        if self.revoked_at is not None:
+            return min(self.revoked_at, self.expires_at)
+        return max(self.expires_at, self.grace_period_ends_at or self.expires_at)
+
+    def get_state_at(self, now: datetime) -> SubscriptionState:
+        if self.revoked_at is not None:
+            return SubscriptionState.REFUNDED
+        if now >= self.ends_at:
+            return SubscriptionState.EXPIRED
+        if now >= self.expires_at:
+            return SubscriptionState.GRACE_PERIOD
+        return SubscriptionState.TRIAL if self.is_trial else SubscriptionState.ACTIVE
