@@ -11,7 +11,10 @@ from homestand.core.clock import SystemClock
 from homestand.core.commands import run_transaction
 from homestand.core.settings import ApiSettings, load_settings
 
+commands = typer.Typer()
 
+
+@commands.command("delete-account")
 def delete_account_by_email(
     email: str, yes: Annotated[bool, typer.Option("--yes", help="Do not ask first.")] = False
 ) -> None:
