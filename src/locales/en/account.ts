@@ -39,8 +39,6 @@ export const account = {
     message: "Alerts and new diary entries follow this team. Earlier entries don't change.",
     none: "None",
     clear: "No favorite team",
-    saved: "You're following the {{team}}",
-    cleared: "Favorite team cleared",
   },
   language: { title: "Language", system: "Same as phone" },
   about: {
@@ -76,7 +74,7 @@ export const account = {
   deletion: {
     action: "Delete account",
     title: "Delete your account",
-    message: "This permanently deletes {{email}} and everything below.",
+    message: "This permanently deletes your account and everything listed below.",
     diary: "Your diary and photos, on this phone too",
     checkIns: "Your check-ins and achievements",
     messages: "Your messages, which will read “deleted”",
@@ -86,7 +84,7 @@ export const account = {
     offline: "You're offline. Connect to delete your account.",
     signInRequired: "Sign in to delete your account",
     confirmTitle: "Delete your account for good?",
-    confirmMessage: "This can't be undone.",
+    confirmMessage: "{{email}} will be deleted. This can't be undone.",
     confirm: "Delete permanently",
     done: "Your account was deleted",
   },

@@ -40,8 +40,6 @@ export const account: Translation<typeof en> = {
     message: "通知和新的日記會跟著這一隊，之前的日記不會改變。",
     none: "未選擇",
     clear: "沒有特別支持的球隊",
-    saved: "已改為支持{{team}}",
-    cleared: "已清除支持球隊",
   },
   language: { title: "語言", system: "跟隨系統" },
   about: {
@@ -74,7 +72,7 @@ export const account: Translation<typeof en> = {
   deletion: {
     action: "刪除帳號",
     title: "刪除你的帳號",
-    message: "{{email}} 和以下資料都會永久刪除。",
+    message: "你的帳號和以下資料都會永久刪除。",
     diary: "日記和照片，包含這支手機上的",
     checkIns: "打卡紀錄和成就",
     messages: "聊天訊息，會改顯示為「已刪除」",
@@ -84,7 +82,7 @@ export const account: Translation<typeof en> = {
     offline: "目前離線，連上網路後才能刪除帳號。",
     signInRequired: "登入後才能刪除帳號",
     confirmTitle: "確定要永久刪除帳號？",
-    confirmMessage: "刪除後就無法復原。",
+    confirmMessage: "即將刪除 {{email}}，刪除後就無法復原。",
     confirm: "永久刪除",
     done: "帳號已刪除",
   },

@@ -1,0 +1,39 @@
+import { InfoCircleIcon } from "@solar-icons/react-native/linear/info-circle";
+import Constants from "expo-constants";
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { AccountActions } from "@/components/account/AccountActions";
+import { AccountHeader } from "@/components/account/AccountHeader";
+import { FavoriteTeamRow } from "@/components/account/FavoriteTeamRow";
+import { LanguageRow } from "@/components/account/LanguageRow";
+import { AppText } from "@/components/ui/AppText";
+import { ListGroup } from "@/components/ui/ListGroup";
+import { ListRow } from "@/components/ui/ListRow";
+import { Screen } from "@/components/ui/Screen";
+import { ScrollContent } from "@/components/ui/ScrollContent";
+import { StackHeader } from "@/components/ui/StackHeader";
+
+export default function AccountScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <StackHeader title={t("common.account")} />
+      <ScrollContent>
+        <AccountHeader />
+        <ListGroup>
+          <FavoriteTeamRow />
+          <LanguageRow />
+          <ListRow
+            icon={InfoCircleIcon}
+            title={t("account.about.title")}
+            onPress={() => router.push("/account/about")}
+          />
+        </ListGroup>
+        <AccountActions />
+        <AppText variant="caption" color="textMuted" align="center">
+          {t("account.version", { version: Constants.expoConfig?.version })}
+        </AppText>
+      </ScrollContent>
+    </Screen>
+  );
+}
