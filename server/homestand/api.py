@@ -18,6 +18,7 @@ from homestand.games.router import router as games_router
 from homestand.games.schemas import GameUpdatedEvent
 from homestand.health.errors import DependencyError, handle_dependency_error
 from homestand.health.router import router as health_router
+from homestand.legal.router import router as legal_router
 from homestand.media.router import router as media_router
 from homestand.news.router import router as news_router
 from homestand.stats.router import router as stats_router
@@ -36,6 +37,7 @@ ROUTERS = [
     accounts_router,
     ads_router,
     billing_router,
+    legal_router,
 ]
 # Socket.IO and push payloads, which no route refers to.
 EVENT_SCHEMAS: list[type[Schema]] = [
