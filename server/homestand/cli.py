@@ -6,6 +6,7 @@ from pathlib import Path
 import typer
 import uvicorn
 
+from homestand.accounts.commands import commands as account_commands
 from homestand.ads.commands import commands as sponsor_commands
 from homestand.api import build_openapi_document
 from homestand.core.migrations import migrate_database
@@ -15,6 +16,7 @@ from homestand.league.commands import commands as league_commands
 from homestand.main import ProductionSettings
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
+cli.add_typer(account_commands)
 cli.add_typer(league_commands)
 cli.add_typer(sponsor_commands, name="sponsors")
 
