@@ -52,6 +52,14 @@ class ErrorCode(StrEnum):
     INVALID_PURCHASE_PROOF = "invalid_purchase_proof", 400
     PURCHASE_BOUND_TO_OTHER_ACCOUNT = "purchase_bound_to_other_account", 409
 
+    # Moderation and Swap
+    RULES_NOT_ACCEPTED = "rules_not_accepted", 403
+    SWAP_RULE_VIOLATION = "swap_rule_violation", 422
+    LISTING_CLOSED = "listing_closed", 409
+    CONTENT_HIDDEN = "content_hidden", 409
+    REVIEW_OUTDATED = "review_outdated", 409
+    UNDO_UNAVAILABLE = "undo_unavailable", 409
+
 
 class ErrorResponse(Schema):
     code: ErrorCode

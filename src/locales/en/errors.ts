@@ -24,4 +24,11 @@ export const errors = {
   invalid_purchase_proof: "We couldn't verify that purchase. If you were charged, contact us.",
   purchase_bound_to_other_account:
     "This subscription belongs to another Homestand account. Sign in to that one to use Pro.",
+
+  rules_not_accepted: "Accept the community rules before you post.",
+  swap_rule_violation: "Tickets and sales aren't allowed in Swap",
+  listing_closed: "This item has been traded, so comments are closed.",
+  content_hidden: "This has been hidden, so it can't be edited.",
+  review_outdated: "This item has changed or was already reviewed.",
+  undo_unavailable: "This can't be undone, because it has changed since.",
 } satisfies Record<ApiErrorCode | "unknown", string>;

@@ -24,4 +24,11 @@ export const errors: Translation<typeof en> = {
 
   invalid_purchase_proof: "無法驗證這筆購買。如果已經扣款，請與我們聯絡。",
   purchase_bound_to_other_account: "這筆訂閱屬於另一個看台日和帳號，請登入該帳號使用 Pro。",
+
+  rules_not_accepted: "發文前請先同意社群守則。",
+  swap_rule_violation: "交換區禁止門票與買賣",
+  listing_closed: "這件物品已經交換，無法再留言。",
+  content_hidden: "這則內容已被隱藏，無法編輯。",
+  review_outdated: "這則內容有變動，或已經處理過了。",
+  undo_unavailable: "之後已有其他變動，無法復原。",
 };
