@@ -20,6 +20,7 @@ from homestand.health.errors import DependencyError, handle_dependency_error
 from homestand.health.router import router as health_router
 from homestand.legal.router import router as legal_router
 from homestand.media.router import router as media_router
+from homestand.moderation.router import router as moderation_router
 from homestand.news.router import router as news_router
 from homestand.stats.router import router as stats_router
 
@@ -35,6 +36,7 @@ ROUTERS = [
     diary_router,
     media_router,
     accounts_router,
+    moderation_router,
     ads_router,
     billing_router,
     legal_router,

@@ -318,6 +318,17 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
     op.create_table(
+        "blocks",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("blocked_user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.CheckConstraint("user_id <> blocked_user_id", name="ck_blocks_other_user"),
+        sa.ForeignKeyConstraint(["blocked_user_id"], ["users.id"], ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id", "blocked_user_id"),
+    )
+    op.create_index(op.f("ix_blocks_blocked_user_id"), "blocks", ["blocked_user_id"], unique=False)
+    op.create_table(
         "diaries",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("revision", sa.Integer(), nullable=False),
@@ -474,6 +485,64 @@ def upgrade() -> None:
     op.create_index(op.f("ix_photos_expires_at"), "photos", ["expires_at"], unique=False)
     op.create_index(op.f("ix_photos_user_id"), "photos", ["user_id"], unique=False)
     op.create_table(
+        "reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "target_type",
+            sa.Enum(
+                "message",
+                "thread",
+                "listing",
+                "comment",
+                "user",
+                name="targettype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("reported_text", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "abuse",
+                "hate",
+                "sexual",
+                "spam",
+                "gambling_or_scam",
+                "tickets_or_sales",
+                "other",
+                name="reportreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "open", "actioned", "dismissed", name="reportstate", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["reporter_id"], ["users.id"], ondelete="SET NULL"),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(op.f("ix_reports_author_id"), "reports", ["author_id"], unique=False)
+    op.create_index(
+        "ix_reports_open",
+        "reports",
+        ["target_type", "target_id", "reporter_id"],
+        unique=True,
+        postgresql_where=sa.text("state = 'open'"),
+    )
+    op.create_index(op.f("ix_reports_reporter_id"), "reports", ["reporter_id"], unique=False)
+    op.create_table(
         "subscriptions",
         sa.Column("original_transaction_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=True),
@@ -577,6 +646,12 @@ def downgrade() -> None:
     op.drop_table("theme_days")
     op.drop_index(op.f("ix_subscriptions_user_id"), table_name="subscriptions")
     op.drop_table("subscriptions")
+    op.drop_index(op.f("ix_reports_reporter_id"), table_name="reports")
+    op.drop_index(
+        "ix_reports_open", table_name="reports", postgresql_where=sa.text("state = 'open'")
+    )
+    op.drop_index(op.f("ix_reports_author_id"), table_name="reports")
+    op.drop_table("reports")
     op.drop_index(op.f("ix_photos_user_id"), table_name="photos")
     op.drop_index(op.f("ix_photos_expires_at"), table_name="photos")
     op.drop_table("photos")
@@ -588,6 +663,8 @@ def downgrade() -> None:
     op.drop_index("ix_diary_tombstones_revision", table_name="diary_tombstones")
     op.drop_table("diary_tombstones")
     op.drop_table("diaries")
+    op.drop_index(op.f("ix_blocks_blocked_user_id"), table_name="blocks")
+    op.drop_table("blocks")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_index(op.f("ix_auth_sessions_expires_at"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
