@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, View } from "react-native";
 import { Sheet } from "@/components/ui/Sheet";
 import { colors, radii } from "@/constants/theme";
 import { AccountSection } from "./AccountSection";
+import { GameControls } from "./GameControls";
 
 /** Controls for the stand-ins, behind a handle in the screen's right margin. */
 export function DevPanel() {
@@ -19,6 +20,7 @@ export function DevPanel() {
       </Pressable>
       <Sheet title="Dev panel" visible={isOpen} onClose={() => setIsOpen(false)}>
         <AccountSection />
+        <GameControls />
       </Sheet>
     </>
   );
