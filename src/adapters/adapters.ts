@@ -1,9 +1,13 @@
 import { createContext } from "react";
+import type { PhotoPicker } from "./photoPicker";
+import type { PhotoStorage } from "./photoStorage";
 import type { SystemSettings } from "./systemSettings";
 import type { TokenStorage } from "./tokenStorage";
 
 /** The phone's capabilities. Each entry point passes its implementations to `App`. */
 export type Adapters = {
+  photoPicker: PhotoPicker;
+  photoStorage: PhotoStorage;
   systemSettings: SystemSettings;
   tokenStorage: TokenStorage;
 };

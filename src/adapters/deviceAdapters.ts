@@ -1,8 +1,12 @@
 import type { Adapters } from "./adapters";
+import { devicePhotoPicker } from "./device/photoPicker";
+import { devicePhotoStorage } from "./device/photoStorage";
 import { deviceSystemSettings } from "./device/systemSettings";
 import { deviceTokenStorage } from "./device/tokenStorage";
 
 export const deviceAdapters: Adapters = {
+  photoPicker: devicePhotoPicker,
+  photoStorage: devicePhotoStorage,
   systemSettings: deviceSystemSettings,
   tokenStorage: deviceTokenStorage,
 };

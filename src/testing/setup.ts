@@ -3,6 +3,7 @@ import { onlineManager } from "@tanstack/react-query";
 import { cleanup, configure } from "@testing-library/react-native";
 import { i18n } from "@/locales/i18n";
 import { setApiUrl } from "@/services/apiClient";
+import { diariesByAccountId } from "@/services/diary/diaryRegistry";
 import { queryClient } from "@/services/queryClient";
 import { updatePreferences, usePreferencesStore } from "@/stores/preferencesStore";
 import { hideSnackbar } from "@/stores/snackbarStore";
@@ -41,6 +42,7 @@ afterEach(() => {
   cleanup();
   hideSnackbar();
   queryClient.clear();
+  diariesByAccountId.clear();
   mockServer.resetHandlers();
   jest.useRealTimers();
 });

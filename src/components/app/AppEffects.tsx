@@ -1,9 +1,11 @@
 import { useAccountEffects } from "@/hooks/useAccountEffects";
+import { useDiarySync } from "@/hooks/useDiarySync";
 import { useSocketConnection } from "@/hooks/useSocket";
 
 /** Runs the effects that last as long as the app, without re-rendering the navigator. */
 export function AppEffects() {
   useAccountEffects();
+  useDiarySync();
   useSocketConnection();
   return null;
 }

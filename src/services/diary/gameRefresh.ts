@@ -1,0 +1,36 @@
+import type { AxiosInstance } from "axios";
+import type { Diary } from "@/stores/diaryStore";
+import type { DiaryGame } from "@/types/diary";
+import { splitIntoBatches } from "@/utils/batches";
+import { convertToDiaryGame, isAwaitingResult } from "@/utils/diaryGames";
+import { fetchDiaryGames, MAX_BATCH_SIZE } from "./diaryApi";
+
+const CORRECTION_PERIOD_MS = 3 * 24 * 60 * 60 * 1000;
+
+/** Updates the entries' copies of their games: all once per app start, then those likely to change. */
+export async function refreshGames(diary: Diary, client: AxiosInstance): Promise<void> {
+  const { entries, hasRefreshedAllGames } = diary.store.getState();
+  const nowMs = diary.environment.getTimeMs();
+  const gameIds = entries
+    .filter(({ game }) => !hasRefreshedAllGames || isLikelyToChange(game, nowMs))
+    .map(({ game }) => game.id);
+
+  for (const ids of splitIntoBatches([...new Set(gameIds)], MAX_BATCH_SIZE)) {
+    const gamesById = new Map((await fetchDiaryGames(client, ids)).map((game) => [game.id, game]));
+    await diary.update((state) =>
+      state.entries.flatMap((entry) => {
+        const game = gamesById.get(entry.game.id);
+        if (!game) return [];
+        return {
+          id: entry.id,
+          record: { ...entry, game: convertToDiaryGame(game, entry.game.date) },
+        };
+      }),
+    );
+  }
+  diary.store.setState({ hasRefreshedAllGames: true });
+}
+
+function isLikelyToChange(game: DiaryGame, nowMs: number): boolean {
+  return isAwaitingResult(game) || nowMs - Date.parse(game.start_time) < CORRECTION_PERIOD_MS;
+}
