@@ -9,6 +9,7 @@ from homestand.moderation.normalization import fold_script, normalize_text
 
 TERMS_DIRECTORY = Path(__file__).parent / "terms"
 
+_WORD_LISTS = tomllib.loads((TERMS_DIRECTORY / "word_lists.toml").read_text(encoding="utf-8"))
 _EXCEPTION_MASK = "_"
 _NEVER_MATCHES = "(?!)"
 # `\b` does not apply: it counts Chinese characters as word characters.
@@ -21,10 +22,17 @@ _UNBOUNDED_QUANTIFIER_PATTERN = re.compile(r"(?<!\\)[*+]|,\}")
 class Category:
     terms: re.Pattern[str]
     exceptions: re.Pattern[str]
+    # A combination matches when each of its patterns does, in any order.
+    combinations: list[list[re.Pattern[str]]]
 
     def matches_text(self, normalized_text: str) -> bool:
         masked_text = self.exceptions.sub(_EXCEPTION_MASK, normalized_text)
-        return self.terms.search(masked_text) is not None
+        if self.terms.search(masked_text):
+            return True
+        return any(
+            all(pattern.search(masked_text) for pattern in combination)
+            for combination in self.combinations
+        )
 
 
 def should_hold_message(text: str) -> bool:
@@ -37,7 +45,7 @@ def violates_swap_rules(text: str) -> bool:
     return _matches_any_category(text, _SWAP_CATEGORIES)
 
 
-def compile_terms(terms: list[str], word_lists: dict[str, list[str]]) -> re.Pattern[str]:
+def compile_terms(terms: list[str]) -> re.Pattern[str]:
     """Compile `terms` into one pattern for normalized text, expanding `<name>` references.
 
     Raises `ValueError` for an unbounded quantifier, which would make matching superlinear.
@@ -45,7 +53,7 @@ def compile_terms(terms: list[str], word_lists: dict[str, list[str]]) -> re.Patt
     expanded_terms = []
     for term in terms:
         expanded_term = _WORD_LIST_REFERENCE_PATTERN.sub(
-            lambda reference: f"(?:{'|'.join(word_lists[reference[1]])})", term
+            lambda reference: f"(?:{'|'.join(_WORD_LISTS[reference[1]])})", term
         )
         if _UNBOUNDED_QUANTIFIER_PATTERN.search(expanded_term):
             raise ValueError(f"term={term!r} has an unbounded quantifier; use {{min,max}}")
@@ -59,21 +67,17 @@ def _matches_any_category(text: str, categories: list[Category]) -> bool:
     return any(category.matches_text(normalized_text) for category in categories)
 
 
-def _read_lists(path: Path) -> dict[str, list[str]]:
-    return tomllib.loads(path.read_text(encoding="utf-8"))
+def _load_category(path: Path) -> Category:
+    document = tomllib.loads(path.read_text(encoding="utf-8"))
+    return Category(
+        terms=compile_terms(document["terms"]),
+        exceptions=compile_terms(document["exceptions"]),
+        combinations=[
+            [compile_terms(terms) for terms in combination.values()]
+            for combination in document.get("combinations", {}).values()
+        ],
+    )
 
 
-def _load_categories(directory_name: str) -> list[Category]:
-    word_lists = _read_lists(TERMS_DIRECTORY / "word_lists.toml")
-    paths = sorted((TERMS_DIRECTORY / directory_name).glob("*.toml"))
-    return [
-        Category(
-            terms=compile_terms(lists["terms"], word_lists),
-            exceptions=compile_terms(lists["exceptions"], word_lists),
-        )
-        for lists in map(_read_lists, paths)
-    ]
-
-
-_CHAT_CATEGORIES = _load_categories("chat")
-_SWAP_CATEGORIES = _load_categories("swap")
+_CHAT_CATEGORIES = [_load_category(path) for path in TERMS_DIRECTORY.glob("chat/*.toml")]
+_SWAP_CATEGORIES = [_load_category(path) for path in TERMS_DIRECTORY.glob("swap/*.toml")]

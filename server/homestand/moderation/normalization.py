@@ -9,8 +9,9 @@ CLAUSE_BREAK = ","
 
 # Traditional to Simplified is many-to-one, so it is stable where the reverse depends on context.
 _SCRIPT_CONVERTER = OpenCC("t2s")
-# Format characters (zero-width), combining marks and lone surrogates.
-_IGNORED_CATEGORIES = frozenset({"Cf", "Mn", "Me", "Cs"})
+# Format characters (zero-width), combining marks and lone surrogates. They are removed before
+# NFKC, whose time is quadratic in the length of a run of combining marks.
+_IGNORED_CATEGORIES = frozenset({"Cf", "Mn", "Mc", "Me", "Cs"})
 _CHARACTER_VARIANTS = str.maketrans(
     {
         **dict(zip("авсеһікморѕтхуαικορυ", "abcehikmopstxyaikopu", strict=True)),
@@ -19,17 +20,24 @@ _CHARACTER_VARIANTS = str.maketrans(
         **dict.fromkeys("💰💵💴💶💷💸🪙", "錢"),
         **dict.fromkeys("💲¥€£", "$"),
         **dict.fromkeys("🐴🐎", "馬"),
+        **dict.fromkeys("🐷🐖", "豬"),
+        **dict.fromkeys("🐶🐕", "狗"),
+        "💀": "死",
+        "💩": "屎",
+        "着": "著",
         # Apostrophes, zhuyin tone marks and the invisible Hangul filler.
         **dict.fromkeys("'’ˊˇˋ\u1160", ""),
-        "\0": " ",
     }
 )
 _LEET_LETTERS = str.maketrans("013457@$!", "oieastasi")
 _LEET_PATTERN = re.compile(
-    r"(?<=[a-z])(?:[013457@$]{1,2}|!)(?=[a-z])|(?<![a-z0-9])(?:1(?=d[i1])|[5$@](?=[a-z][a-z013]))"
+    r"(?<=[a-z])(?:[013457@$]{1,2}|!)(?=[a-z])|(?<![a-z0-9])(?:1(?=d[i1])|[5$@](?=[chlstu][a-z013]))"
 )
-# A token is a run of Latin letters and digits, a run of other letters, or a meaningful symbol.
-_TOKEN_PATTERN = re.compile(r"([a-z0-9]+|[^\W_a-z0-9]+|[$%🖕]|\+(?= ?[0-9l赖钱现]))")
+_LETTER_ZEROS_PATTERN = re.compile(r"(?<=[0-9])o{1,4}(?![a-z])")
+# A token is a run of Latin letters and digits, a run of zhuyin and Han characters, or a symbol
+# that terms use. Any other character is a separator.
+_TOKEN_PATTERN = re.compile(r"([a-z0-9]+|[ㄅ-ㄯ\u3400-\u9fff]+|[$%🖕]|\+(?= ?[0-9l赖钱现我]))")
+_HAN_CHARACTER_PATTERN = re.compile(r"[\u4e00-\u9fff]")
 _CLAUSE_PUNCTUATION_PATTERN = re.compile(r"[,;!?。、\n]|\.[. ]")
 
 
@@ -51,6 +59,7 @@ def normalize_text(text: str) -> str:
     )
     folded_text = unicodedata.normalize("NFKC", visible_text).casefold()
     folded_text = fold_script(folded_text.translate(_CHARACTER_VARIANTS))
+    folded_text = _LETTER_ZEROS_PATTERN.sub(lambda match: "0" * len(match[0]), folded_text)
     folded_text = _LEET_PATTERN.sub(lambda match: match[0].translate(_LEET_LETTERS), folded_text)
     return _normalize_separators(folded_text)
 
@@ -78,4 +87,4 @@ def _select_separator(left_token: str, separator: str, right_token: str) -> str:
 
 
 def _is_chinese_phrase(token: str) -> bool:
-    return len(token) > 1 and not token.isascii()
+    return len(token) > 1 and _HAN_CHARACTER_PATTERN.search(token) is not None
