@@ -132,7 +132,7 @@ class BattingTotal(SQLModel, table=True):
     __tablename__ = "batting_totals"
 
     game_id: str = Field(primary_key=True, foreign_key="games.id")
-    player_id: str = Field(primary_key=True, foreign_key="players.id", index=True)
+    player_id: str = Field(primary_key=True, index=True)
     at_bats: int
     hits: int
 

@@ -1,0 +1,69 @@
+"""Assembles the worker, the only process that contacts the league, and holds its entry."""
+
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import aclosing, asynccontextmanager
+from dataclasses import dataclass
+from datetime import timedelta
+from functools import partial
+
+import httpx
+
+from homestand.core.clock import Clock, SystemClock
+from homestand.core.database import Database
+from homestand.core.jobs import JobScheduler
+from homestand.core.log_config import configure_logging
+from homestand.core.rate_limits import delete_expired_counters
+from homestand.core.settings import load_settings
+from homestand.core.signals import run_until_stop_signal
+from homestand.core.worker_lock import run_with_worker_lock
+from homestand.games.jobs import add_game_jobs
+from homestand.games.reader import LeagueReader, open_league_reader
+from homestand.games.settings import LeagueSettings
+from homestand.health.service import HEARTBEAT_INTERVAL, record_heartbeat
+
+CLEANUP_INTERVAL = timedelta(hours=1)
+
+
+@dataclass(frozen=True, kw_only=True)
+class WorkerAdapters:
+    """The worker's connections to the outside. Without a transport, httpx uses the network."""
+
+    clock: Clock
+    league_transport: httpx.AsyncBaseTransport | None = None
+
+
+class ProductionWorkerSettings(LeagueSettings):
+    """The worker's settings together with those of its production adapters."""
+
+
+async def run_worker(settings: LeagueSettings, adapters: WorkerAdapters) -> None:
+    """Run until cancelled: the jobs while this process holds the worker lock, else on standby."""
+    async with (
+        aclosing(Database(settings.database_url)) as database,
+        open_league_reader(settings, database, adapters.clock, adapters.league_transport) as reader,
+    ):
+        run_jobs = partial(_run_jobs, settings, adapters, database, reader)
+        await run_with_worker_lock(settings.database_url, run_jobs)
+
+
+@asynccontextmanager
+async def _run_jobs(
+    settings: LeagueSettings, adapters: WorkerAdapters, database: Database, reader: LeagueReader
+) -> AsyncIterator[None]:
+    scheduler = JobScheduler(database, adapters.clock)
+    scheduler.add_transaction_job(record_heartbeat, interval=HEARTBEAT_INTERVAL)
+    scheduler.add_transaction_job(delete_expired_counters, interval=CLEANUP_INTERVAL)
+    add_game_jobs(scheduler, reader, settings)
+    async with scheduler.run_in_background():
+        yield
+
+
+def run_production_worker() -> None:
+    """Read the league and run the periodic jobs. A second worker waits on standby."""
+    configure_logging()
+    settings = load_settings(ProductionWorkerSettings)
+    adapters = WorkerAdapters(
+        clock=SystemClock(),
+    )
+    asyncio.run(run_until_stop_signal(run_worker(settings, adapters)))
