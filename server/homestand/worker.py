@@ -9,6 +9,7 @@ from functools import partial
 
 import httpx
 
+from homestand.accounts.jobs import schedule_account_jobs
 from homestand.core.clock import Clock, SystemClock
 from homestand.core.database import Database
 from homestand.core.jobs import JobScheduler
@@ -17,7 +18,7 @@ from homestand.core.rate_limits import delete_expired_counters
 from homestand.core.settings import load_settings
 from homestand.core.signals import run_until_stop_signal
 from homestand.core.worker_lock import run_with_worker_lock
-from homestand.games.jobs import add_game_jobs
+from homestand.games.jobs import schedule_game_jobs
 from homestand.games.reader import LeagueReader, open_league_reader
 from homestand.games.settings import LeagueSettings
 from homestand.health.service import HEARTBEAT_INTERVAL, record_heartbeat
@@ -54,7 +55,8 @@ async def _run_jobs(
     scheduler = JobScheduler(database, adapters.clock)
     scheduler.add_transaction_job(record_heartbeat, interval=HEARTBEAT_INTERVAL)
     scheduler.add_transaction_job(delete_expired_counters, interval=CLEANUP_INTERVAL)
-    add_game_jobs(scheduler, reader, settings)
+    schedule_game_jobs(scheduler, reader, settings)
+    schedule_account_jobs(scheduler)
     async with scheduler.run_in_background():
         yield
 

@@ -12,7 +12,7 @@ from homestand.games.read_plan import get_next_read_time
 from homestand.games.references import store_header_references
 from homestand.games.updates import GameUpdate, copy_game
 from homestand.league.codes import GameStatus
-from homestand.league.merge import get_tracking
+from homestand.league.merge import add_tracking, get_tracking
 from homestand.league.types import GameReport
 
 PLAYED_STATUSES = (GameStatus.LIVE, GameStatus.SUSPENDED, GameStatus.FINAL)
@@ -56,14 +56,13 @@ async def _replace_report(
 
 def _build_replacement(report: GameReport, stored: StoredReport | None) -> StoredReport:
     """Keep the stored log and tracking where `report` lacks them, unless the play is void."""
-    tracking = get_tracking(report)
     if stored and report.header.status in PLAYED_STATUSES:
-        tracking = stored.tracking | tracking
         if stored.report.events and not report.events:
             report = replace(stored.report, header=report.header)
+        report = add_tracking(report, stored.tracking)
     events = tuple(replace(event, tracking=None) for event in report.events)
     return StoredReport(
-        game_id=str(report.header.id), report=replace(report, events=events), tracking=tracking
+        game_id=str(report.header.id), report=replace(report, events=events), tracking=get_tracking(report)
     )
 
 

@@ -17,6 +17,7 @@ from homestand.games.detail_schemas import (
     GameLog,
     GamePitchData,
 )
+from homestand.games.models import FIRST_SEASON
 from homestand.games.schemas import SeasonList, SeasonSchedule, TodayGames
 from homestand.games.snapshots import GameSnapshots
 from homestand.league.types import GAME_ID_PATTERN
@@ -25,7 +26,7 @@ READ_AT_HEADER = "League-Read-At"
 SOURCE_STATE_HEADER = "League-State"
 
 GameIdParameter = Annotated[str, Path(pattern=GAME_ID_PATTERN)]
-SeasonParameter = Annotated[int, Path(ge=1990, le=9999)]
+SeasonParameter = Annotated[int, Path(ge=FIRST_SEASON, le=9999)]
 
 router = APIRouter(tags=["games"])
 

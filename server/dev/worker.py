@@ -1,0 +1,57 @@
+"""Connects the production worker to the simulated league site."""
+
+from collections.abc import Awaitable, Callable
+
+from fastapi import FastAPI, Request, Response
+from pydantic import HttpUrl
+from sqlmodel import col, update
+
+from dev.league_site.league import League
+from homestand.core.runtime import Runtime
+from homestand.games.jobs import read_due_games, read_live_games
+from homestand.games.models import Game
+from homestand.games.reader import open_league_reader
+from homestand.games.settings import LeagueSettings
+
+# Keeps the backfill of two seasons from taking the CPU.
+BACKFILL_INTERVAL_SECONDS = 2
+
+
+def build_dev_league_settings(
+    database_url: str, *, site_url: str, read_interval_seconds: float
+) -> LeagueSettings:
+    return LeagueSettings(
+        database_url=database_url,
+        league_site_url=HttpUrl(site_url),
+        league_stats_site_url=HttpUrl(site_url),
+        league_request_spacing_seconds=0,
+        live_read_interval_seconds=read_interval_seconds,
+        backfill_interval_seconds=BACKFILL_INTERVAL_SECONDS,
+    )
+
+
+async def run_first_import(runtime: Runtime, settings: LeagueSettings, league: League) -> None:
+    """Import the site's seasons, which need not be the calendar's, and read today's games."""
+    replayed_seasons = {game.scheduled.year for game in league.replayed_games}
+    async with open_league_reader(settings, runtime.database, runtime.clock) as reader:
+        for season in {league.year - 1, league.year, *replayed_seasons}:
+            await reader.import_season(season)
+        await read_due_games(reader)
+        await read_live_games(reader)
+
+
+def add_control_middleware(site: FastAPI, runtime: Runtime) -> None:
+    """A control can restart a final or move a start time, which no planned read would notice."""
+    featured = site.state.league.featured
+    is_controlled = col(Game.id).in_([featured.live_game_id, featured.upcoming_game_id])
+
+    @site.middleware("http")
+    async def mark_controlled_games_due(
+        request: Request, call_next: Callable[[Request], Awaitable[Response]]
+    ) -> Response:
+        response = await call_next(request)
+        if request.method == "POST" and request.url.path.startswith("/controls"):
+            async with runtime.database.begin() as session:
+                now = runtime.clock.now()
+                await session.exec(update(Game).where(is_controlled).values(next_read_at=now))
+        return response

@@ -1,0 +1,61 @@
+"""Operator commands that import seasons and theme days."""
+
+import asyncio
+import io
+from contextlib import aclosing
+from functools import partial
+from pathlib import Path
+from typing import Annotated
+
+import typer
+from sqlalchemy.exc import OperationalError
+
+from homestand.core.clock import SystemClock
+from homestand.core.commands import run_transaction
+from homestand.core.database import Database
+from homestand.core.settings import load_settings
+from homestand.games.models import FIRST_SEASON
+from homestand.games.reader import open_league_reader
+from homestand.games.settings import LeagueSettings
+from homestand.games.theme_day_csv import import_theme_day_csv
+from homestand.league.errors import LeagueError
+
+commands = typer.Typer()
+
+
+@commands.command()
+def import_season(year: Annotated[int, typer.Argument(min=FIRST_SEASON, max=9999)]) -> None:
+    """Import a season's schedule and results. The worker then backfills each game's details."""
+    try:
+        game_count = asyncio.run(_import_season(load_settings(LeagueSettings), year))
+    except LeagueError as error:
+        raise SystemExit(f"Cannot read the schedule of {year}: {error}") from None
+    except OperationalError as error:
+        raise SystemExit(f"Cannot use the database at DATABASE_URL: {error.orig}") from None
+    if game_count == 0:
+        raise SystemExit(f"The league lists no games for {year}.")
+    typer.echo(f"Imported {game_count} games of {year}.")
+
+
+@commands.command()
+def import_theme_days(
+    path: Annotated[Path, typer.Argument(metavar="FILE", exists=True, dir_okay=False)],
+) -> None:
+    """Import theme days from a UTF-8 CSV file: all rows, or none if one is invalid.
+
+    The columns are date, team, title and, for a range of dates, end_date.
+    """
+    try:
+        lines = io.StringIO(path.read_text(encoding="utf-8-sig"))
+    except UnicodeDecodeError:
+        raise SystemExit(f'{path} is not UTF-8. In Excel, save it as "CSV UTF-8".') from None
+    date_count = run_transaction(partial(import_theme_day_csv, lines=lines))
+    typer.echo(f"Imported {date_count} theme days.")
+
+
+async def _import_season(settings: LeagueSettings, year: int) -> int:
+    async with (
+        aclosing(Database(settings.database_url)) as database,
+        open_league_reader(settings, database, SystemClock()) as reader,
+    ):
+        return await reader.import_season(year)

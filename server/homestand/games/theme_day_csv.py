@@ -1,0 +1,121 @@
+"""Imports theme days from CSV with the columns `date`, `team`, `title` and optional `end_date`."""
+
+import csv
+import re
+import unicodedata
+from collections.abc import Iterable, Iterator
+from datetime import date
+
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from homestand.core.errors import ApiError, ErrorCode
+from homestand.games.models import ThemeDay
+from homestand.games.teams import find_team_id
+from homestand.games.theme_days import (
+    build_theme_days,
+    load_home_dates,
+    require_home_games,
+    store_theme_days,
+)
+
+HEADINGS_BY_COLUMN = {
+    "date": ("date", "startdate", "日期", "開始日期"),
+    "end_date": ("enddate", "結束日期"),
+    "team": ("team", "club", "hometeam", "球隊", "主隊"),
+    "title": ("title", "theme", "themeday", "主題", "主題日", "名稱"),
+}
+REQUIRED_COLUMNS = ("date", "team", "title")
+# Matches 2026-09-12, 2026/9/12 and 2026年9月12日, with or without a weekday in parentheses.
+DATE_PATTERN = re.compile(r"(\d{4})[-/.年](\d{1,2})[-/.月](\d{1,2})日?(?:\(\w+\))?")
+RANGE_SEPARATOR_PATTERN = re.compile(r"[~〜–—至]|to|-(?=\d{4})")
+
+
+async def import_theme_day_csv(session: AsyncSession, *, lines: Iterable[str]) -> int:
+    """Store all rows and return the number of dates, or raise one error that lists each bad row."""
+    home_dates = await load_home_dates(session, first_date=date.min)
+    theme_days: dict[tuple[date, str], ThemeDay] = {}
+    errors = []
+    for row_number, row in _read_rows(lines):
+        try:
+            row_theme_days = _parse_row(row)
+            require_home_games(row_theme_days, home_dates)
+            for theme_day in row_theme_days:
+                first = theme_days.setdefault((theme_day.date, theme_day.team_id), theme_day)
+                if first.title != theme_day.title:
+                    raise ValueError(f"an earlier row gives {first.date} the title {first.title!r}")
+        except (ApiError, ValueError) as error:
+            errors.append(f"row {row_number}: {error}")
+    if errors:
+        raise _build_file_error(*errors)
+    if not theme_days:
+        raise _build_file_error("the file has no rows below the header")
+    await store_theme_days(session, theme_days=list(theme_days.values()))
+    return len(theme_days)
+
+
+def _build_file_error(*causes: str) -> ApiError:
+    return ApiError(ErrorCode.INVALID_REQUEST, "\n  ".join(["Nothing was imported:", *causes]))
+
+
+def _read_rows(lines: Iterable[str]) -> Iterator[tuple[int, dict[str, str]]]:
+    """Yield each row's number in the spreadsheet and its cells by column. Skip blank rows."""
+    reader = csv.reader(lines, skipinitialspace=True, strict=True)
+    try:
+        rows = [[" ".join(cell.split()) for cell in cells] for cells in reader]
+    except csv.Error as error:
+        raise _build_file_error(f"line {reader.line_num}: invalid CSV: {error}") from error
+    numbered_rows = ((number, cells) for number, cells in enumerate(rows, start=1) if any(cells))
+    _, headings = next(numbered_rows, (0, []))
+    columns = _parse_header(headings)
+    for row_number, cells in numbered_rows:
+        if any(cells[len(columns) :]):
+            raise _build_file_error(
+                f"row {row_number}: more cells than the header; quote a cell that has a comma"
+            )
+        yield row_number, dict(zip(columns, cells, strict=False))
+
+
+def _parse_header(headings: list[str]) -> list[str]:
+    columns = [_find_column(heading) for heading in headings]
+    for column in HEADINGS_BY_COLUMN:
+        if columns.count(column) > 1:
+            raise _build_file_error(f"the header {headings} has more than one {column} column")
+        if column in REQUIRED_COLUMNS and column not in columns:
+            raise _build_file_error(
+                f"the header {headings} has no {column} column; "
+                f"expected comma-separated {','.join(REQUIRED_COLUMNS)}"
+            )
+    return columns
+
+
+def _find_column(heading: str) -> str:
+    """Return an empty string for a column that is not imported."""
+    name = "".join(filter(str.isalnum, unicodedata.normalize("NFKC", heading).casefold()))
+    return next((column for column, names in HEADINGS_BY_COLUMN.items() if name in names), "")
+
+
+def _parse_row(row: dict[str, str]) -> list[ThemeDay]:
+    if empty_column := next((column for column in REQUIRED_COLUMNS if not row.get(column)), None):
+        raise ValueError(f"{empty_column} is empty")
+    team_id = find_team_id(row["team"])
+    if team_id is None:
+        raise ValueError(f"team {row['team']!r} is not the code or name of a club")
+    dates = [*_parse_dates(row["date"]), *_parse_dates(row.get("end_date", ""))]
+    if len(dates) > 2:
+        raise ValueError(f"expected one date or a range, got {len(dates)} dates")
+    return build_theme_days(team_id, dates[0], dates[-1], row["title"])
+
+
+def _parse_dates(cell: str) -> list[date]:
+    text = unicodedata.normalize("NFKC", cell).replace(" ", "")
+    return [_parse_date(part) for part in RANGE_SEPARATOR_PATTERN.split(text)] if text else []
+
+
+def _parse_date(text: str) -> date:
+    match = DATE_PATTERN.fullmatch(text)
+    if match is None:
+        raise ValueError(f"date {text!r} must be year, month and day, as in 2026-09-12")
+    try:
+        return date(*map(int, match.groups()))
+    except ValueError:
+        raise ValueError(f"date {text!r} does not exist") from None
