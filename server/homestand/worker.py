@@ -4,7 +4,6 @@ import asyncio
 from collections.abc import AsyncIterator
 from contextlib import aclosing, asynccontextmanager
 from dataclasses import dataclass
-from datetime import timedelta
 from functools import partial
 
 import httpx
@@ -14,7 +13,6 @@ from homestand.core.clock import Clock, SystemClock
 from homestand.core.database import Database
 from homestand.core.jobs import JobScheduler
 from homestand.core.log_config import configure_logging
-from homestand.core.rate_limits import delete_expired_counters
 from homestand.core.settings import load_settings
 from homestand.core.signals import run_until_stop_signal
 from homestand.core.worker_lock import run_with_worker_lock
@@ -22,8 +20,6 @@ from homestand.games.jobs import schedule_game_jobs
 from homestand.games.reader import LeagueReader, open_league_reader
 from homestand.games.settings import LeagueSettings
 from homestand.health.service import HEARTBEAT_INTERVAL, record_heartbeat
-
-CLEANUP_INTERVAL = timedelta(hours=1)
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -54,7 +50,6 @@ async def _run_jobs(
 ) -> AsyncIterator[None]:
     scheduler = JobScheduler(database, adapters.clock)
     scheduler.add_transaction_job(record_heartbeat, interval=HEARTBEAT_INTERVAL)
-    scheduler.add_transaction_job(delete_expired_counters, interval=CLEANUP_INTERVAL)
     schedule_game_jobs(scheduler, reader, settings)
     schedule_account_jobs(scheduler)
     async with scheduler.run_in_background():

@@ -1,9 +1,12 @@
 """Sample data. Every start runs each seed after the first league import, so each is idempotent."""
 
+from dev.seeds.theme_days import seed_theme_days
 from homestand.core.jobs import TransactionJob
 from homestand.core.runtime import Runtime
 
-SEEDS: list[TransactionJob] = []
+SEEDS: list[TransactionJob] = [
+    seed_theme_days,
+]
 
 
 async def seed_database(runtime: Runtime) -> None:

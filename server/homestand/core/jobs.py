@@ -1,6 +1,8 @@
 """Scheduling of the worker's periodic jobs."""
 
-from collections.abc import Awaitable, Callable
+import asyncio
+from collections.abc import AsyncIterator, Awaitable, Callable
+from contextlib import asynccontextmanager, suppress
 from datetime import UTC, datetime, timedelta
 from typing import Protocol
 
@@ -12,8 +14,6 @@ from homestand.core.database import Database
 
 
 class TransactionJob(Protocol):
-    __name__: str
-
     async def __call__(self, session: AsyncSession, *, now: datetime) -> object: ...
 
 
@@ -25,11 +25,19 @@ class JobScheduler:
         self.clock = clock
         # Without a grace time, APScheduler skips a run that starts more than a second late.
         self._scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
+        self._running_tasks: set[asyncio.Future[object]] = set()
 
     def add_job(self, job: Callable[[], Awaitable[object]], *, interval: timedelta) -> None:
-        """`job` must be a coroutine function or a `partial` of one: a lambda is never awaited."""
+        async def run_job() -> None:
+            task = asyncio.ensure_future(job())
+            self._running_tasks.add(task)
+            task.add_done_callback(self._running_tasks.discard)
+            # APScheduler would log the cancellation at shutdown as a failure.
+            with suppress(asyncio.CancelledError):
+                await task
+
         self._scheduler.add_job(
-            job, "interval", seconds=interval.total_seconds(), next_run_time=datetime.now(UTC)
+            run_job, "interval", seconds=interval.total_seconds(), next_run_time=datetime.now(UTC)
         )
 
     def add_transaction_job(self, job: TransactionJob, *, interval: timedelta) -> None:
@@ -39,11 +47,14 @@ class JobScheduler:
             async with self.database.begin() as session:
                 await job(session, now=self.clock.now())
 
-        run_in_transaction.__qualname__ = job.__name__
         self.add_job(run_in_transaction, interval=interval)
 
-    def start(self) -> None:
+    @asynccontextmanager
+    async def run_in_background(self) -> AsyncIterator[None]:
+        """On exit, cancel the running jobs and wait until they have rolled back."""
         self._scheduler.start()
-
-    def shutdown(self) -> None:
-        self._scheduler.shutdown()
+        try:
+            yield
+        finally:
+            self._scheduler.shutdown()
+            await asyncio.gather(*self._running_tasks, return_exceptions=True)

@@ -25,7 +25,9 @@ CURRENT_SCHEDULE_INTERVAL = timedelta(minutes=10)
 ADJACENT_SCHEDULE_INTERVAL = timedelta(hours=6)
 
 
-def schedule_game_jobs(scheduler: JobScheduler, reader: LeagueReader, settings: LeagueSettings) -> None:
+def schedule_game_jobs(
+    scheduler: JobScheduler, reader: LeagueReader, settings: LeagueSettings
+) -> None:
     live_interval = timedelta(seconds=settings.live_read_interval_seconds)
     for job, interval in (
         (read_live_games, live_interval),

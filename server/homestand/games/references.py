@@ -55,7 +55,9 @@ async def _upsert_changed_rows(
     values = {row.id: row.model_dump() for row in rows}
     stored_rows = await session.exec(select(model).where(col(model.id).in_(values)))
     stored_values = {row.id: row.model_dump() for row in stored_rows}
-    changed_values = [values[key] for key in sorted(values) if values[key] != stored_values.get(key)]
+    changed_values = [
+        values[key] for key in sorted(values) if values[key] != stored_values.get(key)
+    ]
     if changed_values:
         statement = insert(model).values(changed_values)
         await session.exec(

@@ -62,7 +62,9 @@ def _build_replacement(report: GameReport, stored: StoredReport | None) -> Store
         report = add_tracking(report, stored.tracking)
     events = tuple(replace(event, tracking=None) for event in report.events)
     return StoredReport(
-        game_id=str(report.header.id), report=replace(report, events=events), tracking=get_tracking(report)
+        game_id=str(report.header.id),
+        report=replace(report, events=events),
+        tracking=get_tracking(report),
     )
 
 

@@ -585,10 +585,6 @@ def upgrade() -> None:
             ["game_id"],
             ["games.id"],
         ),
-        sa.ForeignKeyConstraint(
-            ["player_id"],
-            ["players.id"],
-        ),
         sa.PrimaryKeyConstraint("game_id", "player_id"),
     )
     op.create_index(
