@@ -1,0 +1,103 @@
+export const pro = {
+  name: "Homestand Pro",
+  reasons: {
+    general: "Get more out of every game.",
+    diary_entries: "You've filled all 20 free diary entries.",
+    diary_photos: "The free plan has photos on 3 entries.",
+    messages: "You've sent today's 30 free messages.",
+    swap: "Posting and commenting in Swap need Pro.",
+    pitch_data: "Pitch data needs Pro.",
+    export: "Exporting your diary needs Pro.",
+    ads: "Follow the games without ads.",
+  },
+  benefits: {
+    diary: "Unlimited diary, photos on every entry",
+    pitchData: "Pitch location, velocity and spin",
+    community: "Unlimited chat, and posting in Swap",
+    export: "Export your diary to CSV",
+    noAds: "No ads",
+  },
+  plans: {
+    pro_yearly: {
+      name: "Yearly",
+      fullName: "Pro yearly",
+      period: "per year",
+      price: "{{amount}} a year",
+    },
+    pro_monthly: {
+      name: "Monthly",
+      fullName: "Pro monthly",
+      period: "per month",
+      price: "{{amount}} a month",
+    },
+  },
+  trialTag: "{{dayCount}}-day free trial",
+  saving: "Save {{percent}}%",
+  startTrial: "Start free trial",
+  subscribe: "Subscribe",
+  signInToSubscribe: "Sign in to subscribe",
+  trialTerms: "{{dayCount}} days free, then {{price}}. Renews automatically until you cancel.",
+  renewalTerms: "{{price}}. Renews automatically until you cancel.",
+  legal: { terms: "Terms", privacy: "Privacy" },
+  pricesFailed: "Couldn't get the prices from the App Store.",
+  pricesOffline: "You're offline. The prices will load when you're back online.",
+  unavailable: {
+    title: "Subscribing isn't available on this phone",
+    message: "Subscribed on an iPhone? Sign in with the same account and Pro works here too.",
+  },
+  outcomes: {
+    pending: "Your purchase is waiting for approval. Pro starts as soon as it's approved.",
+    cancelled: "Purchase cancelled. You weren't charged.",
+    refused:
+      "The App Store couldn't complete the purchase. Check your payment method and try again.",
+    unconfirmed: "Your purchase is safe, but we can't reach Homestand. Pro starts once we can.",
+    noSubscription: "No active subscription was found to restore.",
+    storeUnreachable: "Can't reach the App Store. Try again in a moment.",
+  },
+  success: {
+    title: "You're Pro",
+    message: "Everything is unlocked. Enjoy the game!",
+    continue: "Continue",
+  },
+  restore: "Restore",
+  restorePurchases: "Restore purchases",
+  restored: "Your Pro subscription is restored.",
+  upgrade: "Upgrade",
+  resubscribe: "Renew",
+  manage: "Manage subscription",
+  manageHint: "Change or cancel your plan in the App Store, on the iPhone you subscribed with.",
+  phases: {
+    trial: {
+      tag: "Free trial",
+      summary: "Trial ends {{date}}",
+      dateLabel: "Trial ends",
+      explanation:
+        "Your paid plan starts when the trial ends, unless you cancel at least a day before.",
+    },
+    renewing: {
+      tag: "Active",
+      summary: "Renews {{date}}",
+      dateLabel: "Renews",
+      explanation: "Your plan renews automatically, unless you cancel at least a day before.",
+    },
+    cancelled: {
+      tag: "Cancelled",
+      summary: "Ends {{date}}",
+      dateLabel: "Pro until",
+      explanation: "You won't be charged again. Your diary and photos stay when Pro ends.",
+    },
+    paymentFailed: {
+      tag: "Payment problem",
+      summary: "Fix payment by {{date}}",
+      dateLabel: "Pro until",
+      explanation:
+        "The App Store couldn't renew your plan. Update your payment method to keep Pro.",
+    },
+    ended: {
+      tag: "Ended",
+      summary: "Ended {{date}}",
+      dateLabel: "Ended",
+      explanation: "Your diary and photos are still here, and you can still edit them.",
+    },
+  },
+};
