@@ -1,10 +1,12 @@
 import type { Adapters } from "@/adapters/adapters";
+import { fakeBilling } from "./fakes/billing";
 import { fakePhotoPicker } from "./fakes/photoPicker";
 import { fakePhotoStorage } from "./fakes/photoStorage";
 import { fakeSystemSettings } from "./fakes/systemSettings";
 import { fakeTokenStorage } from "./fakes/tokenStorage";
 
 export const fakeAdapters: Adapters = {
+  billing: fakeBilling,
   photoPicker: fakePhotoPicker,
   photoStorage: fakePhotoStorage,
   systemSettings: fakeSystemSettings,

@@ -1,4 +1,5 @@
 import { createContext } from "react";
+import type { Billing } from "./billing";
 import type { PhotoPicker } from "./photoPicker";
 import type { PhotoStorage } from "./photoStorage";
 import type { SystemSettings } from "./systemSettings";
@@ -6,6 +7,7 @@ import type { TokenStorage } from "./tokenStorage";
 
 /** The phone's capabilities. Each entry point passes its implementations to `App`. */
 export type Adapters = {
+  billing: Billing;
   photoPicker: PhotoPicker;
   photoStorage: PhotoStorage;
   systemSettings: SystemSettings;

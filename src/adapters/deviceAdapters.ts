@@ -1,10 +1,12 @@
 import type { Adapters } from "./adapters";
+import { deviceBilling } from "./device/billing";
 import { devicePhotoPicker } from "./device/photoPicker";
 import { devicePhotoStorage } from "./device/photoStorage";
 import { deviceSystemSettings } from "./device/systemSettings";
 import { deviceTokenStorage } from "./device/tokenStorage";
 
 export const deviceAdapters: Adapters = {
+  billing: deviceBilling,
   photoPicker: devicePhotoPicker,
   photoStorage: devicePhotoStorage,
   systemSettings: deviceSystemSettings,

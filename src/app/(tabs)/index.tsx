@@ -1,5 +1,6 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
+import { AdBanner } from "@/components/ads/AdBanner";
 import {
   TodayGameLists,
   TodayHeadline,
@@ -38,6 +39,7 @@ export default function TodayScreen() {
             </>
           )}
         </QueryState>
+        <AdBanner />
       </ScrollContent>
     </Screen>
   );

@@ -6,6 +6,8 @@ import { AccountActions } from "@/components/account/AccountActions";
 import { AccountHeader } from "@/components/account/AccountHeader";
 import { FavoriteTeamRow } from "@/components/account/FavoriteTeamRow";
 import { LanguageRow } from "@/components/account/LanguageRow";
+import { RestorePurchasesRow } from "@/components/pro/RestorePurchasesRow";
+import { SubscriptionRow } from "@/components/pro/SubscriptionRow";
 import { AppText } from "@/components/ui/AppText";
 import { ListGroup } from "@/components/ui/ListGroup";
 import { ListRow } from "@/components/ui/ListRow";
@@ -20,6 +22,10 @@ export default function AccountScreen() {
       <StackHeader title={t("common.account")} />
       <ScrollContent>
         <AccountHeader />
+        <ListGroup>
+          <SubscriptionRow />
+          <RestorePurchasesRow />
+        </ListGroup>
         <ListGroup>
           <FavoriteTeamRow />
           <LanguageRow />

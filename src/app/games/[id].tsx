@@ -5,6 +5,7 @@ import { GameFallback } from "@/components/games/GameFallback";
 import { GameTabs } from "@/components/games/GameTabs";
 import { LineupsTab } from "@/components/games/LineupsTab";
 import { LiveTab } from "@/components/games/LiveTab";
+import { PitchDataTab } from "@/components/pitchData/PitchDataTab";
 import { useGamePolling } from "@/hooks/useGamePolling";
 import { useGame } from "@/hooks/useGames";
 
@@ -24,6 +25,7 @@ export default function GameScreen() {
         { key: "live", title: t("games.tabs.live"), component: LiveTab },
         { key: "lineups", title: t("games.tabs.lineups"), component: LineupsTab },
         { key: "boxScore", title: t("games.tabs.boxScore"), component: BoxScoreTab },
+        { key: "pitchData", title: t("pitchData.tab"), component: PitchDataTab },
       ]}
     />
   );

@@ -1,11 +1,13 @@
 import { useAccountEffects } from "@/hooks/useAccountEffects";
 import { useDiarySync } from "@/hooks/useDiarySync";
+import { useEntitlementSync } from "@/hooks/useEntitlementSync";
 import { useSocketConnection } from "@/hooks/useSocket";
 
 /** Runs the effects that last as long as the app, without re-rendering the navigator. */
 export function AppEffects() {
   useAccountEffects();
   useDiarySync();
+  useEntitlementSync();
   useSocketConnection();
   return null;
 }

@@ -1,6 +1,9 @@
 export { account } from "./account";
+export { ads } from "./ads";
 export { common } from "./common";
 export { errors } from "./errors";
 export { games } from "./games";
+export { pitchData } from "./pitchData";
 export { plays } from "./plays";
+export { pro } from "./pro";
 export { signIn } from "./signIn";
