@@ -33,6 +33,9 @@ class ErrorCode(StrEnum):
     MODERATOR_REQUIRED = "moderator_required", 403
     SUSPENDED = "suspended", 403
 
+    # Games
+    NO_HOME_GAME = "no_home_game", 422
+
     # Accounts
     EMAIL_REJECTED = "email_rejected", 422
     MAIL_UNAVAILABLE = "mail_unavailable", 503

@@ -92,3 +92,8 @@ async def update_game(database, game_id=GAME_ID, **values):
     """Change columns directly, without the effects of a game update."""
     async with database.begin() as session:
         (await session.get_one(Game, game_id)).sqlmodel_update(values)
+
+
+async def load_game(database, game_id=GAME_ID):
+    async with database.begin() as session:
+        return await session.get_one(Game, game_id)

@@ -16,6 +16,8 @@ export const errors = {
   moderator_required: "Only moderators can do this.",
   suspended: "Your account is suspended, so you can only read for now.",
 
+  no_home_game: "That club has no home game on {{date}}.",
+
   invalid_image: "That file isn't a photo we can read. Choose another one.",
   image_too_large: "That photo is over 50 megapixels. Choose a smaller one.",
   photo_not_found: "A photo is no longer available. Add it again.",

@@ -17,6 +17,8 @@ export const errors: Translation<typeof en> = {
   moderator_required: "只有管理員可以使用這個功能。",
   suspended: "你的帳號停權中，暫時只能瀏覽。",
 
+  no_home_game: "這支球隊在 {{date}} 沒有主場比賽。",
+
   invalid_image: "無法讀取這張照片，請換一張試試。",
   image_too_large: "照片超過 5,000 萬畫素，請選小一點的照片。",
   photo_not_found: "有照片已經失效，請重新加入。",
