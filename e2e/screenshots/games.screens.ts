@@ -1,0 +1,122 @@
+import type { Page } from "@playwright/test";
+import { API_URL } from "../support/addresses";
+import { openApp } from "../support/app";
+import { controlLeague, getLeagueState } from "../support/league";
+import { captureScreen, test } from "./capture";
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+/** Changes a real response, for a state that the simulated league is not in. */
+async function overrideResponse(page: Page, path: string, getOverrides) {
+  await page.route(`${API_URL}${path}`, async (route) => {
+    const response = await route.fetch({
+      headers: { ...route.request().headers(), "if-none-match": "" },
+    });
+    const body = await response.json();
+    await route.fulfill({ response, json: { ...body, ...getOverrides(body) } });
+  });
+}
+
+async function captureLoadedScreen(page: Page, name: string) {
+  await page.getByRole("tab").first().waitFor();
+  await page.getByRole("progressbar").first().waitFor({ state: "hidden" });
+  await captureScreen(page, name);
+}
+
+async function scrollContent(page: Page, distance: number) {
+  await page.mouse.move(8, 500);
+  await page.mouse.wheel(0, distance);
+}
+
+test.beforeAll(() => controlLeague("restart-game"));
+test.afterEach(({ page }) => page.unrouteAll({ behavior: "ignoreErrors" }));
+
+test("today", async ({ page }) => {
+  await openApp(page);
+  await captureLoadedScreen(page, "today");
+});
+
+test("today before the first pitch", async ({ page }) => {
+  await overrideResponse(page, "/games/today", ({ games }) => ({
+    games: games
+      .filter(({ status }) => status !== "final")
+      .map((game) => ({ ...game, status: "scheduled" })),
+    yesterday_games: games.filter(({ status }) => status === "final"),
+  }));
+  await openApp(page);
+  await captureLoadedScreen(page, "today-pregame");
+});
+
+test("today without games, offline", async ({ page }) => {
+  const date = new Date(Date.now() + 78 * DAY_MS).toISOString().slice(0, 10);
+  const upcoming = { status: "scheduled", date, start_time: `${date}T17:05:00+08:00` };
+  await overrideResponse(page, "/games/today", ({ games }) => ({
+    games: [],
+    next_game_date: date,
+    next_games: games.map((game) => ({ ...game, ...upcoming })),
+  }));
+  await openApp(page);
+  await captureLoadedScreen(page, "today-no-games");
+  await page.context().setOffline(true);
+  await captureScreen(page, "today-offline");
+});
+
+test("today in the off-season", async ({ page }) => {
+  await overrideResponse(page, "/games/today", () => ({ games: [], next_game_date: null }));
+  await openApp(page);
+  await captureLoadedScreen(page, "today-off-season");
+});
+
+test("today loading, then failing", async ({ page, t }) => {
+  await page.route(`${API_URL}/games/today`, () => {});
+  await openApp(page);
+  await page.getByRole("progressbar").first().waitFor();
+  await captureScreen(page, "today-loading");
+
+  await page.route(`${API_URL}/games/today`, (route) => route.abort());
+  await page.reload();
+  await page.getByRole("button", { name: t("common.retry") }).waitFor();
+  await captureScreen(page, "today-error");
+});
+
+test("live game", async ({ page, t }) => {
+  await openApp(page, `/games/${(await getLeagueState()).live_game_id}`);
+  await captureLoadedScreen(page, "game-live");
+  await page.getByRole("button", { expanded: false }).first().click();
+  await scrollContent(page, 300);
+  await captureScreen(page, "game-live-log");
+  await page.getByRole("tab", { name: t("games.tabs.lineups") }).click();
+  await captureLoadedScreen(page, "game-lineups");
+});
+
+test("upcoming game", async ({ page, t }) => {
+  await openApp(page, `/games/${(await getLeagueState()).upcoming_game_id}`);
+  await captureLoadedScreen(page, "game-upcoming");
+  await page.getByRole("tab", { name: t("games.tabs.lineups") }).click();
+  await captureScreen(page, "game-lineups-unannounced");
+});
+
+test("final game in extra innings", async ({ page, t }) => {
+  await openApp(page, `/games/${(await getLeagueState()).extra_inning_game_id}`);
+  await page.getByRole("button", { name: t("games.log.scoringPlays") }).click();
+  await captureScreen(page, "game-final");
+  await page.getByRole("tab", { name: t("games.tabs.boxScore") }).click();
+  await captureLoadedScreen(page, "game-box-score");
+  await scrollContent(page, 2000);
+  await captureScreen(page, "game-box-score-pitching");
+});
+
+for (const [name, overrides] of Object.entries({
+  delayed: { is_delayed: true },
+  suspended: { status: "suspended" },
+  postponed: { status: "postponed" },
+  cancelled: { status: "cancelled" },
+  "high-score": { away_score: 12, home_score: 10, kind: "C", number: 4 },
+})) {
+  test(`${name} game`, async ({ page }) => {
+    const path = `/games/${(await getLeagueState()).live_game_id}`;
+    await overrideResponse(page, path, () => overrides);
+    await openApp(page, path);
+    await captureLoadedScreen(page, `game-${name}`);
+  });
+}
