@@ -14,7 +14,10 @@ from homestand.accounts.mail import (
 )
 
 MAIL = Mail(
-    sender_name="看台日和", recipient="an@example.com", subject="482917 是驗證碼", body="請輸入 482917"
+    sender_name="看台日和",
+    recipient="an@example.com",
+    subject="482917 是驗證碼",
+    body="請輸入 482917",
 )
 
 
