@@ -16,6 +16,14 @@ export const errors = {
   moderator_required: "Only moderators can do this.",
   suspended: "Your account is suspended, so you can only read for now.",
 
+  email_rejected: "That address can't receive mail. Check it for typos.",
+  mail_unavailable: "We can't send email right now. Try again in a few minutes.",
+  code_incorrect: "That code isn't right.",
+  code_expired: "That code has expired. Send a new one.",
+  code_attempts_exhausted: "No tries left for this code. Send a new one.",
+  session_expired: "Your sign-in has expired. Sign in again to continue.",
+  display_name_rejected: "That name breaks the community rules. Try another.",
+
   no_home_game: "That club has no home game on {{date}}.",
 
   invalid_image: "That file isn't a photo we can read. Choose another one.",

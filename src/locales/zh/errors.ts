@@ -17,6 +17,14 @@ export const errors: Translation<typeof en> = {
   moderator_required: "只有管理員可以使用這個功能。",
   suspended: "你的帳號停權中，暫時只能瀏覽。",
 
+  email_rejected: "這個信箱收不到信，請檢查有沒有打錯。",
+  mail_unavailable: "目前無法寄信，請過幾分鐘再試。",
+  code_incorrect: "驗證碼不正確。",
+  code_expired: "驗證碼已失效，請重新寄送。",
+  code_attempts_exhausted: "這組驗證碼錯太多次了，請重新寄送。",
+  session_expired: "登入已過期，請重新登入。",
+  display_name_rejected: "這個暱稱違反社群守則，請換一個。",
+
   no_home_game: "這支球隊在 {{date}} 沒有主場比賽。",
 
   invalid_image: "無法讀取這張照片，請換一張試試。",
