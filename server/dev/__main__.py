@@ -29,6 +29,7 @@ async def run_services(
     runtime = app.state.runtime
     worker_adapters = WorkerAdapters(
         clock=runtime.clock,
+        storage=app.state.adapters.storage,
     )
     add_control_middleware(site, runtime)
     async with serve_in_background(site, port=port + 1) as site_url:

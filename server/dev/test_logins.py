@@ -1,8 +1,11 @@
 """The accounts that the dev panel and the end-to-end tests sign in to without a code."""
 
+from dev.diary_personas import seed_full_diary_fan, seed_season_fan
 from dev.personas import Persona, seed_fan
 
 PERSONAS: dict[str, Persona] = {
     "new-fan": Persona("New fan"),
     "fan": Persona("Dragons fan", seed_fan),
+    "season": Persona("Pro fan with a full diary", seed_season_fan),
+    "full-diary": Persona("Free fan with 20 entries", seed_full_diary_fan),
 }

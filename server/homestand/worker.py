@@ -20,6 +20,8 @@ from homestand.games.jobs import schedule_game_jobs
 from homestand.games.reader import LeagueReader, open_league_reader
 from homestand.games.settings import LeagueSettings
 from homestand.health.service import HEARTBEAT_INTERVAL, record_heartbeat
+from homestand.media.jobs import schedule_media_jobs
+from homestand.media.storage import ObjectStorage, S3Settings, S3Storage
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -27,10 +29,11 @@ class WorkerAdapters:
     """The worker's connections to the outside. Without a transport, httpx uses the network."""
 
     clock: Clock
+    storage: ObjectStorage
     league_transport: httpx.AsyncBaseTransport | None = None
 
 
-class ProductionWorkerSettings(LeagueSettings):
+class ProductionWorkerSettings(LeagueSettings, S3Settings):
     """The worker's settings together with those of its production adapters."""
 
 
@@ -52,6 +55,7 @@ async def _run_jobs(
     scheduler.add_transaction_job(record_heartbeat, interval=HEARTBEAT_INTERVAL)
     schedule_game_jobs(scheduler, reader, settings)
     schedule_account_jobs(scheduler)
+    schedule_media_jobs(scheduler, adapters.storage)
     async with scheduler.run_in_background():
         yield
 
@@ -62,5 +66,6 @@ def run_production_worker() -> None:
     settings = load_settings(ProductionWorkerSettings)
     adapters = WorkerAdapters(
         clock=SystemClock(),
+        storage=S3Storage(settings),
     )
     asyncio.run(run_until_stop_signal(run_worker(settings, adapters)))

@@ -1,4 +1,6 @@
-from sqlalchemy import text
+from contextlib import contextmanager
+
+from sqlalchemy import Engine, event, text
 from sqlmodel import select
 
 
@@ -13,6 +15,21 @@ async def insert_rows(database, *rows):
 async def select_rows(database, model):
     async with database.begin() as session:
         return list(await session.exec(select(model)))
+
+
+@contextmanager
+def record_statements():
+    """Yield a list that collects the SQL of every engine. An `executemany` counts once."""
+    statements = []
+
+    def record_statement(_connection, _cursor, statement, *_arguments):
+        statements.append(statement)
+
+    event.listen(Engine, "before_cursor_execute", record_statement)
+    try:
+        yield statements
+    finally:
+        event.remove(Engine, "before_cursor_execute", record_statement)
 
 
 async def disconnect_listeners(database):
