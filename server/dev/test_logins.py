@@ -2,10 +2,13 @@
 
 from dev.diary_personas import seed_full_diary_fan, seed_season_fan
 from dev.personas import Persona, seed_fan
+from dev.pro_personas import seed_lapsed_fan, seed_pro_fan
 
 PERSONAS: dict[str, Persona] = {
     "new-fan": Persona("New fan"),
     "fan": Persona("Dragons fan", seed_fan),
     "season": Persona("Pro fan with a full diary", seed_season_fan),
     "full-diary": Persona("Free fan with 20 entries", seed_full_diary_fan),
+    "pro": Persona("Pro fan with 3 entries", seed_pro_fan),
+    "lapsed": Persona("Lapsed Pro fan with 25 entries", seed_lapsed_fan),
 }
