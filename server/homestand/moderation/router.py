@@ -6,10 +6,20 @@ from fastapi import APIRouter, status
 
 from homestand.accounts.dependencies import CurrentUser
 from homestand.core.dependencies import CurrentTime, Session
-from homestand.moderation import blocks
+from homestand.moderation import blocks, reports
 from homestand.moderation.authors import Author
+from homestand.moderation.moderator_router import router as moderator_router
+from homestand.moderation.schemas import ReportRequest
 
 router = APIRouter(tags=["moderation"])
+router.include_router(moderator_router)
+
+
+@router.post("/reports", status_code=status.HTTP_204_NO_CONTENT)
+async def create_report(
+    request: ReportRequest, user: CurrentUser, session: Session, now: CurrentTime
+) -> None:
+    await reports.create_report(session, reporter=user, request=request, now=now)
 
 
 @router.get("/blocks")

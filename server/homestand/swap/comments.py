@@ -9,7 +9,7 @@ from homestand.core.errors import ApiError, ErrorCode
 from homestand.core.schemas import Page
 from homestand.moderation.authors import Author, build_author, load_authors
 from homestand.moderation.content import classify_text
-from homestand.moderation.pagination import load_page
+from homestand.core.pagination import load_page
 from homestand.moderation.visibility import build_visibility_condition
 from homestand.moderation.write_guard import authorize_community_write, reject_suspended_user
 from homestand.swap.models import ListingStatus, SwapComment
@@ -26,7 +26,7 @@ async def list_comments(
         SwapComment.listing_id == listing_id,
         build_visibility_condition(SwapComment, viewer_id=viewer_id),
     )
-    comments, next_cursor = await load_page(session, statement, table=SwapComment, cursor=cursor)
+    comments, next_cursor = await load_page(session, statement, cursor=cursor)
     authors = await load_authors(session, user_ids={row.user_id for row in comments}, now=now)
     items = [
         _build_response(comment, authors[comment.user_id])

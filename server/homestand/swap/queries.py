@@ -13,7 +13,7 @@ from homestand.core.schemas import Page
 from homestand.media.service import sign_photos
 from homestand.media.storage import ObjectStorage
 from homestand.moderation.authors import load_authors
-from homestand.moderation.pagination import load_page
+from homestand.core.pagination import load_page
 from homestand.moderation.visibility import build_visibility_condition
 from homestand.swap.models import ListingStatus, SwapComment, SwapListing
 from homestand.swap.schemas import ListingFilter, ListingResponse
@@ -35,7 +35,7 @@ async def list_listings(
         statement = statement.where(SwapListing.status == ListingStatus.OPEN)
     if listing_filter is ListingFilter.OWN:
         statement = statement.where(SwapListing.user_id == viewer_id)
-    listings, next_cursor = await load_page(session, statement, table=SwapListing, cursor=cursor)
+    listings, next_cursor = await load_page(session, statement, cursor=cursor)
     items = await build_listing_responses(session, storage, listings, viewer_id=viewer_id, now=now)
     return Page(items=items, next_cursor=next_cursor)
 

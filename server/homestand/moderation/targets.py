@@ -1,0 +1,73 @@
+"""Loads the row that a `Target` names, whichever table holds it."""
+
+import hashlib
+from collections import defaultdict
+from collections.abc import Iterable
+from uuid import UUID
+
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from homestand.accounts.models import User
+from homestand.moderation.content import ModeratedContent, Target, TargetType
+from homestand.swap.models import ListingStatus, SwapComment, SwapListing
+
+TargetRow = ModeratedContent | User
+# Clients generate content ids, so an id is unique only within its table.
+TargetKey = tuple[TargetType, UUID]
+
+CONTENT_TABLES: list[type[ModeratedContent]] = [SwapListing, SwapComment]
+TARGET_TABLES: dict[TargetType, type[TargetRow]] = {
+    TargetType.USER: User,
+    **{table.target_type: table for table in CONTENT_TABLES},
+}
+
+
+async def lock_target(session: AsyncSession, target: Target) -> TargetRow | None:
+    """Load the row with a lock, which serializes the reports and decisions about it."""
+    return await session.get(
+        TARGET_TABLES[target.target_type],
+        target.target_id,
+        # FOR NO KEY UPDATE does not block inserts that refer to the row.
+        with_for_update={"key_share": True},
+        populate_existing=True,
+    )
+
+
+async def load_targets(
+    session: AsyncSession, keys: Iterable[TargetKey]
+) -> dict[TargetKey, TargetRow]:
+    """Load the rows that still exist, with one query per table."""
+    ids_by_type = defaultdict(list)
+    for target_type, target_id in keys:
+        ids_by_type[target_type].append(target_id)
+    rows: dict[TargetKey, TargetRow] = {}
+    for target_type, target_ids in ids_by_type.items():
+        table = TARGET_TABLES[target_type]
+        for row in await session.exec(select(table).where(col(table.id).in_(target_ids))):
+            rows[target_type, row.id] = row
+    return rows
+
+
+def get_author_id(row: TargetRow) -> UUID | None:
+    return row.id if isinstance(row, User) else row.user_id
+
+
+def get_text(row: TargetRow | None) -> str | None:
+    """Return the text that the author wrote, or None if it has been removed."""
+    match row:
+        case User():
+            return row.display_name
+        case SwapListing() if row.status is not ListingStatus.REMOVED:
+            return f"{row.offering}\n⇄ {row.wanting}\n{row.description}".rstrip()
+        case SwapComment():
+            return row.text
+    return None
+
+
+def get_photo_keys(row: TargetRow | None) -> list[UUID]:
+    return row.photo_keys if isinstance(row, SwapListing) else []
+
+
+def calculate_revision(row: TargetRow | None) -> str:
+    return hashlib.sha256(f"{get_text(row)}{get_photo_keys(row)}".encode()).hexdigest()
