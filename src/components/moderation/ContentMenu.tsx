@@ -1,0 +1,92 @@
+import { FlagIcon } from "@solar-icons/react-native/linear/flag";
+import { ShieldUserIcon } from "@solar-icons/react-native/linear/shield-user";
+import { UserBlockIcon } from "@solar-icons/react-native/linear/user-block";
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { ActionSheet } from "@/components/ui/ActionSheet";
+import { ConfirmDialog } from "@/components/ui/ConfirmDialog";
+import { useCurrentUserId } from "@/hooks/useCurrentUser";
+import { useSuspendedUntil } from "@/hooks/useSuspension";
+import type { ContentMenuRequest, ContentTarget } from "@/types/moderation";
+import { BlockDialog } from "./BlockDialog";
+import { ReportSheet } from "./ReportSheet";
+
+type Props = {
+  request: ContentMenuRequest | null;
+  onChange: (request: ContentMenuRequest | null) => void;
+};
+
+/** The Report and Block flow. A screen renders one, for all of its `ContentTouchable` rows. */
+export function ContentMenu({ request, onChange }: Props) {
+  const isGuest = useCurrentUserId() === null;
+  if (!request) return null;
+
+  const { target, step } = request;
+  const closeMenu = () => onChange(null);
+  if (step === "actions") return <ActionList target={target} onChange={onChange} />;
+  if (isGuest) return <SignInDialog onClose={closeMenu} />;
+  if (step === "block") return <BlockDialog user={target.author} onClose={closeMenu} />;
+  return (
+    <ReportSheet
+      targetType={step === "report" ? target.type : "user"}
+      targetId={step === "report" ? target.id : target.author.id}
+      onClose={closeMenu}
+      onBlock={() => onChange({ target, step: "block" })}
+    />
+  );
+}
+
+function ActionList({ target, onChange }: { target: ContentTarget; onChange: Props["onChange"] }) {
+  const { t } = useTranslation();
+  const isSuspended = useSuspendedUntil() !== null;
+  const name = target.author.display_name;
+  const suspensionProps = isSuspended && {
+    disabled: true,
+    subtitle: t("moderation.menu.unavailableWhileSuspended"),
+  };
+  return (
+    <ActionSheet
+      visible
+      title={name}
+      onClose={() => onChange(null)}
+      actions={[
+        {
+          label: t("moderation.menu.report"),
+          icon: FlagIcon,
+          onPress: () => onChange({ target, step: "report" }),
+          ...suspensionProps,
+        },
+        {
+          label: t("moderation.menu.reportUser"),
+          icon: ShieldUserIcon,
+          onPress: () => onChange({ target, step: "reportUser" }),
+          ...suspensionProps,
+        },
+        {
+          label: t("moderation.menu.block"),
+          icon: UserBlockIcon,
+          danger: true,
+          onPress: () => onChange({ target, step: "block" }),
+        },
+      ]}
+    />
+  );
+}
+
+function SignInDialog({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <ConfirmDialog
+      visible
+      title={t("moderation.menu.signInTitle")}
+      message={t("moderation.menu.signInMessage")}
+      confirmLabel={t("common.signIn")}
+      cancelLabel={t("common.notNow")}
+      onCancel={onClose}
+      onConfirm={() => {
+        onClose();
+        router.push("/sign-in");
+      }}
+    />
+  );
+}
