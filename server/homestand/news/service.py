@@ -5,7 +5,7 @@ from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from homestand.core.errors import ApiError, ErrorCode
-from homestand.core.pagination import encode_cursor, select_page
+from homestand.core.pagination import load_page
 from homestand.core.schemas import Page
 from homestand.news.models import NewsItem
 from homestand.news.schemas import NewsDraft, NewsItemResponse, NewsText
@@ -14,20 +14,10 @@ PAGE_SIZE = 20
 
 
 async def list_news_items(session: AsyncSession, *, cursor: str | None) -> Page[NewsItemResponse]:
-    statement = select_page(
-        select(NewsItem),
-        timestamp_column=col(NewsItem.published_at),
-        id_column=col(NewsItem.id),
-        cursor=cursor,
-        page_size=PAGE_SIZE + 1,
+    items, next_cursor = await load_page(
+        session, select(NewsItem), cursor=cursor, timestamp_field="published_at", page_size=PAGE_SIZE
     )
-    rows = (await session.exec(statement)).all()
-    items = rows[:PAGE_SIZE]
-    has_next_page = len(rows) > PAGE_SIZE
-    return Page(
-        items=[build_news_response(item) for item in items],
-        next_cursor=encode_cursor(items[-1].published_at, items[-1].id) if has_next_page else None,
-    )
+    return Page(items=[build_news_response(item) for item in items], next_cursor=next_cursor)
 
 
 async def get_news_item(session: AsyncSession, *, item_id: UUID) -> NewsItem:
