@@ -23,6 +23,7 @@ from homestand.media.router import router as media_router
 from homestand.moderation.router import router as moderation_router
 from homestand.news.router import router as news_router
 from homestand.stats.router import router as stats_router
+from homestand.swap.router import router as swap_router
 
 # A route that takes more sets its own `max_body_size`.
 DEFAULT_MAX_BODY_BYTES = 64 * 1024
@@ -36,6 +37,7 @@ ROUTERS = [
     diary_router,
     media_router,
     accounts_router,
+    swap_router,
     moderation_router,
     ads_router,
     billing_router,

@@ -138,7 +138,9 @@ async def _build_items(
                 reported_text=None if reported_text == text else reported_text,
                 photos=[photos[key] for key in get_photo_keys(row)],
                 state=row.state if isinstance(row, ModeratedContent) else None,
-                reasons=[ReasonCount(reason=reason, count=count) for reason, count in reason_counts],
+                reasons=[
+                    ReasonCount(reason=reason, count=count) for reason, count in reason_counts
+                ],
                 queued_at=entry.queued_at,
             )
         )

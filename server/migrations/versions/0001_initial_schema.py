@@ -463,6 +463,86 @@ def upgrade() -> None:
     op.create_index(op.f("ix_games_season"), "games", ["season"], unique=False)
     op.create_index(op.f("ix_games_status"), "games", ["status"], unique=False)
     op.create_table(
+        "moderator_actions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "dismiss",
+                "approve",
+                "hide",
+                "reset_name",
+                "suspend",
+                "publish_news",
+                "set_theme_days",
+                "remove_theme_day",
+                name="actionkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("moderator_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("undone_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("undone_by_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "target_type",
+            sa.Enum(
+                "message",
+                "thread",
+                "listing",
+                "comment",
+                "user",
+                name="targettype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=True),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "previous_state",
+            sa.Enum("visible", "held", "hidden", name="contentstate", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column(
+            "new_state",
+            sa.Enum("visible", "held", "hidden", name="contentstate", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column("previous_suspended_until", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("title", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("news_item_id", sa.Uuid(), nullable=True),
+        sa.Column("theme_day_change", postgresql.JSONB(), nullable=True),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], ondelete="SET NULL"),
+        sa.ForeignKeyConstraint(["moderator_id"], ["users.id"], ondelete="SET NULL"),
+        sa.ForeignKeyConstraint(["undone_by_id"], ["users.id"], ondelete="SET NULL"),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        op.f("ix_moderator_actions_author_id"), "moderator_actions", ["author_id"], unique=False
+    )
+    op.create_index(
+        "ix_moderator_actions_created_at_id",
+        "moderator_actions",
+        ["created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_moderator_actions_moderator_id"),
+        "moderator_actions",
+        ["moderator_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_moderator_actions_undone_by_id"),
+        "moderator_actions",
+        ["undone_by_id"],
+        unique=False,
+    )
+    op.create_table(
         "photos",
         sa.Column("key", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=True),
@@ -485,64 +565,6 @@ def upgrade() -> None:
     op.create_index(op.f("ix_photos_expires_at"), "photos", ["expires_at"], unique=False)
     op.create_index(op.f("ix_photos_user_id"), "photos", ["user_id"], unique=False)
     op.create_table(
-        "reports",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("reporter_id", sa.Uuid(), nullable=True),
-        sa.Column(
-            "target_type",
-            sa.Enum(
-                "message",
-                "thread",
-                "listing",
-                "comment",
-                "user",
-                name="targettype",
-                native_enum=False,
-                length=40,
-            ),
-            nullable=False,
-        ),
-        sa.Column("target_id", sa.Uuid(), nullable=False),
-        sa.Column("author_id", sa.Uuid(), nullable=False),
-        sa.Column("reported_text", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
-        sa.Column(
-            "reason",
-            sa.Enum(
-                "abuse",
-                "hate",
-                "sexual",
-                "spam",
-                "gambling_or_scam",
-                "tickets_or_sales",
-                "other",
-                name="reportreason",
-                native_enum=False,
-                length=40,
-            ),
-            nullable=False,
-        ),
-        sa.Column(
-            "state",
-            sa.Enum(
-                "open", "actioned", "dismissed", name="reportstate", native_enum=False, length=40
-            ),
-            nullable=False,
-        ),
-        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
-        sa.ForeignKeyConstraint(["author_id"], ["users.id"], ondelete="CASCADE"),
-        sa.ForeignKeyConstraint(["reporter_id"], ["users.id"], ondelete="SET NULL"),
-        sa.PrimaryKeyConstraint("id"),
-    )
-    op.create_index(op.f("ix_reports_author_id"), "reports", ["author_id"], unique=False)
-    op.create_index(
-        "ix_reports_open",
-        "reports",
-        ["target_type", "target_id", "reporter_id"],
-        unique=True,
-        postgresql_where=sa.text("state = 'open'"),
-    )
-    op.create_index(op.f("ix_reports_reporter_id"), "reports", ["reporter_id"], unique=False)
-    op.create_table(
         "subscriptions",
         sa.Column("original_transaction_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=True),
@@ -564,6 +586,44 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("original_transaction_id"),
     )
     op.create_index(op.f("ix_subscriptions_user_id"), "subscriptions", ["user_id"], unique=False)
+    op.create_table(
+        "swap_listings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum("visible", "held", "hidden", name="contentstate", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("is_cleared", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("offering", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("wanting", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("description", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("search_text", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("photo_keys", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open", "traded", "removed", name="listingstatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("edited_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        "ix_swap_listings_created_at_id", "swap_listings", ["created_at", "id"], unique=False
+    )
+    op.create_index(
+        "ix_swap_listings_held",
+        "swap_listings",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("state = 'held'"),
+    )
+    op.create_index(op.f("ix_swap_listings_user_id"), "swap_listings", ["user_id"], unique=False)
     op.create_table(
         "theme_days",
         sa.Column("date", sa.Date(), nullable=False),
@@ -629,28 +689,145 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("game_id"),
     )
+    op.create_table(
+        "reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "target_type",
+            sa.Enum(
+                "message",
+                "thread",
+                "listing",
+                "comment",
+                "user",
+                name="targettype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("reported_text", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "abuse",
+                "hate",
+                "sexual",
+                "spam",
+                "gambling_or_scam",
+                "tickets_or_sales",
+                "other",
+                name="reportreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "open", "actioned", "dismissed", name="reportstate", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("action_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["action_id"],
+            ["moderator_actions.id"],
+        ),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["reporter_id"], ["users.id"], ondelete="SET NULL"),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(op.f("ix_reports_action_id"), "reports", ["action_id"], unique=False)
+    op.create_index(op.f("ix_reports_author_id"), "reports", ["author_id"], unique=False)
+    op.create_index(
+        "ix_reports_open",
+        "reports",
+        ["target_type", "target_id", "reporter_id"],
+        unique=True,
+        postgresql_where=sa.text("state = 'open'"),
+    )
+    op.create_index(op.f("ix_reports_reporter_id"), "reports", ["reporter_id"], unique=False)
+    op.create_table(
+        "swap_comments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum("visible", "held", "hidden", name="contentstate", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("is_cleared", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("listing_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.ForeignKeyConstraint(["listing_id"], ["swap_listings.id"], ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        "ix_swap_comments_held",
+        "swap_comments",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("state = 'held'"),
+    )
+    op.create_index(
+        "ix_swap_comments_listing_id_created_at_id",
+        "swap_comments",
+        ["listing_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_swap_comments_user_id"), "swap_comments", ["user_id"], unique=False)
     # ### end Alembic commands ###
 
 
 def downgrade() -> None:
     # ### commands auto generated by Alembic - please adjust! ###
+    op.drop_index(op.f("ix_swap_comments_user_id"), table_name="swap_comments")
+    op.drop_index("ix_swap_comments_listing_id_created_at_id", table_name="swap_comments")
+    op.drop_index(
+        "ix_swap_comments_held",
+        table_name="swap_comments",
+        postgresql_where=sa.text("state = 'held'"),
+    )
+    op.drop_table("swap_comments")
+    op.drop_index(op.f("ix_reports_reporter_id"), table_name="reports")
+    op.drop_index(
+        "ix_reports_open", table_name="reports", postgresql_where=sa.text("state = 'open'")
+    )
+    op.drop_index(op.f("ix_reports_author_id"), table_name="reports")
+    op.drop_index(op.f("ix_reports_action_id"), table_name="reports")
+    op.drop_table("reports")
     op.drop_table("game_reports")
     op.drop_index("ix_diary_entries_revision", table_name="diary_entries")
     op.drop_table("diary_entries")
     op.drop_index(op.f("ix_batting_totals_player_id"), table_name="batting_totals")
     op.drop_table("batting_totals")
     op.drop_table("theme_days")
+    op.drop_index(op.f("ix_swap_listings_user_id"), table_name="swap_listings")
+    op.drop_index(
+        "ix_swap_listings_held",
+        table_name="swap_listings",
+        postgresql_where=sa.text("state = 'held'"),
+    )
+    op.drop_index("ix_swap_listings_created_at_id", table_name="swap_listings")
+    op.drop_table("swap_listings")
     op.drop_index(op.f("ix_subscriptions_user_id"), table_name="subscriptions")
     op.drop_table("subscriptions")
-    op.drop_index(op.f("ix_reports_reporter_id"), table_name="reports")
-    op.drop_index(
-        "ix_reports_open", table_name="reports", postgresql_where=sa.text("state = 'open'")
-    )
-    op.drop_index(op.f("ix_reports_author_id"), table_name="reports")
-    op.drop_table("reports")
     op.drop_index(op.f("ix_photos_user_id"), table_name="photos")
     op.drop_index(op.f("ix_photos_expires_at"), table_name="photos")
     op.drop_table("photos")
+    op.drop_index(op.f("ix_moderator_actions_undone_by_id"), table_name="moderator_actions")
+    op.drop_index(op.f("ix_moderator_actions_moderator_id"), table_name="moderator_actions")
+    op.drop_index("ix_moderator_actions_created_at_id", table_name="moderator_actions")
+    op.drop_index(op.f("ix_moderator_actions_author_id"), table_name="moderator_actions")
+    op.drop_table("moderator_actions")
     op.drop_index(op.f("ix_games_status"), table_name="games")
     op.drop_index(op.f("ix_games_season"), table_name="games")
     op.drop_index(op.f("ix_games_next_read_at"), table_name="games")
