@@ -2,6 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 import { deleteAccount } from "@/services/accountDeletion";
 import { updateProfile } from "@/services/accountService";
 import { signOut } from "@/services/authService";
+import { useAdapters } from "./useAdapters";
 
 export function useUpdateProfile() {
   return useMutation({ mutationFn: updateProfile });
@@ -12,5 +13,9 @@ export function useSignOut(onSuccess: () => void) {
 }
 
 export function useDeleteAccount(onSuccess: () => void) {
-  return useMutation({ mutationFn: deleteAccount, onSuccess });
+  const { photoStorage } = useAdapters();
+  return useMutation({
+    mutationFn: (userId: string) => deleteAccount(userId, photoStorage),
+    onSuccess,
+  });
 }

@@ -1,8 +1,11 @@
+import type { PhotoStorage } from "@/adapters/photoStorage";
 import { apiClient } from "./apiClient";
 import { endUserSession } from "./authSession";
+import { eraseDiary } from "./diary/diaryEditing";
+import { getDiary } from "./diary/diaryRegistry";
 
-/** Deletes the account on the server, then everything of it on this phone. */
-export async function deleteAccount(userId: string): Promise<void> {
+/** Deletes the account on the server, then its data on this phone. */
+export async function deleteAccount(userId: string, photoStorage: PhotoStorage): Promise<void> {
   await apiClient.delete("/me", { userId });
-  await endUserSession();
+  await Promise.all([endUserSession(), eraseDiary(getDiary(userId, photoStorage))]);
 }

@@ -64,12 +64,3 @@ class RetainedSuspension(SQLModel, table=True):
 
     email_hash: str = Field(primary_key=True)
     expires_at: datetime = Field(index=True)
-
-
-class MailDeliveryStatus(SQLModel, table=True):
-    """The result of the latest delivery by any API process. The table has at most one row."""
-
-    __tablename__ = "mail_delivery_status"
-
-    id: int = Field(primary_key=True)
-    is_failing: bool

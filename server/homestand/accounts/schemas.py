@@ -8,6 +8,7 @@ from homestand.accounts.models import Role
 from homestand.accounts.normalization import normalize_code, normalize_display_name, normalize_email
 from homestand.core.language import Language
 from homestand.core.schemas import Schema, Text
+from homestand.games.teams import CLUBS_BY_TEAM_ID
 
 CODE_LENGTH = 6
 
@@ -19,10 +20,16 @@ def parse_code(text: str) -> str:
     return code
 
 
+def validate_team_id(team_id: str) -> str:
+    if team_id not in CLUBS_BY_TEAM_ID:
+        raise ValueError(f"team_id must be one of {sorted(CLUBS_BY_TEAM_ID)}")
+    return team_id
+
+
 Email = Annotated[str, Field(max_length=320), AfterValidator(normalize_email)]
 Code = Annotated[str, Field(max_length=32), AfterValidator(parse_code)]
 DisplayName = Annotated[Text, Field(max_length=20), AfterValidator(normalize_display_name)]
-TeamId = Annotated[str, Field(pattern=r"^[A-Z]{3}[0-9]{3}$")]
+TeamId = Annotated[str, Field(max_length=10), AfterValidator(validate_team_id)]
 
 
 class UserProfile(Schema):

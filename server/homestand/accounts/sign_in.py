@@ -12,7 +12,6 @@ from homestand.accounts import sign_in_codes
 from homestand.accounts.auth_sessions import start_auth_session
 from homestand.accounts.hashing import hash_code, hash_identifier, verify_code_hash
 from homestand.accounts.mail import Mail, MailDeliveryError, MailSender, RecipientRejectedError
-from homestand.accounts.mail_status import record_mail_status
 from homestand.accounts.schemas import CODE_LENGTH, SignInCodeReceipt, SignInResult
 from homestand.accounts.service import build_profile, get_or_create_user
 from homestand.accounts.sign_in_codes import CODE_LIFETIME_MINUTES, RESEND_INTERVAL_SECONDS
@@ -21,6 +20,8 @@ from homestand.core.errors import ApiError, ErrorCode
 from homestand.core.language import Language
 from homestand.core.rate_limits import RateLimit, enforce_rate_limit, refund_rate_limit
 from homestand.core.runtime import Runtime
+from homestand.health.errors import DependencyError
+from homestand.health.models import Dependency
 
 logger = logging.getLogger(__name__)
 
@@ -56,7 +57,6 @@ async def send_sign_in_code(
     # Stored after delivery, so that a failed resend leaves the previous code valid.
     async with runtime.database.begin() as session:
         await sign_in_codes.store_code(session, email_hash=email_hash, code_hash=code_hash, now=now)
-        await record_mail_status(session, is_failing=False)
     return SignInCodeReceipt(email=email, resend_after_seconds=RESEND_INTERVAL_SECONDS)
 
 
@@ -99,5 +99,6 @@ async def _deliver_mail(
         async with runtime.database.begin() as session:
             # Retries during an outage must not lock the address out once mail works again.
             await refund_rate_limit(session, CODES_PER_EMAIL, key=email_hash)
-            await record_mail_status(session, is_failing=True)
-        raise ApiError(ErrorCode.MAIL_UNAVAILABLE, "sign-in mail delivery failed") from error
+        raise DependencyError(
+            ErrorCode.MAIL_UNAVAILABLE, "sign-in mail delivery failed", dependency=Dependency.MAIL
+        ) from error

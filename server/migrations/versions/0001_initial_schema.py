@@ -95,12 +95,6 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id"),
     )
     op.create_table(
-        "mail_delivery_status",
-        sa.Column("id", sa.Integer(), nullable=False),
-        sa.Column("is_failing", sa.Boolean(), nullable=False),
-        sa.PrimaryKeyConstraint("id"),
-    )
-    op.create_table(
         "news_examined_seasons",
         sa.Column("season", sa.Integer(), autoincrement=False, nullable=False),
         sa.PrimaryKeyConstraint("season"),
@@ -859,7 +853,6 @@ def downgrade() -> None:
     op.drop_index("ix_news_items_published_at_id", table_name="news_items")
     op.drop_table("news_items")
     op.drop_table("news_examined_seasons")
-    op.drop_table("mail_delivery_status")
     op.drop_table("league_source")
     op.drop_table("leader_rows")
     op.drop_table("dependency_failures")

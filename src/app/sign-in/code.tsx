@@ -3,6 +3,7 @@ import { Redirect, router, useLocalSearchParams, useNavigation } from "expo-rout
 import { Trans, useTranslation } from "react-i18next";
 import { CodeForm } from "@/components/account/CodeForm";
 import { FormIntro } from "@/components/account/FormIntro";
+import { GuestDiaryNotice } from "@/components/account/GuestDiaryNotice";
 import { AppText } from "@/components/ui/AppText";
 import { FormScreen } from "@/components/ui/FormScreen";
 import { StackHeader } from "@/components/ui/StackHeader";
@@ -30,6 +31,7 @@ export default function SignInCodeScreen() {
         />
       </FormIntro>
       <CodeForm sentCode={{ email, resendAt: Number(resendAt) }} onSignedIn={handleSignedIn} />
+      <GuestDiaryNotice />
     </FormScreen>
   );
 }

@@ -1,6 +1,7 @@
 import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
+import { DiscardChangesGuard } from "@/components/ui/DiscardChangesGuard";
 import { TextField } from "@/components/ui/TextField";
 import { useUpdateProfile } from "@/hooks/useAccount";
 import { useErrorMessage } from "@/hooks/useErrorMessage";
@@ -64,6 +65,10 @@ export function DisplayNameForm({ initialName, successMessage }: Props) {
         loading={updateProfile.isPending}
         disabled={!isOnline}
         onPress={() => submitName()}
+      />
+      <DiscardChangesGuard
+        enabled={fieldState.isDirty && (updateProfile.isIdle || updateProfile.isError)}
+        title={t("account.name.discardTitle")}
       />
     </>
   );

@@ -1,4 +1,6 @@
 import { AltArrowRightIcon } from "@solar-icons/react-native/linear/alt-arrow-right";
+import { CloudCheckIcon } from "@solar-icons/react-native/linear/cloud-check";
+import { CloudUploadIcon } from "@solar-icons/react-native/linear/cloud-upload";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -9,12 +11,14 @@ import { Row } from "@/components/ui/Row";
 import { Tag } from "@/components/ui/Tag";
 import { TeamBadge } from "@/components/ui/TeamBadge";
 import { sizes, spacing } from "@/constants/theme";
+import { useDiaryEntries, useUnsyncedEntryCount } from "@/hooks/useDiary";
 import { useFavoriteTeamId } from "@/hooks/useFavoriteTeam";
 import type { UserProfile } from "@/types/account";
 
 export function ProfileCard({ user }: { user: UserProfile }) {
   const { t } = useTranslation();
   const favoriteTeamId = useFavoriteTeamId();
+  const entryCount = useDiaryEntries().length;
   return (
     <GradientCard
       teamId={favoriteTeamId}
@@ -25,14 +29,18 @@ export function ProfileCard({ user }: { user: UserProfile }) {
         <TeamBadge teamId={favoriteTeamId} size={56} />
         <View style={styles.text}>
           <Row>
-            <AppText variant="heading" numberOfLines={2} style={styles.name}>
+            <AppText variant="heading" numberOfLines={2} style={styles.shrinkable}>
               {user.display_name}
             </AppText>
             {user.is_pro && <Tag tone="solid" label={t("account.pro")} />}
           </Row>
-          <AppText variant="secondary" color="textOnGradient" numberOfLines={1}>
-            {user.email}
-          </AppText>
+          {entryCount > 0 ? (
+            <BackupStatus entryCount={entryCount} />
+          ) : (
+            <AppText variant="secondary" color="textOnGradient" numberOfLines={1}>
+              {user.email}
+            </AppText>
+          )}
         </View>
         <Icon icon={AltArrowRightIcon} color="textOnGradient" size={sizes.iconSmall} />
       </Row>
@@ -40,7 +48,27 @@ export function ProfileCard({ user }: { user: UserProfile }) {
   );
 }
 
+function BackupStatus({ entryCount }: { entryCount: number }) {
+  const { t } = useTranslation();
+  const unsyncedCount = useUnsyncedEntryCount();
+  const isBackedUp = unsyncedCount === 0;
+  return (
+    <Row gap={spacing.xs}>
+      <Icon
+        icon={isBackedUp ? CloudCheckIcon : CloudUploadIcon}
+        color="textOnGradient"
+        size={sizes.iconSmall}
+      />
+      <AppText variant="secondary" color="textOnGradient" style={styles.shrinkable}>
+        {isBackedUp
+          ? t("account.backup.complete", { count: entryCount })
+          : t("account.backup.incomplete", { count: unsyncedCount })}
+      </AppText>
+    </Row>
+  );
+}
+
 const styles = StyleSheet.create({
   text: { flex: 1, gap: spacing.xxs },
-  name: { flexShrink: 1 },
+  shrinkable: { flexShrink: 1 },
 });

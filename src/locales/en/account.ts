@@ -27,7 +27,6 @@ export const account = {
     signedInAs: "Signed in as",
     memberSince: "Joined",
     discardTitle: "Discard the new name?",
-    keepEditing: "Keep editing",
   },
   welcome: {
     title: "What should fans call you?",

@@ -28,7 +28,6 @@ export const account: Translation<typeof en> = {
     signedInAs: "登入信箱",
     memberSince: "加入日期",
     discardTitle: "要捨棄新的暱稱嗎？",
-    keepEditing: "繼續編輯",
   },
   welcome: {
     title: "大家怎麼稱呼你？",
