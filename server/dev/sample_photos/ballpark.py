@@ -88,7 +88,7 @@ def _project_square(center: Point, side: float) -> list[Point]:
 
 
 def _get_wall_y(x: float, height: float = 0) -> float:
-    """Return the y at `height` above the foot of the outfield wall, which curves toward the viewer."""
+    """Return the y at `height` above the foot of the curved outfield wall."""
     curvature = (2 * x / WIDTH - 1) ** 2
     return 712 + 62 * curvature - height * (1 + 0.7 * curvature)
 

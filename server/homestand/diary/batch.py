@@ -37,6 +37,7 @@ class WriteBatch:
     game_ids: set[str]
     attachable_keys: set[UUID]
 
+    changed_entries: list[DiaryEntry] = field(default_factory=list)
     attached_keys: set[UUID] = field(default_factory=set)
     released_keys: set[UUID] = field(default_factory=set)
 
@@ -87,3 +88,4 @@ class WriteBatch:
         self.released_keys |= old_keys - new_keys
         apply_write(entry, write, photos)
         entry.revision = self.diary.increment_revision()
+        self.changed_entries.append(entry)

@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy.orm.attributes import flag_modified
 from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -28,10 +29,9 @@ async def push_changes(
     """Apply deletions first, since they free capacity. A refused write affects no other."""
     diary = await _lock_diary(session, user.id)
     await _delete_entries(session, diary, set(deleted_entry_ids), now)
-    valid_writes = [write for write in writes if isinstance(write, DiaryWrite)]
-    batch = await _load_batch(session, diary, valid_writes, is_pro=user.is_pro_at(now), now=now)
+    batch = await _load_batch(session, diary, writes, is_pro=user.is_pro_at(now), now=now)
     decisions = [batch.process_write(write, now) for write in writes]
-    session.add_all(batch.entries.values())
+    _store_entries(session, batch.changed_entries)
     await attach_photos(session, user_id=user.id, keys=batch.attached_keys, now=now)
     await release_photos(session, keys=batch.released_keys, now=now)
 
@@ -76,15 +76,16 @@ async def _delete_entries(
 async def _load_batch(
     session: AsyncSession,
     diary: Diary,
-    writes: Sequence[DiaryWrite],
+    writes: Sequence[DiaryWriteIds],
     *,
     is_pro: bool,
     now: datetime,
 ) -> WriteBatch:
     user_id = diary.user_id
     entry_ids = {write.id for write in writes}
-    game_ids = {write.game_id for write in writes}
-    photo_keys = {key for write in writes for key in collect_photo_keys(write)}
+    valid_writes = [write for write in writes if isinstance(write, DiaryWrite)]
+    game_ids = {write.game_id for write in valid_writes}
+    photo_keys = {key for write in valid_writes for key in collect_photo_keys(write)}
     entry_count, photo_entry_count = await _count_entries(session, user_id)
     return WriteBatch(
         diary=diary,
@@ -98,6 +99,14 @@ async def _load_batch(
             session, user_id=user_id, keys=photo_keys, now=now
         ),
     )
+
+
+def _store_entries(session: AsyncSession, entries: Sequence[DiaryEntry]) -> None:
+    session.add_all(entries)
+    # SQLAlchemy batches only those UPDATE statements that set the same columns.
+    for entry in entries:
+        for column_name in DiaryEntry.model_fields.keys() - {"user_id", "id"}:
+            flag_modified(entry, column_name)
 
 
 async def _count_entries(session: AsyncSession, user_id: UUID) -> tuple[int, int]:

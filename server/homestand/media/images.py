@@ -53,7 +53,8 @@ def _decode_image(file: BinaryIO) -> Image.Image:
     except Image.DecompressionBombError as error:
         message = f"image exceeds the limit of {MAX_PIXEL_COUNT} pixels"
         raise ApiError(ErrorCode.IMAGE_TOO_LARGE, message) from error
-    except (OSError, SyntaxError, ValueError) as error:
+    except Exception as error:
+        # For damaged input, Pillow's parsers raise many types, such as IndexError for EXIF data.
         message = f"file is not a complete image in one of the formats {ACCEPTED_FORMATS}"
         raise ApiError(ErrorCode.INVALID_IMAGE, message) from error
 

@@ -28,7 +28,7 @@ def schedule_media_jobs(scheduler: JobScheduler, storage: ObjectStorage) -> None
 async def delete_unused_photos(
     session: AsyncSession, storage: ObjectStorage, *, now: datetime
 ) -> None:
-    """Delete expired photos and those of deleted accounts. After a failure, the next run retries."""
+    """Delete expired photos and those of deleted accounts. The next run retries a failure."""
     is_expired = col(Photo.expires_at) <= now
     # An upload in progress could store its objects after this job has deleted its row.
     is_orphaned = col(Photo.user_id).is_(None) & (col(Photo.state) != PhotoState.UPLOADING)
