@@ -1,5 +1,6 @@
 import type { Adapters } from "@/adapters/adapters";
 import { fakeBilling } from "./fakes/billing";
+import { fakeFileSharing } from "./fakes/fileSharing";
 import { fakePhotoPicker } from "./fakes/photoPicker";
 import { fakePhotoStorage } from "./fakes/photoStorage";
 import { fakeSystemSettings } from "./fakes/systemSettings";
@@ -7,6 +8,7 @@ import { fakeTokenStorage } from "./fakes/tokenStorage";
 
 export const fakeAdapters: Adapters = {
   billing: fakeBilling,
+  fileSharing: fakeFileSharing,
   photoPicker: fakePhotoPicker,
   photoStorage: fakePhotoStorage,
   systemSettings: fakeSystemSettings,

@@ -1,5 +1,6 @@
 import { createContext } from "react";
 import type { Billing } from "./billing";
+import type { FileSharing } from "./fileSharing";
 import type { PhotoPicker } from "./photoPicker";
 import type { PhotoStorage } from "./photoStorage";
 import type { SystemSettings } from "./systemSettings";
@@ -8,6 +9,7 @@ import type { TokenStorage } from "./tokenStorage";
 /** The phone's capabilities. Each entry point passes its implementations to `App`. */
 export type Adapters = {
   billing: Billing;
+  fileSharing: FileSharing;
   photoPicker: PhotoPicker;
   photoStorage: PhotoStorage;
   systemSettings: SystemSettings;

@@ -1,5 +1,6 @@
 import type { Adapters } from "./adapters";
 import { deviceBilling } from "./device/billing";
+import { deviceFileSharing } from "./device/fileSharing";
 import { devicePhotoPicker } from "./device/photoPicker";
 import { devicePhotoStorage } from "./device/photoStorage";
 import { deviceSystemSettings } from "./device/systemSettings";
@@ -7,6 +8,7 @@ import { deviceTokenStorage } from "./device/tokenStorage";
 
 export const deviceAdapters: Adapters = {
   billing: deviceBilling,
+  fileSharing: deviceFileSharing,
   photoPicker: devicePhotoPicker,
   photoStorage: devicePhotoStorage,
   systemSettings: deviceSystemSettings,

@@ -5,6 +5,7 @@ export { errors } from "./errors";
 export { games } from "./games";
 export { moderation } from "./moderation";
 export { moderator } from "./moderator";
+export { photos } from "./photos";
 export { pitchData } from "./pitchData";
 export { plays } from "./plays";
 export { pro } from "./pro";

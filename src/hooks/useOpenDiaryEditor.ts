@@ -1,0 +1,25 @@
+import { router } from "expo-router";
+import { useDiaryEditorStore } from "@/stores/diaryEditorStore";
+import type { GameSummary } from "@/types/games";
+import { findEntryForGame } from "@/utils/diaryEntries";
+import { convertToDiaryGame } from "@/utils/diaryGames";
+import { useDiaryEntries, useDiaryLimits } from "./useDiary";
+import { useOpenPaywall } from "./useOpenPaywall";
+
+/**
+ * Returns a function that edits the entry for `game`, or starts one; at the free limit it opens the
+ * paywall instead. Without `game`, the new entry starts at the game picker.
+ */
+export function useOpenDiaryEditor(): (game?: GameSummary) => void {
+  const entries = useDiaryEntries();
+  const { canAddEntry } = useDiaryLimits();
+  const openPaywall = useOpenPaywall();
+
+  return (game) => {
+    const entry = game && findEntryForGame(entries, game);
+    if (entry) return router.push(`/diary/${entry.id}/edit`);
+    if (!canAddEntry) return openPaywall("diary_entries");
+    useDiaryEditorStore.setState({ initialGame: game ? convertToDiaryGame(game) : null });
+    router.push("/diary/new");
+  };
+}
