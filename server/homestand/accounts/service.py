@@ -15,6 +15,7 @@ from homestand.accounts.schemas import ProfileUpdate, UserProfile
 from homestand.core.errors import ApiError, ErrorCode
 from homestand.core.language import Language
 from homestand.moderation.filters import should_hold_message
+from homestand.moderation.write_guard import reject_suspended_user
 
 DEFAULT_NAME_PREFIXES = {Language.ENGLISH: "Fan", Language.TRADITIONAL_CHINESE: "球迷"}
 
@@ -33,6 +34,11 @@ def build_profile(user: User, *, now: datetime) -> UserProfile:
         has_accepted_rules=user.rules_accepted_at is not None,
         created_at=user.created_at,
     )
+
+
+def generate_display_name(language: Language) -> str:
+    """Other fans see this name, so it is not derived from the email."""
+    return f"{DEFAULT_NAME_PREFIXES[language]} {secrets.randbelow(10_000):04}"
 
 
 async def find_user_by_email(session: AsyncSession, *, email: str) -> User:
@@ -55,8 +61,7 @@ async def get_or_create_user(
     suspension = await session.get(RetainedSuspension, email_hash)
     new_user = User(
         email=email,
-        # Other fans see this name, so it is not derived from the email.
-        display_name=f"{DEFAULT_NAME_PREFIXES[language]} {secrets.randbelow(10_000):04}",
+        display_name=generate_display_name(language),
         language=language,
         suspended_until=suspension.expires_at if suspension else None,
         created_at=now,
@@ -96,11 +101,6 @@ async def delete_user(
 
 def _validate_display_name_change(user: User, display_name: str, *, now: datetime) -> None:
     # The name appears on the user's earlier posts, so changing it is a community write.
-    if user.suspended_until is not None and user.is_suspended_at(now):
-        raise ApiError(
-            ErrorCode.SUSPENDED,
-            "a suspended user cannot change display_name",
-            suspended_until=user.suspended_until.isoformat(),
-        )
+    reject_suspended_user(user, now=now)
     if should_hold_message(display_name):
         raise ApiError(ErrorCode.DISPLAY_NAME_REJECTED, "display_name failed moderation")
