@@ -1,6 +1,7 @@
 import type { Adapters } from "@/adapters/adapters";
 import { fakeBilling } from "./fakes/billing";
 import { fakeFileSharing } from "./fakes/fileSharing";
+import { fakeLocationProvider } from "./fakes/locationProvider";
 import { fakePhotoPicker } from "./fakes/photoPicker";
 import { fakePhotoStorage } from "./fakes/photoStorage";
 import { fakeSystemSettings } from "./fakes/systemSettings";
@@ -9,6 +10,7 @@ import { fakeTokenStorage } from "./fakes/tokenStorage";
 export const fakeAdapters: Adapters = {
   billing: fakeBilling,
   fileSharing: fakeFileSharing,
+  locationProvider: fakeLocationProvider,
   photoPicker: fakePhotoPicker,
   photoStorage: fakePhotoStorage,
   systemSettings: fakeSystemSettings,

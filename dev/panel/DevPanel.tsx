@@ -4,6 +4,7 @@ import { Sheet } from "@/components/ui/Sheet";
 import { colors, radii } from "@/constants/theme";
 import { AccountSection } from "./AccountSection";
 import { GameControls } from "./GameControls";
+import { LocationSection } from "./LocationSection";
 import { StoreSection } from "./StoreSection";
 
 /** Controls for the stand-ins, behind a handle in the screen's right margin. */
@@ -22,6 +23,7 @@ export function DevPanel() {
       <Sheet title="Dev panel" visible={isOpen} onClose={() => setIsOpen(false)}>
         <AccountSection />
         <GameControls />
+        <LocationSection />
         <StoreSection />
       </Sheet>
     </>

@@ -9,6 +9,7 @@ from dev.fakes.mail import FakeMailSender
 from dev.fakes.storage import BaseUrlMiddleware, FakeObjectStorage
 from dev.fakes.store import FakePurchaseVerifier
 from dev.routers.accounts import router as accounts_router
+from dev.routers.check_ins import router as check_ins_router
 from dev.routers.storage import router as storage_router
 from dev.routers.store import router as store_router
 from homestand.core.clock import Clock
@@ -17,6 +18,7 @@ from homestand.main import ApiAdapters, create_app
 
 DEV_ROUTERS: list[APIRouter] = [
     accounts_router,
+    check_ins_router,
     store_router,
     storage_router,
 ]

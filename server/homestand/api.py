@@ -9,6 +9,7 @@ from starlette.types import Lifespan
 from homestand.accounts.router import router as accounts_router
 from homestand.ads.router import router as ads_router
 from homestand.billing.router import router as billing_router
+from homestand.check_ins.router import router as check_ins_router
 from homestand.core.error_handlers import register_error_handlers
 from homestand.core.errors import ErrorResponse
 from homestand.core.schemas import Schema
@@ -36,6 +37,7 @@ ROUTERS = [
     news_router,
     diary_router,
     media_router,
+    check_ins_router,
     accounts_router,
     swap_router,
     moderation_router,

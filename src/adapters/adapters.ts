@@ -1,6 +1,7 @@
 import { createContext } from "react";
 import type { Billing } from "./billing";
 import type { FileSharing } from "./fileSharing";
+import type { LocationProvider } from "./locationProvider";
 import type { PhotoPicker } from "./photoPicker";
 import type { PhotoStorage } from "./photoStorage";
 import type { SystemSettings } from "./systemSettings";
@@ -10,6 +11,7 @@ import type { TokenStorage } from "./tokenStorage";
 export type Adapters = {
   billing: Billing;
   fileSharing: FileSharing;
+  locationProvider: LocationProvider;
   photoPicker: PhotoPicker;
   photoStorage: PhotoStorage;
   systemSettings: SystemSettings;

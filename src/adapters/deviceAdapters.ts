@@ -1,6 +1,7 @@
 import type { Adapters } from "./adapters";
 import { deviceBilling } from "./device/billing";
 import { deviceFileSharing } from "./device/fileSharing";
+import { deviceLocationProvider } from "./device/locationProvider";
 import { devicePhotoPicker } from "./device/photoPicker";
 import { devicePhotoStorage } from "./device/photoStorage";
 import { deviceSystemSettings } from "./device/systemSettings";
@@ -9,6 +10,7 @@ import { deviceTokenStorage } from "./device/tokenStorage";
 export const deviceAdapters: Adapters = {
   billing: deviceBilling,
   fileSharing: deviceFileSharing,
+  locationProvider: deviceLocationProvider,
   photoPicker: devicePhotoPicker,
   photoStorage: devicePhotoStorage,
   systemSettings: deviceSystemSettings,

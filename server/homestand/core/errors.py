@@ -63,6 +63,14 @@ class ErrorCode(StrEnum):
     REVIEW_OUTDATED = "review_outdated", 409
     UNDO_UNAVAILABLE = "undo_unavailable", 409
 
+    # Check-ins
+    CHECK_IN_NOT_OPEN = "check_in_not_open", 409
+    CHECK_IN_CLOSED = "check_in_closed", 409
+    CHECK_IN_UNAVAILABLE = "check_in_unavailable", 409
+    ALREADY_CHECKED_IN = "already_checked_in", 409
+    TOO_FAR_FROM_VENUE = "too_far_from_venue", 422
+    POSITION_INACCURATE = "position_inaccurate", 422
+
 
 class ErrorResponse(Schema):
     code: ErrorCode

@@ -645,6 +645,27 @@ def upgrade() -> None:
         op.f("ix_batting_totals_player_id"), "batting_totals", ["player_id"], unique=False
     )
     op.create_table(
+        "check_ins",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("game_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("venue_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("supported_team_id", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("latitude", sa.Float(), nullable=False),
+        sa.Column("longitude", sa.Float(), nullable=False),
+        sa.Column("checked_in_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["game_id"],
+            ["games.id"],
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(
+            ["venue_id"],
+            ["venues.id"],
+        ),
+        sa.PrimaryKeyConstraint("user_id", "game_id"),
+    )
+    op.create_table(
         "diary_entries",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -801,6 +822,7 @@ def downgrade() -> None:
     op.drop_table("game_reports")
     op.drop_index("ix_diary_entries_revision", table_name="diary_entries")
     op.drop_table("diary_entries")
+    op.drop_table("check_ins")
     op.drop_index(op.f("ix_batting_totals_player_id"), table_name="batting_totals")
     op.drop_table("batting_totals")
     op.drop_table("theme_days")

@@ -1,6 +1,7 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { AdBanner } from "@/components/ads/AdBanner";
+import { TodayCheckIn } from "@/components/checkIns/TodayCheckIn";
 import {
   TodayGameLists,
   TodayHeadline,
@@ -35,6 +36,7 @@ export default function TodayScreen() {
           {(today) => (
             <>
               <TodayHeadline today={today} />
+              <TodayCheckIn games={today.games} />
               <TodayGameLists today={today} />
             </>
           )}

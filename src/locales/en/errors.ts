@@ -41,4 +41,11 @@ export const errors = {
   content_hidden: "This has been hidden, so it can't be edited.",
   review_outdated: "This item has changed or was already reviewed.",
   undo_unavailable: "This can't be undone, because it has changed since.",
+
+  check_in_not_open: "You can check in from two hours before the first pitch.",
+  check_in_closed: "Check-in closed an hour after the game ended.",
+  check_in_unavailable: "Check-in isn't available at this ballpark.",
+  already_checked_in: "Already checked in",
+  too_far_from_venue: "You need to be within 500 m of the ballpark to check in.",
+  position_inaccurate: "Your location is too rough to tell if you're at the ballpark.",
 } satisfies Record<ApiErrorCode | "unknown", string>;

@@ -1,5 +1,7 @@
 export { account } from "./account";
+export { achievements } from "./achievements";
 export { ads } from "./ads";
+export { checkIns } from "./checkIns";
 export { common } from "./common";
 export { errors } from "./errors";
 export { games } from "./games";

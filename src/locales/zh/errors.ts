@@ -41,4 +41,11 @@ export const errors: Translation<typeof en> = {
   content_hidden: "這則內容已被隱藏，無法編輯。",
   review_outdated: "這則內容有變動，或已經處理過了。",
   undo_unavailable: "之後已有其他變動，無法復原。",
+
+  check_in_not_open: "開賽前 2 小時起就能打卡。",
+  check_in_closed: "比賽結束超過 1 小時，已經不能打卡了。",
+  check_in_unavailable: "這座球場目前無法打卡。",
+  already_checked_in: "這場已經打過卡了",
+  too_far_from_venue: "要在球場 500 公尺內才能打卡。",
+  position_inaccurate: "目前的定位誤差太大，無法確認你在球場。",
 };

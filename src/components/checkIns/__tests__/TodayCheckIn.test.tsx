@@ -1,0 +1,75 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { LocationError } from "@/adapters/locationProvider";
+import { TodayCheckIn } from "@/components/checkIns/TodayCheckIn";
+import { signInTestUser } from "@/testing/accounts";
+import { buildGameSummary, buildVenue } from "@/testing/builders/games";
+import { mockRefusal, mockRoute } from "@/testing/mockServer";
+import { renderComponent, setOnline } from "@/testing/render";
+
+beforeEach(async () => {
+  mockRoute("get", "/seasons/:season/check-ins", { game_ids: ["2026-A-1"] });
+  await signInTestUser();
+});
+
+async function renderCheckIn(adapters = {}) {
+  renderComponent(<TodayCheckIn games={[buildGameSummary()]} />, { adapters });
+  await screen.findByText("Make it game 2 of your season");
+}
+
+async function pressCheckIn(adapters = {}) {
+  await renderCheckIn(adapters);
+  fireEvent.press(screen.getByRole("button", { name: "Check in" }));
+}
+
+test("a check-in names the achievement that it unlocked", async () => {
+  mockRoute("post", "/check-ins", {
+    season_check_in_count: 2,
+    unlocked_achievements: ["away_game"],
+  });
+
+  await pressCheckIn();
+
+  expect(await screen.findByText(/You unlocked “Road trip”/)).toBeOnTheScreen();
+});
+
+test.each([
+  ["too_far_from_venue", { distance_meters: 5020 }, "You're 5.0 km from Tianmu"],
+  ["too_far_from_venue", { distance_meters: 640 }, "You're 640 m from Tianmu"],
+  ["check_in_not_open", { opens_at: "2026-09-12T08:35:00Z" }, "Check-in opens at 16:35"],
+  ["check_in_closed", {}, /closed an hour after/],
+  ["position_inaccurate", {}, "Turn on precise location"],
+  ["already_checked_in", {}, "Already checked in"],
+])("the refusal %s %j is explained", async (code, details, expectedText) => {
+  mockRefusal("post", "/check-ins", code, details);
+
+  await pressCheckIn();
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test("a denied permission links to the phone's settings", async () => {
+  const systemSettings = { openAppSettings: jest.fn() };
+  const getCurrentPosition = () => Promise.reject(new LocationError("permission_denied"));
+  await pressCheckIn({ systemSettings, locationProvider: { getCurrentPosition } });
+
+  fireEvent.press(await screen.findByRole("button", { name: "Open settings" }));
+
+  expect(systemSettings.openAppSettings).toHaveBeenCalled();
+});
+
+test("check-in is disabled while offline", async () => {
+  await renderCheckIn();
+
+  setOnline(false);
+
+  expect(screen.getByRole("button", { name: "Check in" })).toBeDisabled();
+});
+
+test.each([
+  ["a venue without coordinates", { venue: buildVenue({ has_coordinates: false }) }],
+  ["a game that ended over an hour ago", { ended_at: "2020-01-01T00:00:00Z" }],
+])("%s has no check-in", (_name, overrides) => {
+  renderComponent(<TodayCheckIn games={[buildGameSummary(overrides)]} />);
+
+  expect(screen.queryByRole("button", { name: "Check in" })).not.toBeOnTheScreen();
+});
