@@ -68,6 +68,8 @@ test("today in the off-season", async ({ page }) => {
 });
 
 test("today loading, then failing", async ({ page, t }) => {
+  // A `game:updated` event would start another request, and replace the error with the skeleton.
+  await page.routeWebSocket(/socket\.io/, () => {});
   await page.route(`${API_URL}/games/today`, () => {});
   await openApp(page);
   await page.getByRole("progressbar").first().waitFor();

@@ -38,7 +38,7 @@ export function summarizePlateAppearance(t: TFunction, appearance: PlateAppearan
   const pitchCount = appearance.events.filter(({ kind }) => kind === "pitch").length;
   return [
     describeOutcome(t, appearance),
-    appearance.runs_scored > 0 && t("plays.runsScored", { count: appearance.runs_scored }),
+    appearance.runs_scored > 0 && t("plays.runCount", { count: appearance.runs_scored }),
     pitchCount > 0 && t("plays.pitchCount", { count: pitchCount }),
   ]
     .filter(Boolean)

@@ -2,12 +2,8 @@ import { useQueryClient } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { AdBanner } from "@/components/ads/AdBanner";
 import { TodayCheckIn } from "@/components/checkIns/TodayCheckIn";
-import {
-  TodayGameLists,
-  TodayHeadline,
-  TodayLastUpdated,
-  TodaySkeleton,
-} from "@/components/games/TodaySections";
+import { GamesSkeleton } from "@/components/games/GamesSkeleton";
+import { TodayGameLists, TodayHeadline, TodayLastUpdated } from "@/components/games/TodaySections";
 import { QueryState } from "@/components/ui/QueryState";
 import { RootHeader } from "@/components/ui/RootHeader";
 import { Screen } from "@/components/ui/Screen";
@@ -32,7 +28,7 @@ export default function TodayScreen() {
       />
       <ScrollContent onRefresh={() => queryClient.refetchQueries({ type: "active" })}>
         <TodayLastUpdated />
-        <QueryState query={query} skeleton={<TodaySkeleton />}>
+        <QueryState query={query} skeleton={<GamesSkeleton />}>
           {(today) => (
             <>
               <TodayHeadline today={today} />

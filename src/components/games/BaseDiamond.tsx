@@ -4,9 +4,9 @@ import { colors } from "@/constants/theme";
 import type { OccupiedBases } from "@/types/games";
 
 const BASE_CENTERS = [
-  { base: "third", x: 11, y: 24 },
-  { base: "second", x: 24, y: 11 },
-  { base: "first", x: 37, y: 24 },
+  { base: "third", x: 10, y: 25 },
+  { base: "second", x: 24, y: 10 },
+  { base: "first", x: 38, y: 25 },
 ] as const;
 
 export function BaseDiamond({ bases, width = 48 }: { bases: OccupiedBases; width?: number }) {

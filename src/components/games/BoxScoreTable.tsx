@@ -63,7 +63,7 @@ export function BoxScoreTable({ title, columnTitles, rows }: Props) {
               compact
               variant="numeralSmall"
               color={value === 0 ? "textMuted" : "text"}
-              style={styles.cell}
+              style={[styles.cell, styles.value]}
             >
               {value}
             </AppText>
@@ -85,4 +85,5 @@ const styles = StyleSheet.create({
   playerLines: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: 6 },
   substitute: { paddingLeft: spacing.md },
   cell: { width: "10.4%", textAlign: "center" },
+  value: { fontSize: 16 },
 });

@@ -19,6 +19,9 @@ import { BaseDiamond } from "./BaseDiamond";
 import { InningLabel } from "./InningLabel";
 import { ScoreNumeral } from "./ScoreNumeral";
 
+/** A longer theme day does not fit beside the teams on a small phone, and gets its own line. */
+const MAX_INLINE_THEME_DAY_LENGTH = 4;
+
 type Props = {
   game: GameListing;
   /** Defaults to opening the game. */
@@ -33,6 +36,8 @@ export const GameCard = memo(function GameCard({
 }: Props) {
   const { t } = useTranslation();
   const language = useLanguage();
+  const themeTag = game.theme_day && <Tag icon={StarIcon} label={game.theme_day} />;
+  const isThemeInline = (game.theme_day?.length ?? 0) <= MAX_INLINE_THEME_DAY_LENGTH;
   return (
     <Card aria-label={describeGame(t, game, language)} onPress={onPress} style={styles.card}>
       <Row gap={spacing.md}>
@@ -48,9 +53,10 @@ export const GameCard = memo(function GameCard({
               ? t("games.movedTo", { date: formatMonthDay(game.rescheduled_date, language) })
               : game.venue.short_name[language]}
           </AppText>
-          {game.theme_day && <Tag icon={StarIcon} label={game.theme_day} />}
+          {isThemeInline && themeTag}
         </View>
       </Row>
+      {!isThemeInline && themeTag}
       {footer}
     </Card>
   );

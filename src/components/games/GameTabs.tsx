@@ -11,8 +11,8 @@ export type GameTabProps = {
   game: GameDetail;
   /** False for a tab that stays mounted behind another. */
   isVisible: boolean;
-  /** Collapses the header as the tab's content scrolls. */
-  onScroll: ScrollHandler;
+  /** Collapses the header as the visible tab's content scrolls. */
+  onScroll?: ScrollHandler;
   onRefresh: () => Promise<unknown>;
 };
 
@@ -55,7 +55,7 @@ export function GameTabs({ game, onRefresh, tabs, actions }: Props) {
             <Tab
               game={game}
               isVisible={key === activeKey}
-              onScroll={handleScroll}
+              onScroll={key === activeKey ? handleScroll : undefined}
               onRefresh={onRefresh}
             />
           ),

@@ -48,7 +48,7 @@ export const PlateAppearanceCard = memo(function PlateAppearanceCard({
       >
         <TeamBadge teamId={battingTeamId} />
         <View style={styles.text}>
-          <Row gap={0} style={styles.titleLine}>
+          <Row gap={6} style={styles.titleLine}>
             <AppText variant="bodyBold">{batter.name}</AppText>
             {result && isHit(appearance) && <Tag label={t(`plays.results.${result}`)} />}
           </Row>
@@ -94,7 +94,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: spacing.md,
   },
-  text: { flex: 1 },
-  titleLine: { flexWrap: "wrap", columnGap: 6 },
+  text: { flex: 1, gap: spacing.xxs },
+  titleLine: { flexWrap: "wrap" },
   footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.xxs, paddingBottom: spacing.md },
 });

@@ -60,7 +60,7 @@ export function PlayLog({ game, header, footer, onScroll, onRefresh }: Props) {
       getItemType={(item) => typeof item}
       maintainVisibleContentPosition={{ disabled: !shouldKeepPosition }}
       onScroll={(event) => {
-        onScroll(event);
+        onScroll?.(event);
         setShouldKeepPosition(event.nativeEvent.contentOffset.y > KEEP_POSITION_SCROLL_OFFSET);
       }}
       refreshControl={<PullToRefresh onRefresh={onRefresh} />}

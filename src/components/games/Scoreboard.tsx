@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Row } from "@/components/ui/Row";
 import { TeamBadge } from "@/components/ui/TeamBadge";
@@ -19,6 +19,9 @@ import { BaseDiamond } from "./BaseDiamond";
 import { CountDots } from "./CountDots";
 import { InningLabel } from "./InningLabel";
 import { ScoreNumeral } from "./ScoreNumeral";
+
+/** Below this screen width, the inning label omits "Top" or "Bot" to leave room for the score. */
+const MIN_FULL_LABEL_WIDTH = 360;
 
 type Props = { game: GameListing };
 
@@ -69,12 +72,13 @@ function TeamColumn({ game, side }: Props & { side: Side }) {
 function GameState({ game }: Props) {
   const { t } = useTranslation();
   const language = useLanguage();
+  const { width } = useWindowDimensions();
   const situation = getActiveSituation(game);
 
   if (situation) {
     return (
       <>
-        <InningLabel situation={situation} />
+        <InningLabel situation={situation} short={width < MIN_FULL_LABEL_WIDTH} />
         <BaseDiamond bases={situation.bases} />
         <CountDots count={situation.outs} total={Math.max(situation.outs, 2)} color="text" />
       </>
@@ -111,7 +115,7 @@ function GameState({ game }: Props) {
 }
 
 const styles = StyleSheet.create({
-  team: { width: 76, flexShrink: 1, alignItems: "center" },
+  team: { width: "23%", minWidth: 66, alignItems: "center" },
   teamName: { marginTop: spacing.xs },
-  state: { minWidth: 64, alignItems: "center", gap: spacing.xs },
+  state: { alignItems: "center", gap: spacing.xs },
 });

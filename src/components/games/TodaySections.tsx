@@ -1,8 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { LastUpdatedStrip } from "@/components/ui/LastUpdatedStrip";
 import { SectionHeader } from "@/components/ui/SectionHeader";
-import { Skeleton, SkeletonBlock } from "@/components/ui/Skeleton";
-import { radii } from "@/constants/theme";
 import { useFavoriteTeamId } from "@/hooks/useFavoriteTeam";
 import { useTodayFreshness } from "@/hooks/useGames";
 import { useLanguage } from "@/hooks/useLanguage";
@@ -67,16 +65,5 @@ function GameSection({ games, ...headerProps }: GameSectionProps) {
         <GameCard key={game.id} game={game} />
       ))}
     </>
-  );
-}
-
-export function TodaySkeleton() {
-  return (
-    <Skeleton>
-      <SkeletonBlock height={180} radius={radii.card} />
-      <SkeletonBlock width={110} height={20} />
-      <SkeletonBlock height={90} radius={radii.card} />
-      <SkeletonBlock height={90} radius={radii.card} />
-    </Skeleton>
   );
 }

@@ -55,10 +55,14 @@ export const games = {
   },
   tabs: { live: "Live", lineups: "Lineups", boxScore: "Box score" },
   notice: {
-    delayed: "Play has stopped for now. Updates continue when it restarts.",
-    postponed: "This game is postponed. The league hasn't set a new date yet.",
-    suspended: "This game is suspended, and will resume from this score.",
-    cancelled: "This game won't be played.",
+    delayed: { title: "Play has stopped", message: "Updates continue when the game restarts." },
+    postponed: {
+      title: "This game is postponed",
+      message: "The league hasn't set a new date yet.",
+    },
+    suspended: { title: "This game is suspended", message: "It will resume from this score." },
+    cancelled: { title: "This game is cancelled", message: "It won't be made up." },
+    resumesOn: "It resumes from this score on {{date}}.",
   },
   countdown: {
     title: "First pitch in",

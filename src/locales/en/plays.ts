@@ -4,6 +4,8 @@ export const plays = {
   direction: "To {{direction}}",
   runsScored_one: "{{count}} run scores",
   runsScored_other: "{{count}} runs score",
+  runCount_one: "{{count}} run",
+  runCount_other: "{{count}} runs",
   pitchCount_one: "{{count}} pitch",
   pitchCount_other: "{{count}} pitches",
   endedOnBases: "Inning ended on the bases",

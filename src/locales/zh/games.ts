@@ -56,10 +56,11 @@ export const games: Translation<typeof en> = {
   },
   tabs: { live: "實況", lineups: "打線", boxScore: "數據" },
   notice: {
-    delayed: "比賽暫停中，恢復後會繼續更新。",
-    postponed: "本場比賽延賽，補賽日期尚未公布。",
-    suspended: "本場為保留比賽，將從目前比分繼續進行。",
-    cancelled: "本場比賽已取消。",
+    delayed: { title: "比賽暫停中", message: "恢復比賽後會繼續更新。" },
+    postponed: { title: "本場比賽延賽", message: "補賽日期尚未公布。" },
+    suspended: { title: "本場為保留比賽", message: "將擇期從目前比分繼續進行。" },
+    cancelled: { title: "本場比賽已取消", message: "不會另行補賽。" },
+    resumesOn: "{{date}} 從目前比分繼續進行。",
   },
   countdown: { title: "距離開賽", days: "天", hours: "小時", minutes: "分", soon: "比賽即將開始" },
   players: {

@@ -21,6 +21,7 @@ export const plays: Translation<typeof en> = {
   resultWithDirection: "{{direction}}方向{{result}}",
   direction: "{{direction}}方向",
   runsScored_other: "得 {{count}} 分",
+  runCount_other: "得 {{count}} 分",
   pitchCount_other: "{{count}} 球",
   endedOnBases: "跑者出局，攻守交換",
   pitchingChange: "更換投手",

@@ -14,7 +14,7 @@ test.each([
   ["Groundout to short · 1 pitch", {}],
   ["Strikeout · 1 pitch", { result: "strikeout", direction: null }],
   ["Reached on an error · 1 pitch", { result: "reached_on_error" }],
-  ["To left field · 2 runs score · 1 pitch", { result: "double", direction: "LF", runs_scored: 2 }],
+  ["To left field · 2 runs · 1 pitch", { result: "double", direction: "LF", runs_scored: 2 }],
   ["Intentional walk", { result: "intentional_walk", direction: null, events: [] }],
   ["Inning ended on the bases · 1 pitch", { result: null, outs: 3 }],
 ])("a plate appearance is summarized as %s", (expected, overrides) => {

@@ -44,6 +44,12 @@ describe("status", () => {
     expect(screen.getByText("Final/12")).toBeOnTheScreen();
   });
 
+  test("a suspended game with a new date says when it resumes", async () => {
+    await openGame({ status: "suspended", start_time: "2026-09-15T10:35:00Z" });
+
+    expect(screen.getByText(/resumes .* on Tue, Sep 15 · 18:35/)).toBeOnTheScreen();
+  });
+
   test("a 0-0 final is a tie", async () => {
     await openGame({ status: "final", away_score: 0, home_score: 0 });
 
@@ -53,8 +59,12 @@ describe("status", () => {
   test.each([
     ["Delayed", { is_delayed: true }, /Play has stopped/],
     ["Postponed", { status: "postponed" }, /hasn't set a new date/],
-    ["Suspended", { status: "suspended" }, /will resume from this score/],
-    ["Cancelled", { status: "cancelled" }, /won't be played/],
+    [
+      "Suspended",
+      { status: "suspended", ended_at: "2026-09-12T11:00:00Z" },
+      /will resume from this score/,
+    ],
+    ["Cancelled", { status: "cancelled" }, /won't be made up/],
   ])("the status %s is explained", async (status, overrides, explanation) => {
     await openGame(overrides);
 
