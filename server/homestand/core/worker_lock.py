@@ -54,13 +54,16 @@ async def _connect(database_url: str) -> psycopg.AsyncConnection:
 
 async def _acquire_lock(connection: psycopg.AsyncConnection) -> None:
     """Poll, because a statement that waits for the lock would hold back VACUUM."""
-    logger.info("Waiting for the worker lock")
-    while True:
-        cursor = await connection.execute("SELECT pg_try_advisory_lock(%s)", [WORKER_LOCK_KEY])
-        if await cursor.fetchone() == (True,):
-            logger.info("Worker lock acquired")
-            return
-        await asyncio.sleep(RETRY_DELAY_SECONDS)
+    if not await _try_lock(connection):
+        logger.info("On standby: another worker holds the lock")
+        while not await _try_lock(connection):  # noqa: ASYNC110 (no event signals a free lock)
+            await asyncio.sleep(RETRY_DELAY_SECONDS)
+    logger.info("Worker lock acquired")
+
+
+async def _try_lock(connection: psycopg.AsyncConnection) -> bool:
+    cursor = await connection.execute("SELECT pg_try_advisory_lock(%s)", [WORKER_LOCK_KEY])
+    return await cursor.fetchone() == (True,)
 
 
 async def _wait_for_disconnection(connection: psycopg.AsyncConnection) -> None:

@@ -75,11 +75,7 @@ async def _read_games(
 ) -> None:
     async with reader.database.begin() as session:
         game_ids = sorted(await session.exec(statement))
-    reads = (reader.read_game(game_id, priority) for game_id in game_ids)
-    results = await asyncio.gather(*reads, return_exceptions=True)
-    for game_id, error in zip(game_ids, results, strict=True):
-        if error:
-            logger.error("Game update failed: game_id=%s", game_id, exc_info=error)
+    await asyncio.gather(*(reader.read_game(game_id, priority) for game_id in game_ids))
 
 
 async def _import_seasons(reader: LeagueReader, seasons: Iterable[int], priority: Priority) -> None:

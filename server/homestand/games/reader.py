@@ -10,7 +10,6 @@ from typing import TypeVar
 
 import httpx
 from pydantic import HttpUrl
-from sqlmodel.ext.asyncio.session import AsyncSession
 
 from homestand.core.clock import Clock
 from homestand.core.database import Database
@@ -53,8 +52,7 @@ class LeagueReader:
         try:
             schedule = await self._fetch_schedule(season, priority)
         except LeagueError as error:
-            async with self.database.begin() as session:
-                await self._record_site_failure(session, error)
+            await self._record_site_failure(error)
             raise
         async with self.database.begin() as session:
             await store_schedule(session, schedule=schedule, now=self.clock.now())
@@ -65,13 +63,18 @@ class LeagueReader:
         """Store the game's current state. A failed read is recorded and changes no game data."""
         try:
             report = await self._fetch_report(GameId.parse(game_id), priority)
+            async with self.database.begin() as session:
+                await store_game_report(session, report=report, now=self.clock.now())
+                await record_source_success(session, now=self.clock.now())
         except LeagueError as error:
             logger.warning("Game read failed: game_id=%s: %s", game_id, error)
-            await self._record_game_failure(game_id, priority, error)
-            return
-        async with self.database.begin() as session:
-            await store_game_report(session, report=report, now=self.clock.now())
-            await record_source_success(session, now=self.clock.now())
+            await self._record_game_failure(game_id, priority)
+            # An unreadable past game does not make today's data stale.
+            if priority is not Priority.BACKGROUND or isinstance(error, LeagueBlockedError):
+                await self._record_site_failure(error)
+        except Exception:
+            logger.exception("Game update failed: game_id=%s", game_id)
+            await self._record_game_failure(game_id, priority)
 
     async def _fetch_schedule(self, season: int, priority: Priority) -> list[ScheduleGame]:
         schedule: list[ScheduleGame] = []
@@ -116,24 +119,19 @@ class LeagueReader:
             stored = await session.get(StoredReport, str(game_id))
         return stored.report if stored else None
 
-    async def _record_game_failure(
-        self, game_id: str, priority: Priority, error: LeagueError
-    ) -> None:
-        is_backfill = priority is Priority.BACKGROUND
-        retry_delay = BACKFILL_RETRY_DELAY if is_backfill else RETRY_DELAY
+    async def _record_game_failure(self, game_id: str, priority: Priority) -> None:
+        retry_delay = BACKFILL_RETRY_DELAY if priority is Priority.BACKGROUND else RETRY_DELAY
         async with self.database.begin() as session:
             game = await session.get_one(Game, game_id)
             game.has_read_failed = True
             game.next_read_at = self.clock.now() + retry_delay
-            # An unreadable past game does not make today's data stale.
-            if not is_backfill or isinstance(error, LeagueBlockedError):
-                await self._record_site_failure(session, error)
 
-    async def _record_site_failure(self, session: AsyncSession, error: LeagueError) -> None:
-        await record_source_failure(session, error=error)
-        await record_dependency_failure(
-            session, dependency=Dependency.LEAGUE_SITE, now=self.clock.now()
-        )
+    async def _record_site_failure(self, error: LeagueError) -> None:
+        async with self.database.begin() as session:
+            await record_source_failure(session, error=error)
+            await record_dependency_failure(
+                session, dependency=Dependency.LEAGUE_SITE, now=self.clock.now()
+            )
 
 
 @asynccontextmanager

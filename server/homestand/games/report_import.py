@@ -15,8 +15,6 @@ from homestand.league.codes import GameStatus
 from homestand.league.merge import add_tracking, get_tracking
 from homestand.league.types import GameReport
 
-PLAYED_STATUSES = (GameStatus.LIVE, GameStatus.SUSPENDED, GameStatus.FINAL)
-
 
 async def import_report(
     session: AsyncSession, *, report: GameReport, now: datetime
@@ -56,7 +54,7 @@ async def _replace_report(
 
 def _build_replacement(report: GameReport, stored: StoredReport | None) -> StoredReport:
     """Keep the stored log and tracking where `report` lacks them, unless the play is void."""
-    if stored and report.header.status in PLAYED_STATUSES:
+    if stored and report.header.status in transitions.PLAYED_STATUSES:
         if stored.report.events and not report.events:
             report = replace(stored.report, header=report.header)
         report = add_tracking(report, stored.tracking)

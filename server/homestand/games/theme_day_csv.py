@@ -3,7 +3,7 @@
 import csv
 import re
 import unicodedata
-from collections.abc import Iterable, Iterator
+from collections.abc import Iterable
 from datetime import date
 
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -25,19 +25,21 @@ HEADINGS_BY_COLUMN = {
     "title": ("title", "theme", "themeday", "主題", "主題日", "名稱"),
 }
 REQUIRED_COLUMNS = ("date", "team", "title")
-# Matches 2026-09-12, 2026/9/12 and 2026年9月12日, with or without a weekday in parentheses.
-DATE_PATTERN = re.compile(r"(\d{4})[-/.年](\d{1,2})[-/.月](\d{1,2})日?(?:\(\w+\))?")
+# Matches 2026-09-12, 2026/9/12 and 2026年9月12日, with an optional (weekday) or time of day.
+DATE_PATTERN = re.compile(r"(\d{4}) ?[-/.年] ?(\d{1,2}) ?[-/.月] ?(\d{1,2})(?: ?日)?(?: ?\(\w+\))?(?:[ T][\d:]+)?")
 RANGE_SEPARATOR_PATTERN = re.compile(r"[~〜–—至]|to|-(?=\d{4})")
 
 
 async def import_theme_day_csv(session: AsyncSession, *, lines: Iterable[str]) -> int:
     """Store all rows and return the number of dates, or raise one error that lists each bad row."""
+    rows = _read_rows(lines)
+    header_number, columns = _find_header(rows)
     home_dates = await load_home_dates(session, first_date=date.min)
     theme_days: dict[tuple[date, str], ThemeDay] = {}
     errors = []
-    for row_number, row in _read_rows(lines):
+    for row_number, cells in enumerate(rows[header_number:], start=header_number + 1):
         try:
-            row_theme_days = _parse_row(row)
+            row_theme_days = _parse_row(columns, cells) if any(cells) else []
             require_home_games(row_theme_days, home_dates)
             for theme_day in row_theme_days:
                 first = theme_days.setdefault((theme_day.date, theme_day.team_id), theme_day)
@@ -57,35 +59,25 @@ def _build_file_error(*causes: str) -> ApiError:
     return ApiError(ErrorCode.INVALID_REQUEST, "\n  ".join(["Nothing was imported:", *causes]))
 
 
-def _read_rows(lines: Iterable[str]) -> Iterator[tuple[int, dict[str, str]]]:
-    """Yield each row's number in the spreadsheet and its cells by column. Skip blank rows."""
+def _read_rows(lines: Iterable[str]) -> list[list[str]]:
     reader = csv.reader(lines, skipinitialspace=True, strict=True)
     try:
-        rows = [[" ".join(cell.split()) for cell in cells] for cells in reader]
+        return [[" ".join(cell.split()) for cell in cells] for cells in reader]
     except csv.Error as error:
         raise _build_file_error(f"line {reader.line_num}: invalid CSV: {error}") from error
-    numbered_rows = ((number, cells) for number, cells in enumerate(rows, start=1) if any(cells))
-    _, headings = next(numbered_rows, (0, []))
-    columns = _parse_header(headings)
-    for row_number, cells in numbered_rows:
-        if any(cells[len(columns) :]):
-            raise _build_file_error(
-                f"row {row_number}: more cells than the header; quote a cell that has a comma"
-            )
-        yield row_number, dict(zip(columns, cells, strict=False))
 
 
-def _parse_header(headings: list[str]) -> list[str]:
-    columns = [_find_column(heading) for heading in headings]
-    for column in HEADINGS_BY_COLUMN:
-        if columns.count(column) > 1:
-            raise _build_file_error(f"the header {headings} has more than one {column} column")
-        if column in REQUIRED_COLUMNS and column not in columns:
-            raise _build_file_error(
-                f"the header {headings} has no {column} column; "
-                f"expected comma-separated {','.join(REQUIRED_COLUMNS)}"
-            )
-    return columns
+def _find_header(rows: list[list[str]]) -> tuple[int, list[str]]:
+    """Return the header's row number and its columns. Rows above it are the sheet's title."""
+    for row_number, cells in enumerate(rows, start=1):
+        columns = [_find_column(cell) for cell in cells]
+        if set(REQUIRED_COLUMNS) <= set(columns):
+            if repeated := [column for column in HEADINGS_BY_COLUMN if columns.count(column) > 1]:
+                raise _build_file_error(f"row {row_number}: more than one {repeated[0]} column")
+            return row_number, columns
+    raise _build_file_error(
+        f"no header row has the comma-separated columns {', '.join(REQUIRED_COLUMNS)}"
+    )
 
 
 def _find_column(heading: str) -> str:
@@ -94,7 +86,10 @@ def _find_column(heading: str) -> str:
     return next((column for column, names in HEADINGS_BY_COLUMN.items() if name in names), "")
 
 
-def _parse_row(row: dict[str, str]) -> list[ThemeDay]:
+def _parse_row(columns: list[str], cells: list[str]) -> list[ThemeDay]:
+    if any(cells[len(columns) :]):
+        raise ValueError("more cells than the header; quote a cell that has a comma")
+    row = dict(zip(columns, cells, strict=False))
     if empty_column := next((column for column in REQUIRED_COLUMNS if not row.get(column)), None):
         raise ValueError(f"{empty_column} is empty")
     team_id = find_team_id(row["team"])
@@ -107,8 +102,8 @@ def _parse_row(row: dict[str, str]) -> list[ThemeDay]:
 
 
 def _parse_dates(cell: str) -> list[date]:
-    text = unicodedata.normalize("NFKC", cell).replace(" ", "")
-    return [_parse_date(part) for part in RANGE_SEPARATOR_PATTERN.split(text)] if text else []
+    text = unicodedata.normalize("NFKC", cell)
+    return [_parse_date(part.strip()) for part in RANGE_SEPARATOR_PATTERN.split(text)] if text else []
 
 
 def _parse_date(text: str) -> date:

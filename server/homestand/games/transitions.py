@@ -13,6 +13,7 @@ from homestand.league.types import EarlierDate, GameHeader, GameReport, PlayerRe
 
 # Bounds the end time of a game whose end the worker did not observe.
 MAX_GAME_DURATION = timedelta(hours=6)
+PLAYED_STATUSES = (GameStatus.LIVE, GameStatus.SUSPENDED, GameStatus.FINAL)
 # On one date, a schedule row can only move a game toward the end of this sequence.
 STATUS_ORDER = (
     GameStatus.SCHEDULED,
@@ -62,6 +63,9 @@ def apply_header(game: Game, header: GameHeader, now: datetime) -> None:
     if (game.date, game.status) != (header.date, header.status) or _get_final_time(header):
         game.ended_at = _get_end_time(header, now)
     game.sqlmodel_update(_get_header_columns(header))
+    if header.status not in PLAYED_STATUSES:
+        game.situation = None
+        game.last_scoring_play = None
 
 
 def apply_report(game: Game, report: GameReport, now: datetime) -> None:

@@ -21,6 +21,8 @@ HAWKS = "AKP011"
 
 GAME_ID = "2026-A-301"
 TODAY = get_taipei_date(DEFAULT_TIME)
+YESTERDAY = TODAY - timedelta(days=1)
+TOMORROW = TODAY + timedelta(days=1)
 GAME_DURATION = timedelta(hours=3)
 
 

@@ -1,0 +1,91 @@
+from datetime import timedelta
+
+import pytest
+
+from homestand.games import jobs
+from homestand.games.models import Game
+from homestand.league.codes import GameStatus
+from tests.league.builders import build_main_game_body, build_schedule_body, build_schedule_row
+from tests.support.clock import DEFAULT_TIME
+from tests.support.database import select_rows
+from tests.support.games import TODAY, build_game, insert_games, load_game
+
+
+def build_past_game(game_id, *, age_days):
+    date = TODAY - timedelta(days=age_days)
+    return build_game(game_id, date=date, status=GameStatus.FINAL, next_read_at=DEFAULT_TIME)
+
+
+async def insert_two_live_games(database, league):
+    games = [build_game(game_id, status=GameStatus.LIVE) for game_id in ("2026-A-1", "2026-A-2")]
+    await insert_games(database, *games)
+    league.main_games["2026-A-2"] = build_main_game_body(GameSno=2, HomeTotalScore=4)
+
+
+async def raise_unexpected_error():
+    raise RuntimeError("unexpected")
+
+
+@pytest.mark.parametrize(
+    ("job", "expected_game_id"),
+    [
+        (jobs.read_live_games, "2026-A-1"),
+        (jobs.read_due_games, "2026-A-2"),
+        (jobs.backfill_past_game, "2026-A-5"),
+    ],
+)
+async def test_each_job_reads_only_its_games(database, league, reader, job, expected_game_id):
+    await insert_games(
+        database,
+        build_game("2026-A-1", status=GameStatus.LIVE, next_read_at=DEFAULT_TIME),
+        build_game("2026-A-2", next_read_at=DEFAULT_TIME),
+        build_game("2026-A-3", next_read_at=DEFAULT_TIME + timedelta(seconds=1)),
+        build_past_game("2026-A-4", age_days=30),
+        build_past_game("2026-A-5", age_days=2),
+    )
+
+    await job(reader)
+
+    assert league.requested_game_ids == [expected_game_id]
+
+
+@pytest.mark.parametrize("response", [b"<html>", raise_unexpected_error])
+async def test_failure_of_one_game_does_not_stop_another(database, league, reader, response):
+    await insert_two_live_games(database, league)
+    league.main_games["2026-A-1"] = response
+
+    await jobs.read_live_games(reader)
+
+    assert (await load_game(database, "2026-A-2")).home_score == 4
+
+
+@pytest.mark.parametrize("response", [b"<html>", raise_unexpected_error])
+async def test_backfill_moves_past_a_game_that_fails(database, league, reader, response):
+    await insert_games(
+        database, build_past_game("2026-A-1", age_days=9), build_past_game("2026-A-2", age_days=8)
+    )
+    league.main_games["2026-A-2"] = response
+
+    await jobs.backfill_past_game(reader)
+    await jobs.backfill_past_game(reader)
+
+    assert league.requested_game_ids == ["2026-A-2", "2026-A-1"]
+
+
+async def test_schedule_jobs_import_last_this_and_next_year(database, league, reader):
+    for year in range(2024, 2029):
+        league.schedules[year, "A"] = build_schedule_body(build_schedule_row(Year=str(year)))
+
+    await jobs.import_current_schedule(reader)
+    await jobs.import_adjacent_schedules(reader)
+
+    assert {game.season for game in await select_rows(database, Game)} == {2025, 2026, 2027}
+
+
+async def test_unreadable_season_does_not_stop_the_next(database, league, reader):
+    league.schedules[2025, "A"] = b"<html>"
+    league.schedules[2027, "A"] = build_schedule_body(build_schedule_row(Year="2027"))
+
+    await jobs.import_adjacent_schedules(reader)
+
+    assert [game.id for game in await select_rows(database, Game)] == ["2027-A-1"]
