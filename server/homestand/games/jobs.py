@@ -22,7 +22,7 @@ from homestand.league.errors import LeagueError
 logger = logging.getLogger(__name__)
 
 CURRENT_SCHEDULE_INTERVAL = timedelta(minutes=10)
-ADJACENT_SCHEDULE_INTERVAL = timedelta(hours=6)
+ADJACENT_SCHEDULE_INTERVAL = timedelta(hours=1)
 
 
 def schedule_game_jobs(

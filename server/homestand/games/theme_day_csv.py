@@ -26,8 +26,10 @@ HEADINGS_BY_COLUMN = {
 }
 REQUIRED_COLUMNS = ("date", "team", "title")
 # Matches 2026-09-12, 2026/9/12 and 2026年9月12日, with an optional (weekday) or time of day.
-DATE_PATTERN = re.compile(r"(\d{4}) ?[-/.年] ?(\d{1,2}) ?[-/.月] ?(\d{1,2})(?: ?日)?(?: ?\(\w+\))?(?:[ T][\d:]+)?")
-RANGE_SEPARATOR_PATTERN = re.compile(r"[~〜–—至]|to|-(?=\d{4})")
+DATE_PATTERN = re.compile(
+    r"(\d{4}) ?[-/.年] ?(\d{1,2}) ?[-/.月] ?(\d{1,2})(?: ?日)?(?: ?\(\w+\))?(?:[ T][\d:]+)?"
+)
+RANGE_SEPARATOR_PATTERN = re.compile(r"[~〜–—至]|to|-(?= ?\d{4})")
 
 
 async def import_theme_day_csv(session: AsyncSession, *, lines: Iterable[str]) -> int:
@@ -103,7 +105,9 @@ def _parse_row(columns: list[str], cells: list[str]) -> list[ThemeDay]:
 
 def _parse_dates(cell: str) -> list[date]:
     text = unicodedata.normalize("NFKC", cell)
-    return [_parse_date(part.strip()) for part in RANGE_SEPARATOR_PATTERN.split(text)] if text else []
+    return (
+        [_parse_date(part.strip()) for part in RANGE_SEPARATOR_PATTERN.split(text)] if text else []
+    )
 
 
 def _parse_date(text: str) -> date:

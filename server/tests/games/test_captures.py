@@ -1,8 +1,10 @@
 """Contract tests: real responses of the league's sites, stored and served."""
 
 from datetime import date
+from statistics import mean
 
 import httpx
+import pytest
 
 from dev.league_site.site import create_league_site
 from homestand.games.detail import load_game_resources
@@ -17,11 +19,27 @@ from tests.support.games import create_game, load_game
 
 REPLAYED_GAME_ID = "2026-C-4"
 REPLAYED_ROW_COUNT = 379
+HALF_INNING_COUNT = 22
 GAME_MINUTES = 180
 POLLS_PER_MINUTE = 4
 # A phone's request headers with its token, and this API's response headers.
 HEADER_BYTES_PER_REQUEST = 750
 TRANSFER_BUDGET_BYTES = 1_000_000
+
+
+@pytest.fixture
+async def replay_reader(database, clock, league_settings):
+    """A reader of the simulated site, which replays the capture over `GAME_MINUTES`."""
+    site = create_league_site(
+        clock=clock,
+        opening_day=date(2026, 5, 15),
+        pitch_interval_seconds=GAME_MINUTES * 60 / REPLAYED_ROW_COUNT,
+        replay_paths=find_captures("getlive-2026-C-4.json"),
+    )
+    await create_game(database, REPLAYED_GAME_ID)
+    transport = httpx.ASGITransport(site)
+    async with open_league_reader(league_settings, database, clock, transport) as reader:
+        yield reader
 
 
 async def store_each_capture(database, pattern):
@@ -73,25 +91,29 @@ async def test_both_sites_join_into_one_tracked_game(database, league, reader):
     assert (stored.report.pitch_count, len(stored.tracking)) == (352, 349)
 
 
-async def test_replayed_game_ends_4_5_in_the_11th(database, clock, league_settings, fetch_json):
-    site = create_league_site(
-        clock=clock,
-        opening_day=date(2026, 5, 15),
-        pitch_interval_seconds=GAME_MINUTES * 60 / REPLAYED_ROW_COUNT,
-        replay_paths=find_captures("getlive-2026-C-4.json"),
-    )
-    await create_game(database, REPLAYED_GAME_ID)
-    transport = httpx.ASGITransport(site)
-    sizes = {}
-    async with open_league_reader(league_settings, database, clock, transport) as reader:
-        for _ in range(GAME_MINUTES + 1):
-            clock.advance(minutes=1)
-            await reader.read_game(REPLAYED_GAME_ID)
-            async with database.begin() as session:
-                r = await load_game_resources(session, game_id=REPLAYED_GAME_ID)
-            sizes["d", r.detail.version] = len(r.detail.gzip_body)
-            sizes["l", r.log.version] = len(r.log.gzip_body)
-    for k in "dl":
-        v = [s for (kk, _), s in sizes.items() if kk == k]
-        print("SIZES", k, len(v), sum(v), max(v))
-    print(len(r.log.body), r.detail.body.decode())
+async def test_replayed_game_ends_4_5_in_the_11th(clock, replay_reader, fetch_json):
+    for _ in range(3):
+        clock.advance(minutes=GAME_MINUTES / 3)
+        await replay_reader.read_game(REPLAYED_GAME_ID)
+
+    game = await fetch_json(f"/games/{REPLAYED_GAME_ID}")
+    log = await fetch_json(f"/games/{REPLAYED_GAME_ID}/log")
+    plate_appearances = log["plate_appearances"] + game["plate_appearances"]
+    event_kinds = [event["kind"] for item in plate_appearances for event in item["events"]]
+    assert (game["status"], game["away_score"], game["home_score"]) == ("final", 4, 5)
+    assert (game["situation"]["inning"], event_kinds.count("pitch")) == (11, 352)
+
+
+async def test_following_a_game_fits_the_transfer_budget(database, clock, replay_reader):
+    """Extrapolates from 9 samples: a new detail each minute, and a new log each half-inning."""
+    samples = []
+    for _ in range(9):
+        clock.advance(minutes=GAME_MINUTES / 9)
+        await replay_reader.read_game(REPLAYED_GAME_ID)
+        async with database.begin() as session:
+            samples.append(await load_game_resources(session, game_id=REPLAYED_GAME_ID))
+
+    detail_bytes = GAME_MINUTES * mean(len(sample.detail.gzip_body) for sample in samples)
+    log_bytes = HALF_INNING_COUNT * mean(len(sample.log.gzip_body) for sample in samples)
+    header_bytes = (GAME_MINUTES * POLLS_PER_MINUTE + HALF_INNING_COUNT) * HEADER_BYTES_PER_REQUEST
+    assert detail_bytes + log_bytes + header_bytes <= TRANSFER_BUDGET_BYTES

@@ -48,7 +48,9 @@ async def served_league(league, monkeypatch):
 
 
 async def load_theme_days(database):
-    return sorted((day.date, day.team_id, day.title) for day in await select_rows(database, ThemeDay))
+    return sorted(
+        (day.date, day.team_id, day.title) for day in await select_rows(database, ThemeDay)
+    )
 
 
 async def test_import_season_stores_its_games(database, served_league, run_command):

@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import pytest
 
+from homestand.core.jobs import JobScheduler
 from homestand.games import jobs
 from homestand.games.models import Game
 from homestand.league.codes import GameStatus
@@ -9,6 +10,9 @@ from tests.league.builders import build_main_game_body, build_schedule_body, bui
 from tests.support.clock import DEFAULT_TIME
 from tests.support.database import select_rows
 from tests.support.games import TODAY, build_game, insert_games, load_game
+from tests.support.waiting import wait_until
+
+TRUNCATED_BODY = b'{"Success": tr'
 
 
 def build_past_game(game_id, *, age_days):
@@ -49,7 +53,7 @@ async def test_each_job_reads_only_its_games(database, league, reader, job, expe
     assert league.requested_game_ids == [expected_game_id]
 
 
-@pytest.mark.parametrize("response", [b"<html>", raise_unexpected_error])
+@pytest.mark.parametrize("response", [TRUNCATED_BODY, raise_unexpected_error])
 async def test_failure_of_one_game_does_not_stop_another(database, league, reader, response):
     await insert_two_live_games(database, league)
     league.main_games["2026-A-1"] = response
@@ -59,7 +63,7 @@ async def test_failure_of_one_game_does_not_stop_another(database, league, reade
     assert (await load_game(database, "2026-A-2")).home_score == 4
 
 
-@pytest.mark.parametrize("response", [b"<html>", raise_unexpected_error])
+@pytest.mark.parametrize("response", [TRUNCATED_BODY, raise_unexpected_error])
 async def test_backfill_moves_past_a_game_that_fails(database, league, reader, response):
     await insert_games(
         database, build_past_game("2026-A-1", age_days=9), build_past_game("2026-A-2", age_days=8)
@@ -83,9 +87,24 @@ async def test_schedule_jobs_import_last_this_and_next_year(database, league, re
 
 
 async def test_unreadable_season_does_not_stop_the_next(database, league, reader):
-    league.schedules[2025, "A"] = b"<html>"
+    league.schedules[2025, "A"] = TRUNCATED_BODY
     league.schedules[2027, "A"] = build_schedule_body(build_schedule_row(Year="2027"))
 
     await jobs.import_adjacent_schedules(reader)
 
     assert [game.id for game in await select_rows(database, Game)] == ["2027-A-1"]
+
+
+async def test_scheduled_jobs_find_a_live_game_from_an_empty_database(
+    database, clock, league, league_settings, reader
+):
+    league.schedules[2026, "A"] = build_schedule_body(build_schedule_row())
+    league.main_games["2026-A-1"] = build_main_game_body()
+    scheduler = JobScheduler(database, clock)
+    jobs.schedule_game_jobs(scheduler, reader, league_settings)
+
+    async def has_live_game():
+        return [game.status for game in await select_rows(database, Game)] == ["live"]
+
+    async with scheduler.run_in_background():
+        await wait_until(has_live_game)

@@ -40,7 +40,9 @@ async def cancel_game(database):
 
 
 async def load_dates(database):
-    return [(item.date, item.status, item.ended_at) for item in (await load_game(database)).all_dates]
+    return [
+        (item.date, item.status, item.ended_at) for item in (await load_game(database)).all_dates
+    ]
 
 
 async def test_games_with_one_number_and_different_kinds_are_distinct(database):

@@ -86,7 +86,9 @@ async def test_final_updates_the_records_in_other_games(database, fetch_json, so
     await create_game(database, "2026-A-302", date=TOMORROW)
     await fetch_json("/games/2026-A-302")
 
-    await apply_reports(database, build_report(build_home_run(Half.BOTTOM), status=GameStatus.FINAL))
+    await apply_reports(
+        database, build_report(build_home_run(Half.BOTTOM), status=GameStatus.FINAL)
+    )
 
     await socket.receive_event("game:updated")
     assert (await fetch_json("/games/2026-A-302"))["home_record"]["wins"] == 1

@@ -34,9 +34,13 @@ def record_statements():
 
 async def disconnect_listeners(database):
     """End every LISTEN connection to this database, as a PostgreSQL restart does."""
+    await terminate_connections(database, "homestand-listener")
+
+
+async def terminate_connections(database, application_name):
     statement = text(
         "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
-        " WHERE datname = current_database() AND application_name = 'homestand-listener'"
-    )
+        " WHERE datname = current_database() AND application_name = :application_name"
+    ).bindparams(application_name=application_name)
     async with database.engine.begin() as connection:
         await connection.execute(statement)
