@@ -9,6 +9,8 @@ import { colors } from "@/constants/theme";
 import { useAppStartup } from "@/hooks/useAppStartup";
 import { persistOptions, queryClient } from "@/services/queryClient";
 
+export { ErrorBoundary } from "@/components/app/ErrorBoundary";
+
 /** Keeps the tabs below a screen that a deep link opens on a cold start. */
 export const unstable_settings = { anchor: "(tabs)" };
 

@@ -1,6 +1,7 @@
 export { account } from "./account";
 export { achievements } from "./achievements";
 export { ads } from "./ads";
+export { app } from "./app";
 export { checkIns } from "./checkIns";
 export { common } from "./common";
 export { errors } from "./errors";
