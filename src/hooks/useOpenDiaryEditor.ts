@@ -7,7 +7,7 @@ import { useDiaryEntries, useDiaryLimits } from "./useDiary";
 import { useOpenPaywall } from "./useOpenPaywall";
 
 /**
- * Returns a function that edits the entry for `game`, or starts one; at the free limit it opens the
+ * Returns a function that opens the entry for `game`, or starts one; at the free limit it opens the
  * paywall instead. Without `game`, the new entry starts at the game picker.
  */
 export function useOpenDiaryEditor(): (game?: GameSummary) => void {
@@ -17,7 +17,7 @@ export function useOpenDiaryEditor(): (game?: GameSummary) => void {
 
   return (game) => {
     const entry = game && findEntryForGame(entries, game);
-    if (entry) return router.push(`/diary/${entry.id}/edit`);
+    if (entry) return router.push(`/diary/${entry.id}`);
     if (!canAddEntry) return openPaywall("diary_entries");
     useDiaryEditorStore.setState({ initialGame: game ? convertToDiaryGame(game) : null });
     router.push("/diary/new");

@@ -2,6 +2,7 @@ import { useQueryClient } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { AdBanner } from "@/components/ads/AdBanner";
 import { TodayCheckIn } from "@/components/checkIns/TodayCheckIn";
+import { SeasonRecap } from "@/components/diary/SeasonRecap";
 import { GamesSkeleton } from "@/components/games/GamesSkeleton";
 import { TodayGameLists, TodayHeadline, TodayLastUpdated } from "@/components/games/TodaySections";
 import { QueryState } from "@/components/ui/QueryState";
@@ -34,6 +35,7 @@ export default function TodayScreen() {
               <TodayHeadline today={today} />
               <TodayCheckIn games={today.games} />
               <TodayGameLists today={today} />
+              {today.games.length === 0 && <SeasonRecap />}
             </>
           )}
         </QueryState>

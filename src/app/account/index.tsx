@@ -6,6 +6,7 @@ import { AccountActions } from "@/components/account/AccountActions";
 import { AccountHeader } from "@/components/account/AccountHeader";
 import { FavoriteTeamRow } from "@/components/account/FavoriteTeamRow";
 import { LanguageRow } from "@/components/account/LanguageRow";
+import { ExportDiaryRow } from "@/components/diary/ExportDiaryRow";
 import { RestorePurchasesRow } from "@/components/pro/RestorePurchasesRow";
 import { SubscriptionRow } from "@/components/pro/SubscriptionRow";
 import { AppText } from "@/components/ui/AppText";
@@ -25,6 +26,7 @@ export default function AccountScreen() {
         <ListGroup>
           <SubscriptionRow />
           <RestorePurchasesRow />
+          <ExportDiaryRow />
         </ListGroup>
         <ListGroup>
           <FavoriteTeamRow />

@@ -4,6 +4,7 @@ export { ads } from "./ads";
 export { app } from "./app";
 export { checkIns } from "./checkIns";
 export { common } from "./common";
+export { diary } from "./diary";
 export { errors } from "./errors";
 export { games } from "./games";
 export { moderation } from "./moderation";

@@ -1,0 +1,48 @@
+import { ExportIcon } from "@solar-icons/react-native/linear/export";
+import { useMutation } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
+import { ListRow } from "@/components/ui/ListRow";
+import { Tag } from "@/components/ui/Tag";
+import { useAdapters } from "@/hooks/useAdapters";
+import { useDiaryEntries, useHasUnlimitedDiary } from "@/hooks/useDiary";
+import { useLanguage } from "@/hooks/useLanguage";
+import { useOpenPaywall } from "@/hooks/useOpenPaywall";
+import { showSnackbar } from "@/stores/snackbarStore";
+import { getTaipeiDate } from "@/utils/dateTime";
+import { buildDiaryCsv } from "@/utils/diaryCsv";
+
+/** Exports the phone's copy of the diary, which includes the entries that have not synced. */
+export function ExportDiaryRow() {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { fileSharing } = useAdapters();
+  const entries = useDiaryEntries();
+  const isPro = useHasUnlimitedDiary();
+  const openPaywall = useOpenPaywall();
+  const exporting = useMutation({
+    mutationFn: () =>
+      fileSharing.shareFile({
+        name: `homestand-diary-${getTaipeiDate()}.csv`,
+        mimeType: "text/csv",
+        content: buildDiaryCsv(t, entries, language),
+        encoding: "utf8",
+      }),
+    onError: () => showSnackbar(t("diary.export.failed"), { tone: "error" }),
+  });
+
+  function handlePress() {
+    if (!isPro) openPaywall("export");
+    else if (entries.length === 0) showSnackbar(t("diary.export.empty"), { tone: "info" });
+    else exporting.mutate();
+  }
+
+  return (
+    <ListRow
+      icon={ExportIcon}
+      title={t("diary.export.title")}
+      trailing={!isPro && <Tag label={t("diary.export.proTag")} />}
+      loading={exporting.isPending}
+      onPress={handlePress}
+    />
+  );
+}

@@ -1,0 +1,81 @@
+import { FlashList } from "@shopify/flash-list";
+import { CalendarIcon } from "@solar-icons/react-native/linear/calendar";
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { Divider } from "@/components/ui/Divider";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { QueryState } from "@/components/ui/QueryState";
+import { contentStyles } from "@/components/ui/ScrollContent";
+import { SkeletonRows } from "@/components/ui/Skeleton";
+import { useDiaryEntries } from "@/hooks/useDiary";
+import { useGamePicker } from "@/hooks/useGamePicker";
+import type { DiaryGame } from "@/types/diary";
+import { findEntryForGame } from "@/utils/diaryEntries";
+import { GamePickerFilters } from "./GamePickerFilters";
+import { GamePickerRow } from "./GamePickerRow";
+
+type Props = {
+  selectedGame?: DiaryGame;
+  /** The entry being edited. Pressing the game of any other entry opens that entry instead. */
+  entryId?: string;
+  onSelect: (game: DiaryGame) => void;
+  onClose?: () => void;
+};
+
+export function GamePicker({ selectedGame, entryId, onSelect, onClose }: Props) {
+  const { t } = useTranslation();
+  const picker = useGamePicker(selectedGame);
+  const otherEntries = useDiaryEntries().filter(({ id }) => id !== entryId);
+  const selectedKey = selectedGame && getGameKey(selectedGame);
+
+  function handlePress(game: DiaryGame) {
+    onClose?.();
+    const entry = findEntryForGame(otherEntries, game);
+    if (entry) router.replace(`/diary/${entry.id}`);
+    else onSelect(game);
+  }
+
+  return (
+    <>
+      <GamePickerFilters picker={picker} />
+      <QueryState
+        query={picker.gamesQuery}
+        skeleton={<SkeletonRows style={contentStyles.container} />}
+      >
+        {(games) => (
+          <FlashList
+            key={JSON.stringify(picker.filter)}
+            data={games}
+            keyExtractor={getGameKey}
+            renderItem={({ item: game }) => (
+              <GamePickerRow
+                game={game}
+                isSelected={getGameKey(game) === selectedKey}
+                hasEntry={findEntryForGame(otherEntries, game) !== undefined}
+                onPress={() => handlePress(game)}
+              />
+            )}
+            ItemSeparatorComponent={RowDivider}
+            ListEmptyComponent={
+              <EmptyState
+                icon={CalendarIcon}
+                tone="neutral"
+                title={t("diary.picker.empty")}
+                message={t("diary.picker.emptyHint")}
+              />
+            }
+          />
+        )}
+      </QueryState>
+    </>
+  );
+}
+
+/** A rescheduled game is listed once for each of its dates. */
+function getGameKey({ id, date }: DiaryGame): string {
+  return `${id}/${date}`;
+}
+
+function RowDivider() {
+  return <Divider inset />;
+}
