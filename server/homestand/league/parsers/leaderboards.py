@@ -16,7 +16,7 @@ _CATEGORY_SELECTOR = ".TopFiveList > .item"
 
 
 def parse_leaderboards(body: bytes) -> SeasonLeaderboards:
-    markup.require_end_tag(body, "ul")
+    markup.require_end_tag(body, "html")
     page = markup.parse_html(body)
     season = markup.parse_title_season(page)
     categories = {
