@@ -22,6 +22,8 @@ from homestand.games.settings import LeagueSettings
 from homestand.health.service import HEARTBEAT_INTERVAL, record_heartbeat
 from homestand.media.jobs import schedule_media_jobs
 from homestand.media.storage import ObjectStorage, S3Settings, S3Storage
+from homestand.news.jobs import schedule_news_jobs
+from homestand.stats.jobs import schedule_stats_jobs
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -54,6 +56,8 @@ async def _run_jobs(
     scheduler = JobScheduler(database, adapters.clock)
     scheduler.add_transaction_job(record_heartbeat, interval=HEARTBEAT_INTERVAL)
     schedule_game_jobs(scheduler, reader, settings)
+    schedule_stats_jobs(scheduler, reader.main_site)
+    schedule_news_jobs(scheduler)
     schedule_account_jobs(scheduler)
     schedule_media_jobs(scheduler, adapters.storage)
     async with scheduler.run_in_background():
