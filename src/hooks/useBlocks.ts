@@ -33,3 +33,11 @@ export function useSetBlocked() {
     },
   });
 }
+
+export function useUnblockedItems<Item extends { author: Author }>(items: Item[]): Item[] {
+  const blockedUserIds = useBlockedUserIds();
+  return useMemo(
+    () => items.filter(({ author }) => !blockedUserIds.has(author.id)),
+    [items, blockedUserIds],
+  );
+}

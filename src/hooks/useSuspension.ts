@@ -1,3 +1,4 @@
+import { useTranslation } from "react-i18next";
 import { refreshCurrentUser } from "@/services/accountService";
 import { hasErrorCode } from "@/services/apiError";
 import { useCurrentUser } from "./useCurrentUser";
@@ -8,6 +9,13 @@ export function useSuspendedUntil(): string | null {
   const suspendedUntil = useCurrentUser()?.suspended_until;
   const now = useNow();
   return suspendedUntil && now < new Date(suspendedUntil) ? suspendedUntil : null;
+}
+
+/** Returns the props that disable a menu item, with the reason, during a suspension. */
+export function useSuspendedActionProps(): { disabled?: boolean; subtitle?: string } {
+  const { t } = useTranslation();
+  const isSuspended = useSuspendedUntil() !== null;
+  return isSuspended ? { disabled: true, subtitle: t("moderation.menu.unavailableWhileSuspended") } : {};
 }
 
 /** Reloads the profile when a refused write shows that the stored one is out of date. */

@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { ActionSheet } from "@/components/ui/ActionSheet";
 import { ConfirmDialog } from "@/components/ui/ConfirmDialog";
 import { useCurrentUserId } from "@/hooks/useCurrentUser";
-import { useSuspendedUntil } from "@/hooks/useSuspension";
+import { useSuspendedActionProps } from "@/hooks/useSuspension";
 import type { ContentMenuRequest, ContentTarget } from "@/types/moderation";
 import { BlockDialog } from "./BlockDialog";
 import { ReportSheet } from "./ReportSheet";
@@ -38,29 +38,24 @@ export function ContentMenu({ request, onChange }: Props) {
 
 function ActionList({ target, onChange }: { target: ContentTarget; onChange: Props["onChange"] }) {
   const { t } = useTranslation();
-  const isSuspended = useSuspendedUntil() !== null;
-  const name = target.author.display_name;
-  const suspensionProps = isSuspended && {
-    disabled: true,
-    subtitle: t("moderation.menu.unavailableWhileSuspended"),
-  };
+  const suspendedActionProps = useSuspendedActionProps();
   return (
     <ActionSheet
       visible
-      title={name}
+      title={target.author.display_name}
       onClose={() => onChange(null)}
       actions={[
         {
           label: t("moderation.menu.report"),
           icon: FlagIcon,
           onPress: () => onChange({ target, step: "report" }),
-          ...suspensionProps,
+          ...suspendedActionProps,
         },
         {
           label: t("moderation.menu.reportUser"),
           icon: ShieldUserIcon,
           onPress: () => onChange({ target, step: "reportUser" }),
-          ...suspensionProps,
+          ...suspendedActionProps,
         },
         {
           label: t("moderation.menu.block"),

@@ -1,0 +1,76 @@
+import { TrashBinMinimalisticIcon } from "@solar-icons/react-native/linear/trash-bin-minimalistic";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { AuthorAvatar } from "@/components/moderation/AuthorAvatar";
+import { AuthorName } from "@/components/moderation/AuthorName";
+import { ContentStateLabel } from "@/components/moderation/ContentStateLabel";
+import { ContentTouchable } from "@/components/moderation/ContentTouchable";
+import { AppText } from "@/components/ui/AppText";
+import { Icon } from "@/components/ui/Icon";
+import { Row } from "@/components/ui/Row";
+import { Tag } from "@/components/ui/Tag";
+import { Touchable } from "@/components/ui/Touchable";
+import { colors, radii, sizes, spacing } from "@/constants/theme";
+import { useCurrentUserId } from "@/hooks/useCurrentUser";
+import type { ContentMenuRequest } from "@/types/moderation";
+import type { ListingComment } from "@/types/swap";
+
+type Props = {
+  comment: ListingComment;
+  age: string;
+  isByOwner: boolean;
+  onOpenMenu: (request: ContentMenuRequest) => void;
+  onDelete: () => void;
+};
+
+export function CommentRow({ comment, age, isByOwner, onOpenMenu, onDelete }: Props) {
+  const { t } = useTranslation();
+  const { id, author, state } = comment;
+  const isOwn = useCurrentUserId() === author.id;
+  return (
+    <Row gap={0} align="flex-end">
+      <ContentTouchable target={{ type: "comment", id, author }} onOpenMenu={onOpenMenu} style={styles.comment}>
+        <AuthorAvatar author={author} />
+        <View style={styles.body}>
+          <Row gap={6} style={styles.byline}>
+            <AuthorName author={author} />
+            {isByOwner && <Tag label={t("swap.comments.owner")} />}
+            <AppText variant="caption" color="textMuted">
+              {age}
+            </AppText>
+          </Row>
+          <View style={[styles.bubble, state === "visible" ? styles.visible : styles.withheld]}>
+            <AppText color={state === "visible" ? "text" : "textSecondary"}>{comment.text}</AppText>
+          </View>
+          <ContentStateLabel state={state} />
+        </View>
+      </ContentTouchable>
+      {isOwn && (
+        <Touchable aria-label={t("swap.comments.delete")} onPress={onDelete} style={styles.deleteButton}>
+          <Icon icon={TrashBinMinimalisticIcon} color="textMuted" size={18} />
+        </Touchable>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  comment: { flex: 1, flexDirection: "row", gap: spacing.sm },
+  body: { flex: 1, alignItems: "flex-start", gap: spacing.xs },
+  byline: { maxWidth: "100%" },
+  bubble: {
+    maxWidth: "100%",
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.card,
+    borderTopLeftRadius: spacing.xs,
+  },
+  visible: { backgroundColor: colors.surface },
+  withheld: { borderWidth: 1, borderStyle: "dashed", borderColor: colors.neutral },
+  deleteButton: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: "flex-end",
+    justifyContent: "center",
+  },
+});

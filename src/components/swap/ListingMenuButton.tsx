@@ -1,0 +1,83 @@
+import { MenuDotsIcon } from "@solar-icons/react-native/bold/menu-dots";
+import { PenIcon } from "@solar-icons/react-native/linear/pen";
+import { TrashBinTrashIcon } from "@solar-icons/react-native/linear/trash-bin-trash";
+import { router } from "expo-router";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ContentMenu } from "@/components/moderation/ContentMenu";
+import { ActionSheet } from "@/components/ui/ActionSheet";
+import { IconButton } from "@/components/ui/IconButton";
+import { MutationDialog } from "@/components/ui/MutationDialog";
+import { useCurrentUserId } from "@/hooks/useCurrentUser";
+import { useSuspendedActionProps } from "@/hooks/useSuspension";
+import { useRemoveListing } from "@/hooks/useSwap";
+import { useSwapGate } from "@/hooks/useSwapGate";
+import { showSnackbar } from "@/stores/snackbarStore";
+import type { ContentMenuRequest } from "@/types/moderation";
+import type { Listing } from "@/types/swap";
+import { goBack } from "@/utils/navigation";
+
+/** Edit and Remove for the listing's author; Report and Block for anyone else. */
+export function ListingMenuButton({ listing: { id, author } }: { listing: Listing }) {
+  const { t } = useTranslation();
+  const isOwn = useCurrentUserId() === author.id;
+  const [menuRequest, setMenuRequest] = useState<ContentMenuRequest | null>(null);
+  if (isOwn) return <OwnListingMenuButton listingId={id} />;
+  return (
+    <>
+      <IconButton
+        icon={MenuDotsIcon}
+        label={t("common.more")}
+        onPress={() => setMenuRequest({ target: { type: "listing", id, author }, step: "actions" })}
+      />
+      <ContentMenu request={menuRequest} onChange={setMenuRequest} />
+    </>
+  );
+}
+
+function OwnListingMenuButton({ listingId }: { listingId: string }) {
+  const { t } = useTranslation();
+  const runIfPro = useSwapGate();
+  const suspendedActionProps = useSuspendedActionProps();
+  const removal = useRemoveListing();
+  const [step, setStep] = useState<"actions" | "remove" | null>(null);
+  return (
+    <>
+      <IconButton icon={MenuDotsIcon} label={t("common.more")} onPress={() => setStep("actions")} />
+      <ActionSheet
+        visible={step === "actions"}
+        onClose={() => setStep(null)}
+        actions={[
+          {
+            label: t("common.edit"),
+            icon: PenIcon,
+            onPress: () => runIfPro(() => router.push(`/swap/${listingId}/edit`)),
+            ...suspendedActionProps,
+          },
+          {
+            label: t("swap.detail.remove"),
+            icon: TrashBinTrashIcon,
+            danger: true,
+            onPress: () => setStep("remove"),
+            ...suspendedActionProps,
+          },
+        ]}
+      />
+      {step === "remove" && (
+        <MutationDialog
+          danger
+          title={t("swap.detail.removeTitle")}
+          message={t("swap.detail.removeMessage")}
+          confirmLabel={t("common.remove")}
+          mutation={removal}
+          variables={listingId}
+          onSuccess={() => {
+            goBack();
+            showSnackbar(t("swap.detail.removed"));
+          }}
+          onClose={() => setStep(null)}
+        />
+      )}
+    </>
+  );
+}
