@@ -15,7 +15,9 @@ export function useSuspendedUntil(): string | null {
 export function useSuspendedActionProps(): { disabled?: boolean; subtitle?: string } {
   const { t } = useTranslation();
   const isSuspended = useSuspendedUntil() !== null;
-  return isSuspended ? { disabled: true, subtitle: t("moderation.menu.unavailableWhileSuspended") } : {};
+  return isSuspended
+    ? { disabled: true, subtitle: t("moderation.menu.unavailableWhileSuspended") }
+    : {};
 }
 
 /** Reloads the profile when a refused write shows that the stored one is out of date. */

@@ -9,7 +9,10 @@ import type {
 } from "@/types/swap";
 import { apiClient } from "./apiClient";
 
-export async function fetchListings(search: ListingSearch, cursor: string | null): Promise<ListingPage> {
+export async function fetchListings(
+  search: ListingSearch,
+  cursor: string | null,
+): Promise<ListingPage> {
   const { data } = await apiClient.get<ListingPage>("/swap/listings", {
     params: { ...search, cursor },
   });
@@ -40,7 +43,10 @@ export async function removeListing(id: string): Promise<void> {
   await apiClient.delete(getListingPath(id));
 }
 
-export async function fetchComments(listingId: string, cursor: string | null): Promise<CommentPage> {
+export async function fetchComments(
+  listingId: string,
+  cursor: string | null,
+): Promise<CommentPage> {
   const { data } = await apiClient.get<CommentPage>(`${getListingPath(listingId)}/comments`, {
     params: { cursor },
   });

@@ -93,7 +93,7 @@ async def revert_theme_days(
 async def _load_titles(
     session: AsyncSession, *, team_id: str, dates: Collection[date]
 ) -> dict[date, str | None]:
-    statement = select(ThemeDay.date, ThemeDay.title).where(
+    statement = select(col(ThemeDay.date), ThemeDay.title).where(
         ThemeDay.team_id == team_id, col(ThemeDay.date).in_(dates)
     )
     titles = dict((await session.exec(statement)).all())

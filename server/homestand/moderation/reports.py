@@ -24,11 +24,11 @@ async def create_report(
     await enforce_rate_limit(session, REPORT_LIMIT, key=str(reporter.id), now=now)
     row = await lock_target(session, request)
     text = get_text(row)
-    if row is None or text is None:
+    author_id = get_author_id(row) if row else None
+    if text is None or author_id is None:
         raise ApiError(
             ErrorCode.NOT_FOUND, f"{request.target_type} id={request.target_id} does not exist"
         )
-    author_id = get_author_id(row)
     if author_id == reporter.id:
         raise ApiError(ErrorCode.INVALID_REQUEST, "the reporter is the target's author")
     content = row if isinstance(row, ModeratedContent) else None

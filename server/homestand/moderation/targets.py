@@ -3,6 +3,7 @@
 import hashlib
 from collections import defaultdict
 from collections.abc import Iterable
+from typing import cast
 from uuid import UUID
 
 from sqlmodel import col, select
@@ -44,8 +45,8 @@ async def load_targets(
     rows: dict[TargetKey, TargetRow] = {}
     for target_type, target_ids in ids_by_type.items():
         table = TARGET_TABLES[target_type]
-        for row in await session.exec(select(table).where(col(table.id).in_(target_ids))):
-            rows[target_type, row.id] = row
+        result = await session.exec(select(table).where(col(table.id).in_(target_ids)))
+        rows |= {(target_type, row.id): row for row in cast("Iterable[TargetRow]", result)}
     return rows
 
 

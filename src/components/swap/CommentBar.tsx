@@ -39,7 +39,8 @@ export function CommentBar({ listing, onSent }: { listing: Listing; onSent: () =
 
   function sendComment(): void {
     // The failed request may have reached the server, so a retry of the same text reuses its id.
-    const id = creation.isError && creation.variables.text === text ? creation.variables.id : randomUUID();
+    const id =
+      creation.isError && creation.variables.text === text ? creation.variables.id : randomUUID();
     creation.mutate({ id, text }, { onSuccess: handleSuccess });
   }
 

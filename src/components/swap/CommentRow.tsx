@@ -29,7 +29,11 @@ export function CommentRow({ comment, age, isByOwner, onOpenMenu, onDelete }: Pr
   const isOwn = useCurrentUserId() === author.id;
   return (
     <Row gap={0} align="flex-end">
-      <ContentTouchable target={{ type: "comment", id, author }} onOpenMenu={onOpenMenu} style={styles.comment}>
+      <ContentTouchable
+        target={{ type: "comment", id, author }}
+        onOpenMenu={onOpenMenu}
+        style={styles.comment}
+      >
         <AuthorAvatar author={author} />
         <View style={styles.body}>
           <Row gap={6} style={styles.byline}>
@@ -46,7 +50,11 @@ export function CommentRow({ comment, age, isByOwner, onOpenMenu, onDelete }: Pr
         </View>
       </ContentTouchable>
       {isOwn && (
-        <Touchable aria-label={t("swap.comments.delete")} onPress={onDelete} style={styles.deleteButton}>
+        <Touchable
+          aria-label={t("swap.comments.delete")}
+          onPress={onDelete}
+          style={styles.deleteButton}
+        >
           <Icon icon={TrashBinMinimalisticIcon} color="textMuted" size={18} />
         </Touchable>
       )}

@@ -1,13 +1,13 @@
 import { TShirtIcon } from "@solar-icons/react-native/bold/t-shirt";
 import { ChatRoundDotsIcon } from "@solar-icons/react-native/linear/chat-round-dots";
 import { TransferHorizontalIcon } from "@solar-icons/react-native/linear/transfer-horizontal";
-import { Image } from "expo-image";
 import { router } from "expo-router";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AuthorAvatar } from "@/components/moderation/AuthorAvatar";
 import { ContentTouchable } from "@/components/moderation/ContentTouchable";
+import { PhotoImage } from "@/components/photos/PhotoImage";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/Row";
@@ -15,7 +15,6 @@ import { TeamGradient } from "@/components/ui/TeamGradient";
 import { colors, radii, spacing } from "@/constants/theme";
 import type { ContentMenuRequest } from "@/types/moderation";
 import type { Listing } from "@/types/swap";
-import { getSignedPhotoSource } from "@/utils/photoSource";
 
 type Props = { listing: Listing; onOpenMenu: (request: ContentMenuRequest) => void };
 
@@ -69,11 +68,7 @@ function ListingCover({ listing, badge }: { listing: Listing; badge: string | nu
     <View style={styles.cover}>
       <View style={[styles.picture, badge !== null && styles.dimmed]}>
         {photo ? (
-          <Image
-            source={getSignedPhotoSource(photo, "thumbnail")}
-            recyclingKey={photo.key}
-            style={StyleSheet.absoluteFill}
-          />
+          <PhotoImage photo={photo} size="thumbnail" style={styles.photo} />
         ) : (
           <>
             <TeamGradient teamId={listing.author.favorite_team_id} />
@@ -106,6 +101,7 @@ const styles = StyleSheet.create({
   },
   cover: { aspectRatio: 8 / 7, backgroundColor: colors.surfaceRaised },
   picture: { flex: 1, alignItems: "center", justifyContent: "center" },
+  photo: { position: "absolute", inset: 0, borderRadius: 0 },
   dimmed: { opacity: 0.55 },
   badge: {
     position: "absolute",

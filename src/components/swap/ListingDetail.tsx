@@ -36,7 +36,9 @@ export function ListingDetail({ listing, query }: { listing: Listing; query: Use
         ref={scrollView}
         keyboardShouldPersistTaps="handled"
         refreshControl={
-          <PullToRefresh onRefresh={() => Promise.all([query.refetch(), commentsQuery.refetch()])} />
+          <PullToRefresh
+            onRefresh={() => Promise.all([query.refetch(), commentsQuery.refetch()])}
+          />
         }
         onContentSizeChange={followEnd}
         onScrollBeginDrag={() => (shouldFollowEnd.current = false)}
@@ -44,7 +46,11 @@ export function ListingDetail({ listing, query }: { listing: Listing; query: Use
       >
         <LastUpdatedStrip updatedAt={query.dataUpdatedAt} isStale={query.isError} />
         {listing.state !== "visible" && (
-          <NoticeStrip tone="accent" icon={EyeClosedIcon} message={t(`moderation.state.${listing.state}`)} />
+          <NoticeStrip
+            tone="accent"
+            icon={EyeClosedIcon}
+            message={t(`moderation.state.${listing.state}`)}
+          />
         )}
         {listing.photos.length > 0 && <ListingGallery photos={listing.photos} />}
         <ListingSummary listing={listing} />

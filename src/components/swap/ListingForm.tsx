@@ -55,13 +55,15 @@ export function ListingForm({ listing, onSaved }: Props) {
   }
 
   const submitForm = handleSubmit((values) =>
-    runAfterAcceptance(() => saving.mutate(values, { onSuccess: handleSuccess, onError: handleError })),
+    runAfterAcceptance(() =>
+      saving.mutate(values, { onSuccess: handleSuccess, onError: handleError }),
+    ),
   );
 
   const footer = (
     <>
       {suspendedUntil && <SuspendedNotice suspendedUntil={suspendedUntil} />}
-      <OfflineNotice message={t("swap.form.offline")} />
+      <OfflineNotice message={t("moderation.form.offline")} />
       <FieldError message={formState.errors.root?.message} />
       <Button
         label={t(`swap.form.${mode}.submit`)}
@@ -102,8 +104,8 @@ export function ListingForm({ listing, onSaved }: Props) {
       <RulesSheet {...rulesSheetProps} />
       <DiscardChangesGuard
         enabled={formState.isDirty && (saving.isIdle || saving.isError)}
-        title={t("swap.form.discardTitle")}
-        message={t("swap.form.discardMessage")}
+        title={t("moderation.form.discardTitle")}
+        message={t("moderation.form.discardMessage")}
       />
     </FormScreen>
   );
@@ -112,5 +114,5 @@ export function ListingForm({ listing, onSaved }: Props) {
 function buildFormValues(listing?: Listing): ListingFormValues {
   if (!listing) return { offering: "", wanting: "", description: "", photos: [] };
   const { offering, wanting, description, photos } = listing;
-  return { offering, wanting, description, photos: photos.map(({ key }) => ({ key })) };
+  return { offering, wanting, description, photos };
 }

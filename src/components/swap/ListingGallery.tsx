@@ -1,14 +1,15 @@
-import { Image } from "expo-image";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { SignedPhotoViewer } from "@/components/photos/SignedPhotoViewer";
+import { PhotoImage } from "@/components/photos/PhotoImage";
+import { PhotoViewer } from "@/components/photos/PhotoViewer";
 import { Circle } from "@/components/ui/Circle";
 import { Row } from "@/components/ui/Row";
 import { Touchable } from "@/components/ui/Touchable";
 import { colors, radii, spacing } from "@/constants/theme";
 import type { SignedPhoto } from "@/types/photos";
-import { getSignedPhotoSource } from "@/utils/photoSource";
+
+const PHOTO_ASPECT_RATIO = 4 / 3;
 
 /** A listing's photos as swipeable pages. A press opens the full-screen viewer. */
 export function ListingGallery({ photos }: { photos: SignedPhoto[] }) {
@@ -23,36 +24,41 @@ export function ListingGallery({ photos }: { photos: SignedPhoto[] }) {
         pagingEnabled
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={32}
-        onScroll={(event) => setPageIndex(Math.round(event.nativeEvent.contentOffset.x / pageWidth))}
+        onScroll={(event) =>
+          setPageIndex(Math.round(event.nativeEvent.contentOffset.x / pageWidth))
+        }
       >
         {photos.map((photo, index) => (
           <Touchable
             key={photo.key}
-            aria-label={t("swap.detail.photo", { number: index + 1, total: photos.length })}
+            aria-label={t("photos.position", { number: index + 1, total: photos.length })}
             onPress={() => setViewedIndex(index)}
           >
-            <Image
-              source={getSignedPhotoSource(photo, "full")}
-              placeholder={getSignedPhotoSource(photo, "thumbnail")}
-              placeholderContentFit="cover"
-              style={[styles.photo, { width: pageWidth }]}
-            />
+            <PhotoImage photo={photo} size="full" style={[styles.photo, { width: pageWidth }]} />
           </Touchable>
         ))}
       </ScrollView>
       {photos.length > 1 && (
         <Row aria-hidden gap={6} style={styles.dots}>
           {photos.map(({ key }, index) => (
-            <Circle key={key} size={6} backgroundColor={index === pageIndex ? colors.white : colors.neutral} />
+            <Circle
+              key={key}
+              size={6}
+              backgroundColor={index === pageIndex ? colors.white : colors.neutral}
+            />
           ))}
         </Row>
       )}
-      <SignedPhotoViewer photos={photos} index={viewedIndex} onClose={() => setViewedIndex(null)} />
+      {viewedIndex !== null && (
+        <PhotoViewer
+          photos={photos}
+          initialIndex={viewedIndex}
+          onClose={() => setViewedIndex(null)}
+        />
+      )}
     </View>
   );
 }
-
-const PHOTO_ASPECT_RATIO = 4 / 3;
 
 const styles = StyleSheet.create({
   frame: {
@@ -61,7 +67,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
-  photo: { aspectRatio: PHOTO_ASPECT_RATIO },
+  photo: { aspectRatio: PHOTO_ASPECT_RATIO, borderRadius: 0 },
   dots: {
     position: "absolute",
     bottom: spacing.sm,

@@ -43,7 +43,10 @@ export function ListingSearchBar({ value, onChange }: Props) {
       </Row>
       <SelectChip
         title={t("swap.filter.title")}
-        options={FILTERS.map((filter) => ({ value: filter, label: t(`swap.filter.${filter ?? "all"}`) }))}
+        options={FILTERS.map((filter) => ({
+          value: filter,
+          label: t(`swap.filter.${filter ?? "all"}`),
+        }))}
         value={value.filter}
         onChange={(filter) => onChange({ ...value, filter })}
       />

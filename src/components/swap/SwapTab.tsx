@@ -52,7 +52,9 @@ export function SwapTab() {
           <ListingGrid
             query={query}
             listings={listings}
-            emptyState={<NoListings search={search} onPost={suspendedUntil ? undefined : openForm} />}
+            emptyState={
+              <NoListings search={search} onPost={suspendedUntil ? undefined : openForm} />
+            }
           />
         )}
       </QueryState>

@@ -28,7 +28,11 @@ function NextPageStatus({ query }: { query: UseInfiniteQueryResult }) {
   const { t } = useTranslation();
   if (query.isFetchingNextPage) {
     return (
-      <ActivityIndicator aria-label={t("common.loading")} color={colors.accent} style={styles.spinner} />
+      <ActivityIndicator
+        aria-label={t("common.loading")}
+        color={colors.accent}
+        style={styles.spinner}
+      />
     );
   }
   if (!query.isFetchNextPageError) return null;

@@ -1,10 +1,16 @@
 export const moderation = {
   moderator: "Moderator",
+  send: "Send",
   deletedAccount: "Deleted account",
   suspendedUntil: "Your account is suspended until {{date}} at {{time}}. You can still read.",
   state: {
     held: "Under review. Only you can see this.",
     hidden: "Hidden from other fans. Only you can see this.",
+  },
+  form: {
+    offline: "You're offline. What you typed stays here until you can send it.",
+    discardTitle: "Discard your changes?",
+    discardMessage: "What you entered won't be saved.",
   },
   menu: {
     report: "Report",

@@ -1,6 +1,6 @@
 export const moderator = {
   title: "Moderation",
-  pendingCount: "{{count}} to review",
+  titleWithCount: "Moderation, {{count}} to review",
   restrictedTitle: "This is for moderators",
   restrictedMessage: "To flag something, press and hold it and choose Report.",
   tabs: { reported: "Reports", held: "Held", publish: "Publish", history: "History" },
@@ -20,7 +20,7 @@ export const moderator = {
     suspendedUntil: "Suspended to {{date}}",
     removed: "The author has removed this.",
     asReported: "As reported",
-    showContext: "Show context",
+    showContext: "Context",
     contextTitle: "In context",
   },
   states: { held: "Held", hidden: "Hidden" },
@@ -34,7 +34,7 @@ export const moderator = {
   confirm: {
     suspend: {
       title: "Suspend {{name}}?",
-      message: "For 7 days they can only read. The post under review is hidden too.",
+      message: "For 7 days they can only read. Suspending for a post also hides that post.",
     },
     reset_name: {
       title: "Reset the name “{{name}}”?",
@@ -85,6 +85,7 @@ export const moderator = {
     title: "Add a theme day",
     summary: "Shown on the schedule and on the game, and counted for achievements.",
     team: "Home club",
+    teamRequired: "Choose the home club.",
     dates: "Home dates",
     noDates: "This club has no upcoming home games.",
     datesRequired: "Choose at least one date.",

@@ -21,7 +21,6 @@ export const swap = {
   detail: {
     title: "Listing",
     edited: "Edited",
-    photo: "Photo {{number}} of {{total}}",
     mark: { traded: "Mark as traded", open: "Mark as available" },
     marked: { traded: "Marked as traded", open: "Marked as available" },
     remove: "Remove listing",
@@ -60,8 +59,5 @@ export const swap = {
     description: "Details (optional)",
     descriptionPlaceholder: "Its condition, and where you can meet",
     held: "A moderator will review this before other fans see it.",
-    offline: "You're offline. What you typed stays here until you can send it.",
-    discardTitle: "Discard your changes?",
-    discardMessage: "What you entered won't be saved.",
   },
 };

@@ -3,11 +3,17 @@ import type { Translation } from "@/locales/translation";
 
 export const moderation: Translation<typeof en> = {
   moderator: "管理員",
+  send: "送出",
   deletedAccount: "已刪除的帳號",
   suspendedUntil: "你的帳號停權至 {{date}} {{time}}，這段期間只能瀏覽。",
   state: {
     held: "審核中，只有你看得到",
     hidden: "已被隱藏，只有你看得到",
+  },
+  form: {
+    offline: "目前離線。內容會留在這裡，連上網路後再送出。",
+    discardTitle: "要捨棄這些變更嗎？",
+    discardMessage: "輸入的內容不會儲存。",
   },
   menu: {
     report: "檢舉",

@@ -3,7 +3,7 @@ import type { Translation } from "@/locales/translation";
 
 export const moderator: Translation<typeof en> = {
   title: "內容審核",
-  pendingCount: "{{count}} 則待處理",
+  titleWithCount: "內容審核，{{count}} 則待處理",
   restrictedTitle: "這是管理員專用的頁面",
   restrictedMessage: "看到不當內容時，長按後選擇「檢舉」。",
   tabs: { reported: "檢舉", held: "待審", publish: "發布", history: "紀錄" },
@@ -22,7 +22,7 @@ export const moderator: Translation<typeof en> = {
     suspendedUntil: "停權至 {{date}}",
     removed: "作者已移除這則內容。",
     asReported: "被檢舉時的內容",
-    showContext: "查看前後文",
+    showContext: "前後文",
     contextTitle: "前後文",
   },
   states: { held: "待審", hidden: "已隱藏" },
@@ -36,7 +36,7 @@ export const moderator: Translation<typeof en> = {
   confirm: {
     suspend: {
       title: "要將 {{name}} 停權嗎？",
-      message: "對方 7 天內只能瀏覽，審核中的這則內容也會一併隱藏。",
+      message: "對方 7 天內只能瀏覽。因發文而停權時，該則內容也會一併隱藏。",
     },
     reset_name: {
       title: "要重設暱稱「{{name}}」嗎？",
@@ -87,6 +87,7 @@ export const moderator: Translation<typeof en> = {
     title: "新增主題日",
     summary: "會顯示在賽程與比賽頁，也會計入打卡成就。",
     team: "主場球隊",
+    teamRequired: "請選擇主場球隊。",
     dates: "主場日期",
     noDates: "這支球隊接下來沒有主場賽事。",
     datesRequired: "請至少選擇一天。",

@@ -24,7 +24,6 @@ export const swap: Translation<typeof en> = {
   detail: {
     title: "交換",
     edited: "已編輯",
-    photo: "第 {{number}} 張照片，共 {{total}} 張",
     mark: { traded: "標示為已交換", open: "重新開放交換" },
     marked: { traded: "已標示為已交換", open: "已重新開放交換" },
     remove: "移除刊登",
@@ -62,8 +61,5 @@ export const swap: Translation<typeof en> = {
     description: "補充說明（選填）",
     descriptionPlaceholder: "物品狀況、方便面交的球場或時間",
     held: "管理員審核通過後，其他球迷才看得到。",
-    offline: "目前離線。內容會留在這裡，連上網路後再送出。",
-    discardTitle: "要捨棄這些變更嗎？",
-    discardMessage: "輸入的內容不會儲存。",
   },
 };

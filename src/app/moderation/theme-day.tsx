@@ -1,0 +1,1 @@
+export { ThemeDayForm as default } from "@/components/moderator/ThemeDayForm";

@@ -1,0 +1,67 @@
+import type {
+  ActionReceipt,
+  ContextEntry,
+  DecisionRequest,
+  ModeratorActionPage,
+  NewsDraft,
+  ReviewCounts,
+  ReviewItem,
+  ReviewQueueName,
+  TargetType,
+  ThemeDayDraft,
+} from "@/types/moderation";
+import { apiClient } from "./apiClient";
+
+export async function fetchReviewCounts(): Promise<ReviewCounts> {
+  const { data } = await apiClient.get<ReviewCounts>("/moderation/counts");
+  return data;
+}
+
+export async function fetchReviewQueue(name: ReviewQueueName): Promise<ReviewItem[]> {
+  const { data } = await apiClient.get<ReviewItem[]>(`/moderation/${name}`);
+  return data;
+}
+
+export async function fetchReviewContext(
+  targetType: TargetType,
+  targetId: string,
+): Promise<ContextEntry[]> {
+  const { data } = await apiClient.get<ContextEntry[]>("/moderation/context", {
+    params: { target_type: targetType, target_id: targetId },
+  });
+  return data;
+}
+
+export async function applyDecision(request: DecisionRequest): Promise<ActionReceipt> {
+  const { data } = await apiClient.post<ActionReceipt>("/moderation/decisions", request);
+  return data;
+}
+
+export async function publishNews(draft: NewsDraft): Promise<void> {
+  await apiClient.post("/moderation/news", draft);
+}
+
+export async function publishThemeDays(draft: ThemeDayDraft): Promise<void> {
+  await apiClient.post("/moderation/theme-days", draft);
+}
+
+export async function removeThemeDay({
+  teamId,
+  date,
+}: {
+  teamId: string;
+  date: string;
+}): Promise<void> {
+  await apiClient.delete(`/moderation/theme-days/${teamId}/${date}`);
+}
+
+export async function fetchActions(cursor: string | null): Promise<ModeratorActionPage> {
+  const { data } = await apiClient.get<ModeratorActionPage>("/moderation/actions", {
+    params: { cursor },
+  });
+  return data;
+}
+
+export async function undoAction(actionId: string): Promise<void> {
+  await apiClient.post(`/moderation/actions/${actionId}/undo`);
+}
