@@ -7,7 +7,7 @@ from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from homestand.accounts.models import User
-from homestand.accounts.service import DEFAULT_NAME_PREFIXES
+from homestand.accounts.service import generate_display_name
 from homestand.core.errors import ApiError, ErrorCode
 from homestand.moderation.content import ContentState, ModeratedContent, Target, set_content_state
 from homestand.moderation.models import ActionKind, ModeratorAction, Report, ReportState
@@ -36,7 +36,7 @@ async def apply_decision(
     if isinstance(row, ModeratedContent):
         await _update_content(session, content=row, action=action)
     if isinstance(row, User) and action.kind is ActionKind.RESET_NAME:
-        row.display_name = DEFAULT_NAME_PREFIXES[row.language]
+        row.display_name = generate_display_name(row.language)
     if action.kind is ActionKind.SUSPEND:
         await _suspend_author(session, action)
     session.add(action)

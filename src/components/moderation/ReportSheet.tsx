@@ -32,7 +32,7 @@ export function ReportSheet({ targetType, targetId, onClose, onBlock }: Props) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const [reason, setReason] = useState<ReportReason | null>(null);
-  const { mutate: createReport, isPending, error } = useCreateReport();
+  const { mutate: createReport, isPending, isError, error } = useCreateReport();
 
   function handleSuccess(): void {
     onClose();
@@ -74,7 +74,7 @@ export function ReportSheet({ targetType, targetId, onClose, onBlock }: Props) {
         ))}
       </ListGroup>
       <View style={styles.footer}>
-        {error && <FieldError message={getErrorMessage(error)} />}
+        {isError && <FieldError message={getErrorMessage(error)} />}
         <Button
           label={t("moderation.report.submit")}
           disabled={!reason}

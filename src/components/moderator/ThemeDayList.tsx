@@ -11,10 +11,8 @@ import { useLanguage } from "@/hooks/useLanguage";
 import { useRemoveThemeDay } from "@/hooks/useModerator";
 import { useTeamName } from "@/hooks/useTeamName";
 import { showSnackbar } from "@/stores/snackbarStore";
-import type { Schemas } from "@/types/api";
+import type { ScheduleEntry } from "@/types/schedule";
 import { formatShortDate } from "@/utils/dateTime";
-
-type ScheduleEntry = Schemas["ScheduleEntry"];
 
 export function ThemeDayList({ entries }: { entries: ScheduleEntry[] }) {
   const { t } = useTranslation();
