@@ -37,7 +37,7 @@ async def run_services(
             runtime.database.url, site_url=site_url, read_interval_seconds=read_interval_seconds
         )
         await run_first_import(runtime, settings, site.state.league)
-        await seed_database(runtime)
+        await seed_database(runtime, app.state.adapters.storage)
         async with serve_in_background(app, host=host, port=port):
             print(f"Simulated league site at {site_url}")
             print(f"API ready at http://localhost:{port}", flush=True)

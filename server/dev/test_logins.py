@@ -1,6 +1,7 @@
 """The accounts that the dev panel and the end-to-end tests sign in to without a code."""
 
 from dev.diary_personas import seed_full_diary_fan, seed_season_fan
+from dev.moderation_personas import seed_moderator, seed_suspended_fan
 from dev.personas import Persona, seed_fan
 from dev.pro_personas import seed_lapsed_fan, seed_pro_fan
 
@@ -11,4 +12,6 @@ PERSONAS: dict[str, Persona] = {
     "full-diary": Persona("Free fan with 20 entries", seed_full_diary_fan),
     "pro": Persona("Pro fan with 3 entries", seed_pro_fan),
     "lapsed": Persona("Lapsed Pro fan with 25 entries", seed_lapsed_fan),
+    "moderator": Persona("Moderator", seed_moderator),
+    "suspended": Persona("Suspended fan", seed_suspended_fan),
 }

@@ -11,7 +11,6 @@ from dev.sample_photos.product_shot import (
     create_layer,
     draw_lettering,
     mirror_outline,
-    rotate_layer,
     round_corners,
 )
 
@@ -42,11 +41,11 @@ def draw_jersey(color: str, *, shows_back: bool = False) -> Image.Image:
         draw_lettering(draw, (CENTER_X, 510), "TAIPEI", size=160, color=color, outline_color=GOLD)
         draw_lettering(draw, (970, 720), "18", size=150, color=color, outline_color=GOLD)
     layer.putalpha(silhouette)
-    return compose_product_shot(("#9c3f49", "#46202a"), rotate_layer(layer, 4))
+    return compose_product_shot(("#9c3f49", "#46202a"), layer.rotate(4))
 
 
 def draw_cap(color: str, visor_color: str, letter: str, backdrop: tuple[str, str]) -> Image.Image:
-    crown, draw = create_layer()
+    layer, draw = create_layer()
     draw.ellipse((790, 205, 880, 255), fill=GOLD)
     draw.polygon(round_corners(CAP_CROWN), fill=color)
     draw.arc((600, 232, 1070, 1330), 270, 360, fill=visor_color, width=7)
@@ -59,7 +58,7 @@ def draw_cap(color: str, visor_color: str, letter: str, backdrop: tuple[str, str
     for scale in (0.88, 0.76, 0.64):
         stitching = [(720 + (x - 720) * scale, 700 + (y - 700) * scale) for x, y in CAP_VISOR]
         draw.line(round_corners(stitching)[26:-10], fill=color, width=4)
-    return compose_product_shot(backdrop, crown.rotate(0, translate=(60, 0)))
+    return compose_product_shot(backdrop, layer.rotate(-3, translate=(60, 0)))
 
 
 def draw_towel(color: str, ink_color: str, slogan: str) -> Image.Image:
@@ -74,7 +73,7 @@ def draw_towel(color: str, ink_color: str, slogan: str) -> Image.Image:
             draw.rectangle((x, top, x + 20, top + 370), fill=ink)
         draw_lettering(draw, (CENTER_X, top + 160), text, size=140, color=ink)
         draw_lettering(draw, (CENTER_X, top + 285), "TAIWAN  BASEBALL", size=52, color=ink)
-        layers.append(rotate_layer(layer, degrees))
+        layers.append(layer.rotate(degrees))
     return compose_product_shot(("#8d7f48", "#3d4023"), *layers)
 
 
@@ -89,4 +88,4 @@ def draw_tote_bag(color: str) -> Image.Image:
         draw.line([(560, y), (1040, y)], fill="#f1e4c8", width=10)
     draw_lettering(draw, (CENTER_X, 885), "RETRO", size=130, color="#27313f")
     draw_lettering(draw, (CENTER_X, 985), "N I G H T", size=60, color=color)
-    return compose_product_shot(("#3f7f86", "#1c3945"), rotate_layer(layer, -5))
+    return compose_product_shot(("#3f7f86", "#1c3945"), layer.rotate(-5))

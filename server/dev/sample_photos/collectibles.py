@@ -10,7 +10,6 @@ from dev.sample_photos.product_shot import (
     create_layer,
     draw_lettering,
     mirror_outline,
-    rotate_layer,
     round_corners,
 )
 
@@ -41,7 +40,7 @@ def draw_player_cards() -> Image.Image:
             draw.regular_polygon((*base, 22), 4, rotation=45, fill=WHITE)
         draw_lettering(draw, (CENTER_X, 530), number, size=170, color=WHITE)
         draw_lettering(draw, (CENTER_X, 858), position, size=66, color=color)
-        layers.append(rotate_layer(layer, degrees, center=(CENTER_X, 1560)))
+        layers.append(layer.rotate(degrees, center=(CENTER_X, 1560)))
     return compose_product_shot(("#44608f", "#221f4a"), *layers)
 
 
@@ -52,7 +51,7 @@ def draw_pins() -> Image.Image:
         draw.circle(center, 165, fill=color, outline=GOLD, width=18)
         draw.circle(center, 128, outline=WHITE, width=4)
         draw_lettering(draw, center, text, size=165 - 19 * len(text), color=WHITE)
-    return compose_product_shot(("#cdb28a", "#8a6844"), rotate_layer(layer, 6))
+    return compose_product_shot(("#cdb28a", "#8a6844"), layer.rotate(6))
 
 
 def draw_cheer_sticks(color: str) -> Image.Image:
@@ -66,5 +65,5 @@ def draw_cheer_sticks(color: str) -> Image.Image:
         for index, letter in enumerate("GO!"):
             draw_lettering(draw, (CENTER_X, 295 + 115 * index), letter, size=120, color=ink)
         layer.putalpha(silhouette)
-        layers.append(rotate_layer(layer, degrees, center=(CENTER_X, 780)))
+        layers.append(layer.rotate(degrees, center=(CENTER_X, 780)))
     return compose_product_shot(("#e3a0a4", "#8f4a68"), *layers)

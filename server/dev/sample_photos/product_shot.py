@@ -32,10 +32,6 @@ def compose_product_shot(backdrop_colors: Sequence[str], *layers: Image.Image) -
     return canvas
 
 
-def rotate_layer(layer: Image.Image, degrees: float, center: Point | None = None) -> Image.Image:
-    return layer.rotate(degrees, center=center)
-
-
 def mirror_outline(right_half: Sequence[Point]) -> list[Point]:
     """Complete a symmetric outline from points whose x is relative to the center."""
     left_half = [(-x, y) for x, y in reversed(right_half)]

@@ -7,6 +7,8 @@ import { AccountHeader } from "@/components/account/AccountHeader";
 import { FavoriteTeamRow } from "@/components/account/FavoriteTeamRow";
 import { LanguageRow } from "@/components/account/LanguageRow";
 import { ExportDiaryRow } from "@/components/diary/ExportDiaryRow";
+import { BlockedUsersRow } from "@/components/moderation/BlockedUsersRow";
+import { ModerationRow } from "@/components/moderator/ModerationRow";
 import { RestorePurchasesRow } from "@/components/pro/RestorePurchasesRow";
 import { SubscriptionRow } from "@/components/pro/SubscriptionRow";
 import { AppText } from "@/components/ui/AppText";
@@ -15,9 +17,11 @@ import { ListRow } from "@/components/ui/ListRow";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollContent } from "@/components/ui/ScrollContent";
 import { StackHeader } from "@/components/ui/StackHeader";
+import { useCurrentUser } from "@/hooks/useCurrentUser";
 
 export default function AccountScreen() {
   const { t } = useTranslation();
+  const user = useCurrentUser();
   return (
     <Screen>
       <StackHeader title={t("common.account")} />
@@ -31,6 +35,8 @@ export default function AccountScreen() {
         <ListGroup>
           <FavoriteTeamRow />
           <LanguageRow />
+          {user && <BlockedUsersRow />}
+          {user?.role === "moderator" && <ModerationRow />}
           <ListRow
             icon={InfoCircleIcon}
             title={t("account.about.title")}
