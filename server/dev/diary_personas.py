@@ -10,13 +10,11 @@ from uuid import uuid4
 from sqlmodel import col, or_, select
 
 from dev.diary_texts import AWAY_SEATS, COMPANIONS, HOME_SEATS, NOTES_BY_RESULT
-from dev.fakes.store import build_purchase
 from dev.personas import DRAGONS_TEAM_ID, PersonaContext, seed_fan
 from dev.sample_photos import SCENES
 from dev.sample_photos.souvenirs import draw_ticket
 from dev.seeds.photos import seed_photo
-from homestand.billing.models import Plan
-from homestand.billing.service import redeem_purchase
+from dev.seeds.subscriptions import seed_subscription
 from homestand.diary.batch import FREE_ENTRY_LIMIT, FREE_PHOTO_ENTRY_LIMIT
 from homestand.diary.models import Diary, DiaryEntry
 from homestand.games.models import Game
@@ -40,10 +38,7 @@ ALBUMS = (
 
 async def seed_season_fan(context: PersonaContext) -> None:
     await seed_fan(context)
-    purchase = build_purchase(
-        context.user.id, Plan.YEARLY, purchased_at=context.now - timedelta(days=100)
-    )
-    await redeem_purchase(context.session, user_id=context.user.id, transaction=purchase)
+    await seed_subscription(context)
     await seed_diary_entries(context, entry_count=32, photo_entry_count=18)
 
 

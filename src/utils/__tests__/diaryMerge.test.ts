@@ -1,0 +1,84 @@
+import { buildDiaryEntry, buildRefusedEntry, buildServerEntry } from "@/testing/builders/diary";
+import { buildWriteResult } from "@/testing/diary";
+import { buildWrite, mergeDeletion, mergePulledEntry, mergeWriteResult } from "../diaryMerge";
+
+const pendingEntry = buildDiaryEntry({
+  sync_state: "pending",
+  note: "local",
+  photo_keys: ["local-photo"],
+});
+const pendingDeletion = { id: pendingEntry.id, sync_state: "pending_deletion" };
+const serverEntry = buildServerEntry({
+  id: pendingEntry.id,
+  note: "remote",
+  photo_keys: ["remote-photo"],
+});
+
+const buildResult = (overrides) => buildWriteResult(buildWrite(pendingEntry), overrides);
+
+describe("mergeWriteResult", () => {
+  it("takes the server's version of an applied write", () => {
+    const merged = mergeWriteResult(pendingEntry, buildResult({ entry: serverEntry }));
+
+    expect(merged).toMatchObject({ sync_state: "synced", note: "remote", unsynced_write: null });
+  });
+
+  it.each([
+    ["edited", buildDiaryEntry({ id: pendingEntry.id, sync_state: "pending" })],
+    ["deleted", pendingDeletion],
+  ])("ignores the result for an entry %s during the request", (_name, record) => {
+    expect(mergeWriteResult(record, buildResult())).toBe(record);
+  });
+
+  it.each(["entry_limit", "photo_limit", "deleted", "unknown_game", "invalid"])(
+    "keeps the content of an entry refused with %s",
+    (status) => {
+      expect(mergeWriteResult(pendingEntry, buildResult({ status }))).toEqual({
+        ...pendingEntry,
+        sync_state: "not_backed_up",
+        refusal: { reason: status, server_entry: null },
+      });
+    },
+  );
+
+  it("lists both devices' photos when there are too many", () => {
+    const result = buildResult({ status: "too_many_photos", entry: serverEntry });
+
+    expect(mergeWriteResult(pendingEntry, result).photo_keys).toEqual([
+      "local-photo",
+      "remote-photo",
+    ]);
+  });
+});
+
+describe("mergePulledEntry", () => {
+  it("replaces a synced entry", () => {
+    expect(mergePulledEntry(buildDiaryEntry(), serverEntry).note).toBe("remote");
+  });
+
+  it.each([pendingEntry, pendingDeletion])("keeps a $sync_state record", (record) => {
+    expect(mergePulledEntry(record, serverEntry)).toBe(record);
+  });
+
+  it("updates only the server's version of a refused entry", () => {
+    const merged = mergePulledEntry(
+      buildRefusedEntry("photo_limit", { note: "local" }),
+      serverEntry,
+    );
+
+    expect(merged).toMatchObject({ note: "local", refusal: { server_entry: { note: "remote" } } });
+  });
+});
+
+describe("mergeDeletion", () => {
+  it("removes a synced entry", () => {
+    expect(mergeDeletion(buildDiaryEntry())).toBeNull();
+  });
+
+  it("keeps an entry with unsynced changes", () => {
+    expect(mergeDeletion(pendingEntry)).toMatchObject({
+      note: "local",
+      refusal: { reason: "deleted" },
+    });
+  });
+});
