@@ -9,6 +9,7 @@ from uuid import uuid4
 
 from sqlmodel import col, or_, select
 
+from dev.check_in_personas import seed_check_ins
 from dev.diary_texts import AWAY_SEATS, COMPANIONS, HOME_SEATS, NOTES_BY_RESULT
 from dev.personas import DRAGONS_TEAM_ID, PersonaContext, seed_fan
 from dev.sample_photos import SCENES
@@ -40,6 +41,7 @@ async def seed_season_fan(context: PersonaContext) -> None:
     await seed_fan(context)
     await seed_subscription(context)
     await seed_diary_entries(context, entry_count=32, photo_entry_count=18)
+    await seed_check_ins(context, check_in_count=12)
 
 
 async def seed_full_diary_fan(context: PersonaContext) -> None:

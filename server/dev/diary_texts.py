@@ -9,7 +9,7 @@ HOME_SEATS = (
 )
 AWAY_SEATS = ("三壘側 12 排 9 號", "外野自由席", "客隊應援區 6 排 18 號")
 
-COMPANIONS = (
+COMPANIONS: tuple[list[str], ...] = (
     ["阿哲", "小芸"],
     ["爸爸"],
     ["阿哲"],

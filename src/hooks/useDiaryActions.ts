@@ -3,7 +3,6 @@ import {
   deleteEntry,
   discardEntry,
   discardUnreadableEntries,
-  eraseDiary,
   saveEntry,
   saveEntryAsNew,
 } from "@/services/diary/diaryEditing";
@@ -22,7 +21,6 @@ export function useDiaryActions() {
       discardEntry: (id: string) => discardEntry(diary, id),
       saveEntryAsNew: (entry: DiaryEntry) => saveEntryAsNew(diary, entry),
       discardUnreadableEntries: () => discardUnreadableEntries(diary),
-      eraseDiary: () => eraseDiary(diary),
     }),
     [diary, isPro],
   );
