@@ -18,7 +18,8 @@ from tests.support.game_reports import apply_reports, apply_schedule
 from tests.support.games import create_game, load_game
 
 REPLAYED_GAME_ID = "2026-C-4"
-REPLAYED_ROW_COUNT = 379
+# The 379 rows of the log then take just under `GAME_MINUTES`.
+ROW_INTERVAL_SECONDS = 28
 HALF_INNING_COUNT = 22
 GAME_MINUTES = 180
 POLLS_PER_MINUTE = 4
@@ -33,7 +34,7 @@ async def replay_reader(database, clock, league_settings):
     site = create_league_site(
         clock=clock,
         opening_day=date(2026, 5, 15),
-        pitch_interval_seconds=GAME_MINUTES * 60 / REPLAYED_ROW_COUNT,
+        pitch_interval_seconds=ROW_INTERVAL_SECONDS,
         replay_paths=find_captures("getlive-2026-C-4.json"),
     )
     await create_game(database, REPLAYED_GAME_ID)
