@@ -50,7 +50,13 @@ export const PlateAppearanceCard = memo(function PlateAppearanceCard({
         <View style={styles.text}>
           <Row gap={6} style={styles.titleLine}>
             <AppText variant="bodyBold">{batter.name}</AppText>
-            {result && isHit(appearance) && <Tag label={t(`plays.results.${result}`)} />}
+            {result && isHit(appearance) ? (
+              <Tag label={t(`plays.results.${result}`)} />
+            ) : (
+              <AppText variant="caption" color="textMuted">
+                {t("games.outs", { count: appearance.outs })}
+              </AppText>
+            )}
           </Row>
           <AppText variant="secondary" color="textSecondary">
             {summarizePlateAppearance(t, appearance)}
@@ -71,14 +77,11 @@ export const PlateAppearanceCard = memo(function PlateAppearanceCard({
         <>
           <Divider inset />
           <PlayEventList events={events} />
-          <Row justify="space-between" style={styles.footer}>
-            <AppText variant="caption" color="textMuted">
-              {pitcher && t("plays.facing", { pitcher: pitcher.name })}
+          {pitcher && (
+            <AppText variant="caption" color="textMuted" style={styles.footer}>
+              {t("plays.facing", { pitcher: pitcher.name })}
             </AppText>
-            <AppText variant="caption" color="textMuted">
-              {t("games.outs", { count: appearance.outs })}
-            </AppText>
-          </Row>
+          )}
         </>
       )}
     </Card>
