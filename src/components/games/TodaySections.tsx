@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { AppText } from "@/components/ui/AppText";
 import { LastUpdatedStrip } from "@/components/ui/LastUpdatedStrip";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { useFavoriteTeamId } from "@/hooks/useFavoriteTeam";
@@ -33,11 +34,17 @@ export function TodayGameLists({ today }: Props) {
   const language = useLanguage();
   const favoriteTeamId = useFavoriteTeamId();
   const { updatedAt } = useTodayFreshness();
+  const updateTime = updatedAt ? t("games.updatedAt", { time: formatTime(updatedAt) }) : undefined;
   return (
     <>
+      {today.games.length === 1 && (
+        <AppText variant="caption" color="textSecondary" align="right">
+          {updateTime}
+        </AppText>
+      )}
       <GameSection
         title={t("games.today.otherGames")}
-        detail={updatedAt ? t("games.updatedAt", { time: formatTime(updatedAt) }) : undefined}
+        detail={updateTime}
         games={sortGames(today.games, favoriteTeamId).slice(1)}
       />
       <GameSection

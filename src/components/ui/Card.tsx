@@ -9,10 +9,14 @@ export type CardProps = ViewProps & {
   onLongPress?: () => void;
 };
 
-export function Card({ variant = "filled", padded = true, style, ...props }: CardProps) {
-  const cardStyle = [styles.card, styles[variant], padded && styles.padded, style];
-  if (props.onPress || props.onLongPress) return <Touchable style={cardStyle} {...props} />;
-  return <View style={cardStyle} {...props} />;
+export function Card({ variant = "filled", padded = true, style, children, ...props }: CardProps) {
+  const Container = props.onPress || props.onLongPress ? Touchable : View;
+  return (
+    <Container style={[styles.card, styles[variant], padded && styles.padded, style]} {...props}>
+      {children}
+      {variant === "selected" && <View style={styles.selectionBorder} />}
+    </Container>
+  );
 }
 
 const styles = StyleSheet.create({
@@ -21,11 +25,14 @@ const styles = StyleSheet.create({
   filled: { backgroundColor: colors.surface },
   outline: { borderWidth: 1, borderColor: colors.border },
   highlight: { backgroundColor: colors.accentSurface },
-  // An outline takes no layout space, so that selecting a card does not move its content.
-  selected: {
-    backgroundColor: colors.accentSurface,
-    outlineColor: colors.accent,
-    outlineStyle: "solid",
-    outlineWidth: 2,
+  selected: { backgroundColor: colors.accentSurface },
+  // Drawn over the content, so that selecting a card does not move it.
+  selectionBorder: {
+    position: "absolute",
+    inset: 0,
+    borderRadius: radii.card,
+    borderWidth: 2,
+    borderColor: colors.accent,
+    pointerEvents: "none",
   },
 });

@@ -55,6 +55,15 @@ test.each([
   expect(firstCard).toHaveAccessibleName(expected);
 });
 
+test.each([
+  ["one game", [finalGame]],
+  ["several games", [finalGame, buildGameOverview()]],
+])("a day with %s shows when the league was last read", async (_description, games) => {
+  openToday({ games });
+
+  expect(await screen.findByText("Updated 19:42")).toBeOnTheScreen();
+});
+
 test("yesterday's finals have their own section", async () => {
   openToday({ yesterday_games: [finalGame] });
 
