@@ -1,4 +1,5 @@
 export const swap = {
+  title: "Swap",
   rule: "Barter only. No tickets, buying or selling.",
   post: "Post",
   search: "Search Swap",

@@ -2,6 +2,7 @@ import type { swap as en } from "@/locales/en/swap";
 import type { Translation } from "@/locales/translation";
 
 export const swap: Translation<typeof en> = {
+  title: "交換",
   rule: "只限以物易物，禁止門票與買賣",
   post: "刊登",
   search: "搜尋周邊",
@@ -22,7 +23,7 @@ export const swap: Translation<typeof en> = {
     searchMessage: "換個關鍵字，或少打幾個字試試。",
   },
   detail: {
-    title: "交換",
+    title: "刊登內容",
     edited: "已編輯",
     mark: { traded: "標示為已交換", open: "重新開放交換" },
     marked: { traded: "已標示為已交換", open: "已重新開放交換" },
