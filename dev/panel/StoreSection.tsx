@@ -21,6 +21,11 @@ const EVENT_LABELS = {
   refund: "Refund",
 };
 
+function setStoreMode(mode: StoreMode) {
+  useFakeStore.setState({ mode });
+  return queryClient.resetQueries({ queryKey: ["billing", "products"] });
+}
+
 async function sendStoreEvent(event: string) {
   await apiClient.post(`/dev/store/events/${event}`);
   // The app reloads both when it returns from the real store.
@@ -38,7 +43,7 @@ export function StoreSection() {
           ...MODES.map(({ mode, label }) => ({
             label,
             selected: mode === currentMode,
-            run: () => useFakeStore.setState({ mode }),
+            run: () => setStoreMode(mode),
           })),
           ...(pendingPlan ? [{ label: "Approve purchase", run: approvePendingPurchase }] : []),
         ]}

@@ -51,8 +51,6 @@ test("paywall without prices", async ({ page, t }) => {
   await pressButton(page, t("common.close"));
 
   await controlStore(page, "Unreachable");
-  // A sign-in discards the prices that the banner has loaded.
-  await controlStore(page, "New fan");
   await pressButton(page, t("pro.name"));
   await captureWithText(page, t("pro.pricesFailed"), "paywall-store-error");
 });
@@ -104,6 +102,7 @@ test("pitch data", async ({ page, t }) => {
 
   await signIn(page, "pro");
   await tab.click();
+  await captureWithText(page, t("pitchData.catcherView"), "pitch-data-live");
   const fifthPitch = page.getByLabel(t("pitchData.markerLabel", { pitchNumber: 5 }));
   do await pressButton(page, t("pitchData.previousAtBat"));
   while (!(await fifthPitch.isVisible()));

@@ -26,22 +26,22 @@ export function purchasePlan(
   );
 }
 
+/** Also finds Pro that the account has from another store customer, as it does on Android. */
 export function restorePurchases(billing: Billing): Promise<CheckoutOutcome> {
   return billing.restore().then(confirmProof, () => "storeUnreachable");
 }
 
 export function sendEntitlement(billing: Billing): Promise<CheckoutOutcome> {
-  return billing.entitlement().then(confirmProof, () => "storeUnreachable");
+  return billing.entitlement().then((proof) => (proof ? confirmProof(proof) : "noSubscription"), () => "storeUnreachable");
 }
 
 /** Rejects with `ApiError` when the server refuses the proof. */
 async function confirmProof(proof: string | null): Promise<CheckoutOutcome> {
-  if (!proof) return "noSubscription";
   try {
-    await redeemProof(proof);
+    if (proof) await redeemProof(proof);
     await refreshCurrentUser();
   } catch (error) {
-    if (isTransientError(error)) return "unconfirmed";
+    if (proof && isTransientError(error)) return "unconfirmed";
     throw error;
   }
   return getCurrentUser()?.is_pro ? "completed" : "noSubscription";

@@ -1,9 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ListGroup } from "@/components/ui/ListGroup";
-import { SectionHeader } from "@/components/ui/SectionHeader";
 import type { TrackedPlateAppearance } from "@/types/pitchData";
-import { describeResult } from "@/utils/playText";
+import { describePitchResult } from "@/utils/atBatText";
 import { PitchPlot } from "./PitchPlot";
 import { PitchRow } from "./PitchRow";
 
@@ -13,13 +12,13 @@ export function AtBatPitches({ atBat }: { atBat: TrackedPlateAppearance }) {
   const { pitches } = atBat;
   const [chosenIndex, setChosenIndex] = useState<number | null>(null);
   const selectedIndex = chosenIndex ?? pitches.length - 1;
-  const resultText = describeResult(t, atBat);
 
   const rows = pitches.map((pitch, index) => (
     <PitchRow
       key={pitch.event_number}
       pitch={pitch}
       pitchNumber={index + 1}
+      resultText={describePitchResult(t, atBat, pitch)}
       selected={index === selectedIndex}
       onPress={() => setChosenIndex(index)}
     />
@@ -27,12 +26,6 @@ export function AtBatPitches({ atBat }: { atBat: TrackedPlateAppearance }) {
   return (
     <>
       <PitchPlot pitches={pitches} selectedIndex={selectedIndex} onSelect={setChosenIndex} />
-      {resultText !== null && (
-        <SectionHeader
-          title={resultText}
-          detail={t("plays.pitchCount", { count: pitches.length })}
-        />
-      )}
       <ListGroup role="radiogroup">{rows.reverse()}</ListGroup>
     </>
   );

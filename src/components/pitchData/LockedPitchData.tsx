@@ -11,6 +11,7 @@ import { Row } from "@/components/ui/Row";
 import { Tag } from "@/components/ui/Tag";
 import { spacing } from "@/constants/theme";
 import { useOpenPaywall } from "@/hooks/useOpenPaywall";
+import { MeasuredValue } from "./MeasuredValue";
 import { StrikeZone } from "./StrikeZone";
 
 /** An illustration, the same for every game. Offsets are in plot points. */
@@ -51,6 +52,10 @@ export function LockedPitchData() {
             ))}
           </StrikeZone>
         </View>
+        <View style={styles.readout}>
+<MeasuredValue value={null} unit="km/h" />
+<MeasuredValue value={null} unit="rpm" />
+</View>
         <Tag
           tone="neutral"
           icon={LockKeyholeIcon}
@@ -67,5 +72,6 @@ const styles = StyleSheet.create({
   text: { flex: 1, gap: spacing.xxs },
   example: { opacity: 0.5 },
   marker: { position: "absolute" },
-  tag: { position: "absolute", top: spacing.md, right: spacing.md },
+  tag: { position: "absolute", top: spacing.md, left: spacing.md },
+  readout: { position: "absolute", top: spacing.md, right: spacing.lg },
 });

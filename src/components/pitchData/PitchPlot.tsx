@@ -21,7 +21,7 @@ export function PitchPlot({ pitches, selectedIndex, onSelect }: Props) {
   );
 
   return (
-    <Card padded={false}>
+    <Card padded={false} style={styles.card}>
       <Row align="flex-start" justify="space-between" style={styles.captions}>
         <AppText compact variant="caption" color="textSecondary">
           {t("pitchData.catcherView")}
@@ -57,6 +57,7 @@ export function PitchPlot({ pitches, selectedIndex, onSelect }: Props) {
 }
 
 const styles = StyleSheet.create({
+  card: { paddingTop: spacing.sm },
   captions: { position: "absolute", top: spacing.md, right: spacing.lg, left: spacing.lg },
   readout: { alignItems: "flex-end" },
 });

@@ -7,12 +7,11 @@ import { colors, spacing } from "@/constants/theme";
 import type { TrackedPitch } from "@/types/pitchData";
 import { MeasuredValue } from "./MeasuredValue";
 
-type Props = { pitch: TrackedPitch; pitchNumber: number; selected: boolean; onPress: () => void };
+type Props = { pitch: TrackedPitch; pitchNumber: number; resultText: string; selected: boolean; onPress: () => void };
 
-export function PitchRow({ pitch, pitchNumber, selected, onPress }: Props) {
+export function PitchRow({ pitch, pitchNumber, resultText, selected, onPress }: Props) {
   const { t } = useTranslation();
   const { pitch_result: result, tracking } = pitch;
-  const resultText = result ? t(`plays.pitches.${result}`) : t("plays.events.pitch");
   const text = tracking?.pitch_type
     ? { title: t(`pitchData.types.${tracking.pitch_type}`), subtitle: resultText }
     : { title: resultText };
@@ -27,7 +26,7 @@ export function PitchRow({ pitch, pitchNumber, selected, onPress }: Props) {
       value={tracking ? undefined : t("pitchData.notTracked")}
       trailing={
         tracking && (
-          <Row gap={spacing.xs}>
+          <Row gap={spacing.md}>
             <MeasuredValue value={tracking.speed_kmh} unit="km/h" />
             <MeasuredValue value={tracking.spin_rpm} unit="rpm" />
           </Row>

@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Animated, { ZoomIn } from "react-native-reanimated";
 import { AppText } from "@/components/ui/AppText";
+import { Divider } from "@/components/ui/Divider";
 import { Medal } from "@/components/ui/Medal";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollContent } from "@/components/ui/ScrollContent";
@@ -44,6 +45,7 @@ export function PaywallLayout({ title, message, headerActions, children, footer 
         {children}
         {isCompact && <BenefitList />}
       </ScrollContent>
+      {isCompact && <Divider />}
       <View style={styles.footer}>{footer}</View>
     </Screen>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Touchable } from "@/components/ui/Touchable";
+import { FREE_ENTRY_LIMIT, FREE_PHOTO_ENTRY_LIMIT } from "@/constants/diary";
 import type { PaywallReason } from "@/constants/paywall";
 import { colors, sizes, spacing } from "@/constants/theme";
 import { usePlanOffers } from "@/hooks/useBilling";
@@ -25,7 +26,7 @@ export function PaywallOffer({ reason }: { reason: PaywallReason | undefined }) 
   return (
     <PaywallLayout
       title={t("pro.name")}
-      message={t(`pro.reasons.${reason ?? "general"}`)}
+      message={t(`pro.reasons.${reason ?? "general"}`, { entryLimit: FREE_ENTRY_LIMIT, photoEntryLimit: FREE_PHOTO_ENTRY_LIMIT })}
       headerActions={<RestoreButton checkout={checkout} />}
       footer={
         <>

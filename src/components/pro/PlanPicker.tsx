@@ -1,9 +1,5 @@
-import { SmartphoneIcon } from "@solar-icons/react-native/bold/smartphone";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { IconCircle } from "@/components/ui/IconCircle";
-import { ListGroup } from "@/components/ui/ListGroup";
-import { ListRow } from "@/components/ui/ListRow";
 import { NoticeStrip } from "@/components/ui/NoticeStrip";
 import { Skeleton, SkeletonBlock } from "@/components/ui/Skeleton";
 import { PLANS } from "@/constants/paywall";
@@ -12,6 +8,7 @@ import { useAdapters } from "@/hooks/useAdapters";
 import { usePlanOffers } from "@/hooks/useBilling";
 import type { Plan } from "@/types/billing";
 import { PLAN_CARD_HEIGHT, PlanCard } from "./PlanCard";
+import { StoreUnavailableCard } from "./StoreUnavailableCard";
 
 type Props = { selectedPlan: Plan | undefined; onSelect: (plan: Plan) => void };
 
@@ -20,18 +17,7 @@ export function PlanPicker({ selectedPlan, onSelect }: Props) {
   const { billing } = useAdapters();
   const { data: offers, isError, isPaused, refetch } = usePlanOffers();
 
-  if (!billing.isAvailable) {
-    return (
-      <ListGroup>
-        <ListRow
-          bold
-          leading={<IconCircle icon={SmartphoneIcon} />}
-          title={t("pro.unavailable.title")}
-          subtitle={t("pro.unavailable.message")}
-        />
-      </ListGroup>
-    );
-  }
+  if (!billing.isAvailable) return <StoreUnavailableCard />;
   if (offers) {
     return (
       <View role="radiogroup" style={styles.plans}>

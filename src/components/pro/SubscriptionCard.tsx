@@ -6,7 +6,7 @@ import { Divider } from "@/components/ui/Divider";
 import { Row } from "@/components/ui/Row";
 import { Tag } from "@/components/ui/Tag";
 import type { Tone } from "@/components/ui/tones";
-import { spacing } from "@/constants/theme";
+import { colors, spacing } from "@/constants/theme";
 import { useLanguage } from "@/hooks/useLanguage";
 import type { SubscriptionSummary } from "@/types/billing";
 import { formatNumericDate } from "@/utils/dateTime";
@@ -45,6 +45,6 @@ export function SubscriptionCard({ subscription }: { subscription: SubscriptionS
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md },
+  card: { gap: spacing.md, borderWidth: 1, borderColor: colors.accentDim },
   row: { flexWrap: "wrap" },
 });

@@ -42,7 +42,7 @@ export function SubscriptionRow() {
       <ListRow
         icon={CrownStarIcon}
         title={subscription ? t(`pro.plans.${subscription.plan}.fullName`) : t("pro.name")}
-        value={dateSummary}
+        subtitle={dateSummary}
         onPress={() => setIsSheetOpen(true)}
       />
       <SubscriptionSheet visible={isSheetOpen} onClose={() => setIsSheetOpen(false)} />

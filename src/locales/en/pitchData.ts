@@ -12,8 +12,8 @@ export const pitchData = {
   types: { fastball: "Fastball", breaking_ball: "Breaking ball" },
   legend: { strike: "Strike", ball: "Ball", inPlay: "In play", clamped: "Off the chart" },
   locked: {
-    title: "See every pitch of this game",
-    message: "Location, velocity and spin, at-bat by at-bat.",
+    title: "See every pitch",
+    message: "Location, velocity and spin for this game.",
     unlock: "Unlock with Pro",
     example: "Example",
   },
@@ -28,7 +28,7 @@ export const pitchData = {
     },
     untracked: {
       title: "No pitch tracking for this game",
-      message: "The league doesn't track every game. If it adds the data later, it shows up here.",
+      message: "The league doesn't track every game. Data that it adds later will show up here.",
     },
     cancelled: { title: "No pitch data", message: "This game won't be played." },
   },

@@ -2,8 +2,8 @@ export const pro = {
   name: "Homestand Pro",
   reasons: {
     general: "Get more out of every game.",
-    diary_entries: "You've filled all 20 free diary entries.",
-    diary_photos: "The free plan has photos on 3 entries.",
+    diary_entries: "You've filled all {{entryLimit}} free diary entries.",
+    diary_photos: "The free plan has photos on {{photoEntryLimit}} entries.",
     messages: "You've sent today's 30 free messages.",
     swap: "Posting and commenting in Swap need Pro.",
     pitch_data: "Pitch data needs Pro.",

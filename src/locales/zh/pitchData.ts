@@ -13,7 +13,7 @@ export const pitchData: Translation<typeof en> = {
   markerLabel: "第 {{pitchNumber}} 球的進壘點",
   notTracked: "未測得",
   types: { fastball: "速球", breaking_ball: "變化球" },
-  legend: { strike: "好球", ball: "壞球", inPlay: "打進場內", clamped: "超出圖表" },
+  legend: { strike: "好球", ball: "壞球", inPlay: "擊出", clamped: "超出圖表" },
   locked: {
     title: "這場的每一球都看得到",
     message: "每個打席的進壘點、球速與轉速。",

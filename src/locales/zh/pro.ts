@@ -5,8 +5,8 @@ export const pro: Translation<typeof en> = {
   name: "看台日和 Pro",
   reasons: {
     general: "每一場比賽，都看得更過癮。",
-    diary_entries: "20 篇免費日記已經寫滿了。",
-    diary_photos: "免費版最多 3 篇日記可以放照片。",
+    diary_entries: "{{entryLimit}} 篇免費日記已經寫滿了。",
+    diary_photos: "免費版最多 {{photoEntryLimit}} 篇日記可以放照片。",
     messages: "今天的 30 則免費發言用完了。",
     swap: "在交換區刊登和留言需要 Pro。",
     pitch_data: "球路數據是 Pro 專屬功能。",
@@ -51,7 +51,7 @@ export const pro: Translation<typeof en> = {
   outcomes: {
     pending: "這筆購買正在等待核准，核准後會自動啟用 Pro。",
     cancelled: "已取消購買，沒有扣款。",
-    refused: "App Store 無法完成購買，請檢查付款方式後再試一次。",
+    refused: "App Store 無法完成購買，請檢查付款方式。",
     unconfirmed: "購買紀錄已保留，但目前連不上看台日和。連上後就會啟用 Pro。",
     noSubscription: "找不到可以回復的有效訂閱。",
     storeUnreachable: "連不上 App Store，請稍後再試。",
@@ -69,13 +69,13 @@ export const pro: Translation<typeof en> = {
       tag: "免費試用中",
       summary: "試用到 {{date}}",
       dateLabel: "試用到期日",
-      explanation: "試用結束後開始計費。不想續訂的話，請至少提前一天取消。",
+      explanation: "試用結束後開始計費，不續訂請至少提前一天取消。",
     },
     renewing: {
       tag: "訂閱中",
       summary: "{{date}} 續訂",
       dateLabel: "下次續訂日",
-      explanation: "方案會自動續訂。不想續訂的話，請至少提前一天取消。",
+      explanation: "方案會自動續訂，不續訂請至少提前一天取消。",
     },
     cancelled: {
       tag: "已取消續訂",
@@ -87,7 +87,7 @@ export const pro: Translation<typeof en> = {
       tag: "扣款失敗",
       summary: "請在 {{date}} 前更新付款",
       dateLabel: "Pro 到期日",
-      explanation: "App Store 續訂扣款失敗，更新付款方式就能繼續使用 Pro。",
+      explanation: "續訂扣款失敗，更新付款方式就能繼續使用 Pro。",
     },
     ended: {
       tag: "已到期",

@@ -1,14 +1,14 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import { SnackbarHost } from "@/components/ui/SnackbarHost";
-import { signInTestUser } from "@/testing/accounts";
+import { buildUserProfile, signInTestUser } from "@/testing/accounts";
 import {
   buildBilling,
   mockProofAccepted,
   mockSubscription,
   PROOF,
 } from "@/testing/builders/billing";
-import { mockRefusal } from "@/testing/mockServer";
+import { mockRefusal, mockRoute } from "@/testing/mockServer";
 import { renderComponent } from "@/testing/render";
 import { RestorePurchasesRow } from "../RestorePurchasesRow";
 import { SubscriptionRow } from "../SubscriptionRow";
@@ -65,9 +65,19 @@ describe("RestorePurchasesRow", () => {
   });
 
   test("says when there is nothing to restore", async () => {
+    mockRoute("get", "/me", buildUserProfile());
+
     await pressRestore({ restore: async () => null });
 
     expect(await screen.findByText(/No active subscription/)).toBeOnTheScreen();
+  });
+
+  test("finds the account's Pro on a phone whose store has no purchase", async () => {
+    mockRoute("get", "/me", buildUserProfile({ is_pro: true }));
+
+    await pressRestore({ restore: async () => null });
+
+    expect(await screen.findByText("Your Pro subscription is restored.")).toBeOnTheScreen();
   });
 
   test("says when the store cannot be reached", async () => {
