@@ -1,9 +1,11 @@
+import { readFile } from "node:fs/promises";
 import type { Page } from "@playwright/test";
+import Papa from "papaparse";
 import { createUniqueEmail, getSignInCode, signIn } from "./support/accounts";
 import { API_URL } from "./support/addresses";
 import { expect, openApp, test } from "./support/app";
+import { pressDevControl } from "./support/devPanel";
 import { getLeagueState } from "./support/league";
-import { controlStore } from "./support/store";
 
 const AD_LABEL = /^Ad: /;
 
@@ -16,10 +18,50 @@ async function startTrial(page: Page) {
   await pressButton(page, "Continue");
 }
 
-async function openPitchData(page: Page, gameId: string) {
-  await openApp(page, `/games/${gameId}`);
-  await page.getByRole("tab", { name: "Pitch Data" }).click();
-}
+test("acceptance 4: a free fan with 20 entries gets the paywall, and nothing is saved", async ({
+  page,
+}) => {
+  const { access_token } = await signIn(page, "full-diary");
+  await openApp(page, "/diary");
+  await expect(page.getByText("All 20 free entries used")).toBeVisible();
+
+  await pressButton(page, "Add entry");
+
+  await expect(page.getByText("You've filled all 20 free diary entries.")).toBeVisible();
+  await pressButton(page, "Close");
+  await expect(page.getByLabel(/^20 games/)).toBeVisible();
+  const response = await page.request.get(`${API_URL}/diary/changes`, {
+    headers: { Authorization: `Bearer ${access_token}` },
+  });
+  expect((await response.json()).entries).toHaveLength(20);
+});
+
+test("acceptance 12: a Pro fan with 3 entries exports a header and 3 rows", async ({ page }) => {
+  await signIn(page, "pro");
+  await openApp(page, "/diary");
+  await expect(page.getByLabel(/^3 games/)).toBeVisible();
+  await pressButton(page, "Account");
+  const download = page.waitForEvent("download");
+
+  await pressButton(page, "Export diary as CSV");
+
+  const csv = await readFile(await (await download).path(), "utf8");
+  const expectedRow = [
+    expect.stringMatching(/^\d{4}-\d\d-\d\d$/),
+    expect.stringContaining("Dragons"),
+    expect.stringMatching(/\d+\D+\d+/),
+    expect.stringMatching(/\S/),
+    expect.stringMatching(/^\d+$/),
+    expect.any(String),
+    expect.stringMatching(/^(Win|Loss|Tie)$/),
+  ];
+  expect(Papa.parse(csv).data).toEqual([
+    ["Date", "Teams", "Score", "Seat", "Spend", "Companions", "Outcome"],
+    expectedRow,
+    expectedRow,
+    expectedRow,
+  ]);
+});
 
 test("a guest signs in from the paywall, starts the trial and loses the banner", async ({
   page,
@@ -48,7 +90,7 @@ test("a lapsed trial is not offered again", async ({ page }) => {
   await startTrial(page);
   await expect(page.getByRole("button", { name: /Pro yearly Trial ends/ })).toBeVisible();
 
-  await controlStore(page, "Expire");
+  await pressDevControl(page, "Expire");
   await pressButton(page, /Homestand Pro Ended/);
 
   await expect(page.getByRole("button", { name: "Subscribe" })).toBeVisible();
@@ -86,7 +128,9 @@ test("a purchase that missed the server is applied at the next launch", async ({
 
 test("pitch data is locked, unlocked by Pro, and locked again after a lapse", async ({ page }) => {
   await signIn(page);
-  await openPitchData(page, (await getLeagueState()).final_game_id);
+  const { final_game_id } = await getLeagueState();
+  await openApp(page, `/games/${final_game_id}`);
+  await page.getByRole("tab", { name: "Pitch Data" }).click();
   const pitchRow = page.getByRole("radio", { name: /\d+ km\/h \d+ rpm/ }).first();
 
   await pressButton(page, "Unlock with Pro");
@@ -94,7 +138,7 @@ test("pitch data is locked, unlocked by Pro, and locked again after a lapse", as
   await startTrial(page);
   await expect(pitchRow).toBeVisible();
 
-  await controlStore(page, "Expire");
+  await pressDevControl(page, "Expire");
   await expect(page.getByRole("button", { name: "Unlock with Pro" })).toBeVisible();
   await expect(pitchRow).toBeHidden();
 });

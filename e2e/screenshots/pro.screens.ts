@@ -2,8 +2,8 @@ import type { Page } from "@playwright/test";
 import { signIn } from "../support/accounts";
 import { API_URL } from "../support/addresses";
 import { openApp } from "../support/app";
+import { pressDevControl } from "../support/devPanel";
 import { getLeagueState } from "../support/league";
-import { controlStore } from "../support/store";
 import { captureScreen, test } from "./capture";
 
 const SPONSOR = {
@@ -35,7 +35,7 @@ test("paywall", async ({ page, t }) => {
     ["Refuses", "refused"],
     ["Grants", "unconfirmed"],
   ] as const) {
-    await controlStore(page, control);
+    await pressDevControl(page, control);
     await pressButton(page, t("pro.startTrial"));
     await captureWithText(page, t(`pro.outcomes.${outcome}`), `paywall-${outcome}`);
   }
@@ -45,12 +45,12 @@ test("paywall", async ({ page, t }) => {
 
 test("paywall without prices", async ({ page, t }) => {
   await openApp(page, "/account");
-  await controlStore(page, "No store (Android)");
+  await pressDevControl(page, "No store (Android)");
   await pressButton(page, t("pro.name"));
   await captureWithText(page, t("pro.unavailable.title"), "paywall-android");
   await pressButton(page, t("common.close"));
 
-  await controlStore(page, "Unreachable");
+  await pressDevControl(page, "Unreachable");
   await pressButton(page, t("pro.name"));
   await captureWithText(page, t("pro.pricesFailed"), "paywall-store-error");
 });
@@ -65,12 +65,12 @@ test("subscription in Account", async ({ page, t }) => {
     ["Cancel renewal", "cancelled"],
     ["Fail payment", "payment-failed"],
   ]) {
-    await controlStore(page, control);
+    await pressDevControl(page, control);
     await pressButton(page, planName);
     await captureWithText(page, t("pro.manage"), `subscription-${phase}`);
     await page.keyboard.press("Escape");
   }
-  await controlStore(page, "Expire");
+  await pressDevControl(page, "Expire");
   await captureWithText(page, t("pro.resubscribe"), "subscription-lapsed");
 });
 

@@ -32,7 +32,10 @@ export function restorePurchases(billing: Billing): Promise<CheckoutOutcome> {
 }
 
 export function sendEntitlement(billing: Billing): Promise<CheckoutOutcome> {
-  return billing.entitlement().then((proof) => (proof ? confirmProof(proof) : "noSubscription"), () => "storeUnreachable");
+  return billing.entitlement().then(
+    (proof) => (proof ? confirmProof(proof) : "noSubscription"),
+    () => "storeUnreachable",
+  );
 }
 
 /** Rejects with `ApiError` when the server refuses the proof. */

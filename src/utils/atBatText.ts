@@ -12,10 +12,16 @@ export function describeMatchup(t: TFunction, { pitcher, batter }: TrackedPlateA
 }
 
 /** `Foul`, or for the pitch that ended `atBat`, `Ball · Walk` or `Single to left field`. */
-export function describePitchResult(t: TFunction, atBat: TrackedPlateAppearance, pitch: TrackedPitch): string {
+export function describePitchResult(
+  t: TFunction,
+  atBat: TrackedPlateAppearance,
+  pitch: TrackedPitch,
+): string {
   const result = pitch.pitch_result;
   const pitchText = result ? t(`plays.pitches.${result}`) : t("plays.events.pitch");
   const atBatText = pitch === atBat.pitches.at(-1) ? describeResult(t, atBat) : null;
   if (atBatText === null) return pitchText;
-  return result === "in_play" || result === "hit_by_pitch" ? atBatText : `${pitchText} · ${atBatText}`;
+  return result === "in_play" || result === "hit_by_pitch"
+    ? atBatText
+    : `${pitchText} · ${atBatText}`;
 }

@@ -53,9 +53,9 @@ export function LockedPitchData() {
           </StrikeZone>
         </View>
         <View style={styles.readout}>
-<MeasuredValue value={null} unit="km/h" />
-<MeasuredValue value={null} unit="rpm" />
-</View>
+          <MeasuredValue value={null} unit="km/h" />
+          <MeasuredValue value={null} unit="rpm" />
+        </View>
         <Tag
           tone="neutral"
           icon={LockKeyholeIcon}

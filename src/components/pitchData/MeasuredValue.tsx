@@ -5,7 +5,9 @@ import { spacing } from "@/constants/theme";
 
 type Props = {
   /** Null masks the number, for the locked preview. */
-  value: number | null; unit: "km/h" | "rpm" };
+  value: number | null;
+  unit: "km/h" | "rpm";
+};
 
 export function MeasuredValue({ value, unit }: Props) {
   return (

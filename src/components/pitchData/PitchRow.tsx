@@ -7,7 +7,13 @@ import { colors, spacing } from "@/constants/theme";
 import type { TrackedPitch } from "@/types/pitchData";
 import { MeasuredValue } from "./MeasuredValue";
 
-type Props = { pitch: TrackedPitch; pitchNumber: number; resultText: string; selected: boolean; onPress: () => void };
+type Props = {
+  pitch: TrackedPitch;
+  pitchNumber: number;
+  resultText: string;
+  selected: boolean;
+  onPress: () => void;
+};
 
 export function PitchRow({ pitch, pitchNumber, resultText, selected, onPress }: Props) {
   const { t } = useTranslation();

@@ -26,7 +26,10 @@ export function PaywallOffer({ reason }: { reason: PaywallReason | undefined }) 
   return (
     <PaywallLayout
       title={t("pro.name")}
-      message={t(`pro.reasons.${reason ?? "general"}`, { entryLimit: FREE_ENTRY_LIMIT, photoEntryLimit: FREE_PHOTO_ENTRY_LIMIT })}
+      message={t(`pro.reasons.${reason ?? "general"}`, {
+        entryLimit: FREE_ENTRY_LIMIT,
+        photoEntryLimit: FREE_PHOTO_ENTRY_LIMIT,
+      })}
       headerActions={<RestoreButton checkout={checkout} />}
       footer={
         <>

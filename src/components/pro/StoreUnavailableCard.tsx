@@ -22,7 +22,11 @@ export function StoreUnavailableCard() {
         {t("pro.unavailable.message")}
       </AppText>
       {!user && (
-        <Button label={t("common.signIn")} onPress={() => router.push("/sign-in")} style={styles.button} />
+        <Button
+          label={t("common.signIn")}
+          onPress={() => router.push("/sign-in")}
+          style={styles.button}
+        />
       )}
     </Card>
   );
