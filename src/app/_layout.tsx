@@ -29,7 +29,10 @@ export default function RootLayout() {
         <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
           <StatusBar style="light" />
           <ThemeProvider value={navigationTheme}>
-            <Stack screenOptions={{ headerShown: false }} />
+            <Stack screenOptions={{ headerShown: false }}>
+              <Stack.Screen name="(tabs)" />
+              <Stack.Screen name="paywall" options={{ animation: "slide_from_bottom" }} />
+            </Stack>
           </ThemeProvider>
           <SnackbarHost />
           <AppEffects />
