@@ -95,28 +95,27 @@ async def _publish_milestones(
     items = await session.exec(select(NewsItem).where(col(NewsItem.milestone_key).in_(keys)))
     items_by_key = {item.milestone_key: item for item in items}
     for milestone in milestones:
-        content = _get_item_content(milestone)
-        if milestone.key in items_by_key:
-            # A corrected score or a new date changes the wording, without a second alert.
-            items_by_key[milestone.key].sqlmodel_update(content)
-            continue
         should_alert = not is_first_import and now - milestone.occurred_at < MAX_ALERT_AGE
-        item = NewsItem(
-            **content,
-            category=milestone.category,
-            milestone_key=milestone.key,
-            should_alert=should_alert,
-            published_at=now if should_alert else milestone.occurred_at,
-        )
-        await insert_news_item(session, item)
+        item = _build_news_item(milestone, should_alert=should_alert, now=now)
+        if stored_item := items_by_key.get(milestone.key):
+            # A corrected score or a new date changes the wording, without a second alert.
+            stored_item.sqlmodel_update(
+                item.model_dump(exclude={"id", "should_alert", "published_at"})
+            )
+        else:
+            await insert_news_item(session, item)
 
 
-def _get_item_content(milestone: Milestone) -> dict[str, str | None]:
-    return {
-        "title_en": milestone.title.en,
-        "title_zh": milestone.title.zh,
-        "body_en": milestone.body.en,
-        "body_zh": milestone.body.zh,
-        "team_id": milestone.team_id,
-        "game_id": milestone.game_id,
-    }
+def _build_news_item(milestone: Milestone, *, should_alert: bool, now: datetime) -> NewsItem:
+    return NewsItem(
+        category=milestone.category,
+        title_en=milestone.title.en,
+        title_zh=milestone.title.zh,
+        body_en=milestone.body.en,
+        body_zh=milestone.body.zh,
+        team_id=milestone.team_id,
+        game_id=milestone.game_id,
+        milestone_key=milestone.key,
+        should_alert=should_alert,
+        published_at=now if should_alert else milestone.occurred_at,
+    )

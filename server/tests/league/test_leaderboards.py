@@ -35,3 +35,10 @@ def test_equal_values_keep_the_leagues_ranks():
 def test_missing_category_is_named():
     with pytest.raises(LeagueParseError, match="category HR not found"):
         parse_leaderboards(build_leaderboards_page(stats=["AVG"]))
+
+
+def test_page_truncated_before_the_last_list_is_rejected():
+    body = build_leaderboards_page(build_leader_item())
+
+    with pytest.raises(LeagueParseError, match="end tag"):
+        parse_leaderboards(body[: body.rindex(b"<ul>")])
