@@ -12,6 +12,7 @@ from homestand.games.jobs import read_due_games, read_live_games
 from homestand.games.models import Game
 from homestand.games.reader import open_league_reader
 from homestand.games.settings import LeagueSettings
+from homestand.stats.jobs import StatsImporter
 
 # Keeps the backfill of two seasons from taking the CPU.
 BACKFILL_INTERVAL_SECONDS = 2
@@ -31,13 +32,14 @@ def build_dev_league_settings(
 
 
 async def run_first_import(runtime: Runtime, settings: LeagueSettings, league: League) -> None:
-    """Import the site's seasons, which need not be the calendar's, and read today's games."""
+    """Import the site's seasons, which need not be the calendar's, today's games and the stats."""
     replayed_seasons = {game.scheduled.year for game in league.replayed_games}
     async with open_league_reader(settings, runtime.database, runtime.clock) as reader:
         for season in {league.year - 1, league.year, *replayed_seasons}:
             await reader.import_season(season)
         await read_due_games(reader)
         await read_live_games(reader)
+        await StatsImporter(runtime.database, reader.main_site, runtime.clock).import_stats_if_due()
 
 
 def add_control_middleware(site: FastAPI, runtime: Runtime) -> None:

@@ -5,9 +5,12 @@ from datetime import datetime
 from typing import Annotated
 
 from fastapi import Depends, Request
-from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from fastapi.openapi.models import HTTPBearer as HTTPBearerModel
+from fastapi.security.base import SecurityBase
+from fastapi.security.utils import get_authorization_scheme_param
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from homestand.core.errors import ApiError, ErrorCode
 from homestand.core.runtime import Runtime
 from homestand.core.tokens import AccessClaims
 
@@ -29,11 +32,21 @@ async def open_session(runtime: CurrentRuntime) -> AsyncIterator[AsyncSession]:
         yield session
 
 
-async def get_claims(
-    request: Request, credentials: Annotated[HTTPAuthorizationCredentials, Depends(HTTPBearer())]
-) -> AccessClaims:
-    runtime = await get_runtime(request)
-    return runtime.authenticate_token(credentials.credentials)
+class BearerAuthentication(SecurityBase):
+    """Reads and verifies the token in one dependency, and declares the scheme in OpenAPI."""
+
+    model = HTTPBearerModel()
+    scheme_name = "HTTPBearer"
+
+    async def __call__(self, request: Request) -> AccessClaims:
+        scheme, token = get_authorization_scheme_param(request.headers.get("Authorization"))
+        if scheme.lower() != "bearer":
+            raise ApiError(ErrorCode.INVALID_TOKEN, "Authorization header has no bearer token")
+        runtime = await get_runtime(request)
+        return runtime.authenticate_token(token)
+
+
+get_claims = BearerAuthentication()
 
 
 CurrentTime = Annotated[datetime, Depends(get_current_time)]

@@ -10,7 +10,7 @@ from typing import Annotated
 import typer
 from sqlalchemy.exc import OperationalError
 
-from homestand.core.clock import SystemClock
+from homestand.core.clock import SystemClock, get_taipei_date
 from homestand.core.commands import run_transaction
 from homestand.core.database import Database
 from homestand.core.settings import load_settings
@@ -19,13 +19,14 @@ from homestand.games.reader import open_league_reader
 from homestand.games.settings import LeagueSettings
 from homestand.games.theme_day_csv import import_theme_day_csv
 from homestand.league.errors import LeagueError
+from homestand.stats.jobs import import_past_standings
 
 commands = typer.Typer()
 
 
 @commands.command()
 def import_season(year: Annotated[int, typer.Argument(min=FIRST_SEASON, max=9999)]) -> None:
-    """Import a season's schedule and results. The worker then backfills each game's details."""
+    """Import a season's games and standings. The worker then backfills each game's details."""
     try:
         game_count = asyncio.run(_import_season(load_settings(LeagueSettings), year))
     except LeagueError as error:
@@ -58,4 +59,11 @@ async def _import_season(settings: LeagueSettings, year: int) -> int:
         aclosing(Database(settings.database_url)) as database,
         open_league_reader(settings, database, SystemClock()) as reader,
     ):
-        return await reader.import_season(year)
+        game_count = await reader.import_season(year)
+        now = reader.clock.now()
+        if game_count and year < get_taipei_date(now).year:
+            try:
+                await import_past_standings(database, reader.main_site, season=year, now=now)
+            except LeagueError as error:
+                typer.echo(f"Cannot read the standings of {year}: {error}", err=True)
+        return game_count

@@ -3,6 +3,7 @@
 Clients poll `GameDetail` alone, and fetch another resource when its version there changes.
 """
 
+import re
 from dataclasses import dataclass
 
 from sqlmodel import select
@@ -25,7 +26,7 @@ from homestand.games.lineups import load_lineups
 from homestand.games.models import Game, StoredReport
 from homestand.games.overviews import load_overviews
 from homestand.games.plate_appearances import build_pitch_data, build_plate_appearances
-from homestand.league.types import BattingLine, PitchingLine, Situation, TeamReport
+from homestand.league.types import GAME_ID_PATTERN, BattingLine, PitchingLine, Situation, TeamReport
 
 
 @dataclass(frozen=True, slots=True)
@@ -80,7 +81,8 @@ async def _get_game_with_report(
 ) -> tuple[Game, StoredReport | None]:
     """Read both rows in one statement, so that they come from the same update."""
     statement = select(Game, StoredReport).outerjoin(StoredReport).where(Game.id == game_id)
-    row = (await session.exec(statement)).first()
+    is_valid_id = re.fullmatch(GAME_ID_PATTERN, game_id)
+    row = (await session.exec(statement)).first() if is_valid_id else None
     if row is None:
         raise ApiError(ErrorCode.NOT_FOUND, f"game_id={game_id} does not exist")
     return row

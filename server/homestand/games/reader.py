@@ -143,7 +143,7 @@ async def open_league_reader(
 ) -> AsyncIterator[LeagueReader]:
     async with AsyncExitStack() as exit_stack:
 
-        async def open_client(client_class: type[ClientT], url: HttpUrl) -> ClientT:
+        def create_client(client_class: type[ClientT], url: HttpUrl) -> ClientT:
             client = client_class(
                 base_url=str(url),
                 user_agent=settings.league_user_agent,
@@ -151,12 +151,13 @@ async def open_league_reader(
                 request_spacing_seconds=settings.league_request_spacing_seconds,
                 transport=transport,
             )
-            return await exit_stack.enter_async_context(client)
+            exit_stack.push_async_callback(client.aclose)
+            return client
 
         stats_url = settings.league_stats_site_url
         yield LeagueReader(
             database,
             clock,
-            main_site=await open_client(MainSiteClient, settings.league_site_url),
-            stats_site=await open_client(StatsSiteClient, stats_url) if stats_url else None,
+            main_site=create_client(MainSiteClient, settings.league_site_url),
+            stats_site=create_client(StatsSiteClient, stats_url) if stats_url else None,
         )

@@ -1,13 +1,15 @@
 """Game reads, served from snapshots. Only the Pro check of the pitch data runs a query."""
 
+from collections.abc import Awaitable, Callable, Coroutine
 from datetime import UTC, datetime
 from typing import Annotated
 
 from fastapi import APIRouter, Path, Request, Response
+from fastapi.routing import APIRoute
 
 from homestand.accounts.dependencies import ProUser
 from homestand.core.clock import get_taipei_date
-from homestand.core.dependencies import Claims, Session
+from homestand.core.dependencies import Claims, Session, get_claims
 from homestand.core.runtime import Runtime
 from homestand.core.snapshots import Snapshot, build_snapshot_response
 from homestand.games.detail_schemas import (
@@ -31,16 +33,37 @@ SeasonParameter = Annotated[int, Path(ge=FIRST_SEASON, le=9999)]
 router = APIRouter(tags=["games"])
 
 
-@router.get("/games/today", response_model=TodayGames)
+class PolledRoute(APIRoute):
+    """Skips FastAPI's dependency resolution, which takes longer than serving a snapshot.
+
+    The endpoint gets the request, the verified claims and its path parameters, unvalidated.
+    """
+
+    def get_route_handler(self) -> Callable[[Request], Coroutine[object, object, Response]]:
+        endpoint: Callable[..., Awaitable[Response]] = self.endpoint
+
+        async def handle_request(request: Request) -> Response:
+            return await endpoint(request, _claims=await get_claims(request), **request.path_params)
+
+        return handle_request
+
+
 async def get_today_games(request: Request, _claims: Claims) -> Response:
     today = get_taipei_date(_get_current_time(request))
     return await _build_response(request, await _get_snapshots(request).today.get(today))
 
 
-@router.get("/games/{game_id}", response_model=GameDetail)
 async def get_game(request: Request, game_id: GameIdParameter, _claims: Claims) -> Response:
     resources = await _get_snapshots(request).games.get(game_id)
     return await _build_response(request, resources.detail, game_id)
+
+
+router.add_api_route(
+    "/games/today", get_today_games, response_model=TodayGames, route_class_override=PolledRoute
+)
+router.add_api_route(
+    "/games/{game_id}", get_game, response_model=GameDetail, route_class_override=PolledRoute
+)
 
 
 @router.get("/games/{game_id}/log", response_model=GameLog)

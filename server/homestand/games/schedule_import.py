@@ -72,7 +72,7 @@ def _update_game(game: Game, row: ScheduleGame, now: datetime) -> GameUpdate | N
     if get_game_columns(game) == previous_columns:
         return None
     game.updated_at = now
-    return GameUpdate(previous=Game(**previous_columns), game=game)
+    return GameUpdate(previous=Game.model_validate(previous_columns), game=game)
 
 
 def _get_progress(game: Game | GameHeader) -> tuple[object, ...]:

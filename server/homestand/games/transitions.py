@@ -26,16 +26,16 @@ STATUS_ORDER = (
 
 
 def build_new_game(header: GameHeader, now: datetime) -> Game:
-    return Game(
-        id=str(header.id),
-        season=header.id.season,
-        kind=header.id.kind,
-        number=header.id.number,
-        season_half=header.season_half,
-        ended_at=_get_end_time(header, now),
-        updated_at=now,
-        **_get_header_columns(header),
-    )
+    columns = {
+        "id": str(header.id),
+        "season": header.id.season,
+        "kind": header.id.kind,
+        "number": header.id.number,
+        "season_half": header.season_half,
+        "ended_at": _get_end_time(header, now),
+        "updated_at": now,
+    }
+    return Game.model_validate(columns | _get_header_columns(header))
 
 
 def is_header_superseded(game: Game, header: GameHeader) -> bool:

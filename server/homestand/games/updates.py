@@ -32,7 +32,7 @@ def get_game_columns(game: Game) -> dict[str, object]:
 
 def copy_game(game: Game) -> Game:
     """Return a copy that belongs to no session."""
-    return Game(**get_game_columns(game))
+    return Game.model_validate(get_game_columns(game))
 
 
 def get_first_recent_date(now: datetime) -> date:

@@ -30,10 +30,13 @@ class FakeLeague:
             return html_builders.build_schedule_page()
         if path == "/schedule/getgamedatas":
             return self.schedules.get((int(form["calendar"][:4]), form["kindCode"]), NO_DATA_BODY)
-        if path == "/box":
+        if path in ("/box", "/standings/history"):
             return html_builders.build_page()
         if path == "/box/getlive":
             game_id = f"{form['Year']}-{form['KindCode']}-{form['GameSno']}"
             self.requested_game_ids.append(game_id)
             return self.main_games.get(game_id, NO_DATA_BODY)
+        if path == "/standings/historyaction":
+            row = html_builders.build_standings_row(streak=None, last_ten=None)
+            return html_builders.build_standings_history(row)
         return self.stats_games.get(path.rpartition("/")[2], httpx.Response(404))

@@ -7,6 +7,7 @@ from typer.testing import CliRunner
 from dev.http_server import serve_in_background
 from homestand.cli import cli
 from homestand.games.models import Game, ThemeDay
+from homestand.stats.models import StandingRow
 from tests.league.builders import build_schedule_body, build_schedule_row
 from tests.support.database import select_rows
 from tests.support.games import DRAGONS, TODAY, TOMORROW, build_game, insert_games
@@ -60,6 +61,14 @@ async def test_import_season_stores_its_games(database, served_league, run_comma
 
     assert result.exit_code == 0
     assert [game.id for game in await select_rows(database, Game)] == ["2019-A-1"]
+
+
+async def test_import_season_stores_past_standings(database, served_league, run_command):
+    served_league.schedules[2019, "A"] = build_schedule_body(build_schedule_row(Year="2019"))
+
+    await run_command("import-season", "2019")
+
+    assert {row.season for row in await select_rows(database, StandingRow)} == {2019}
 
 
 async def test_import_season_fails_for_an_unpublished_year(served_league, run_command):
