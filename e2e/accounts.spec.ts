@@ -51,6 +51,7 @@ test("a returning fan corrects a wrong code and returns to the opener", async ({
 
 test("a favorite team chosen offline reaches a second phone", async ({ page, secondPage }) => {
   const { user } = await signIn(page, "fan");
+  await signIn(secondPage, "fan", user.email);
   await openApp(page, "/account");
   await getButton(page, "Favorite team").click();
 
@@ -62,7 +63,6 @@ test("a favorite team chosen offline reaches a second phone", async ({ page, sec
   await page.context().setOffline(false);
   await upload;
 
-  await signIn(secondPage, "fan", user.email);
   await openApp(secondPage, "/account");
   await expect(getButton(secondPage, "Favorite team")).toContainText("Hawks");
 });

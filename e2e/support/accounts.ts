@@ -10,6 +10,7 @@ export function createUniqueEmail() {
 /**
  * Signs the phone in to a test login, and returns its tokens and profile. Call it before `openApp`;
  * an app that is already open is reloaded. The same `email` gives the same account on a second phone.
+ * The favorite team of `openApp` counts as chosen after sign-in, so the account receives it.
  */
 export async function signIn(page: Page, persona = "fan", email = createUniqueEmail()) {
   const response = await page.request.post(`${API_URL}/dev/test-logins/${persona}`, {
