@@ -94,6 +94,8 @@ def _parse_row(columns: list[str], cells: list[str]) -> list[ThemeDay]:
     row = dict(zip(columns, cells, strict=False))
     if empty_column := next((column for column in REQUIRED_COLUMNS if not row.get(column)), None):
         raise ValueError(f"{empty_column} is empty")
+    if any(unicodedata.category(character) == "Cc" for character in row["title"]):
+        raise ValueError(f"title {row['title']!r} has a control character")
     team_id = find_team_id(row["team"])
     if team_id is None:
         raise ValueError(f"team {row['team']!r} is not the code or name of a club")

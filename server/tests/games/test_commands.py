@@ -125,6 +125,7 @@ async def test_range_gives_a_theme_day_for_each_date(database, import_csv, text)
         ("2026-09-14,味全,A", "team_id=AAA011 has no home game on 2026-09-14"),
         ("2026-09-13,Yankees,A", "team 'Yankees' is not the code or name of a club"),
         ("2026-09-13,味全", "title is empty"),
+        ("2026-09-13,味全,A\x00", r"title 'A\x00' has a control character"),
         ("2026-09-13,味全," + "長" * 61, "title has 61 characters"),
         ("2026-09-13,味全,Rock, Paper", "more cells than the header"),
         ("2026-09-12,味全,A", "an earlier row gives 2026-09-12 the title '搖滾之夜'"),
