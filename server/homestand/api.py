@@ -58,6 +58,8 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
         version="1.0.0",
         lifespan=lifespan,
         openapi_url=None,
+        # Otherwise every request looks for an OpenTelemetry provider, and none is configured.
+        telemetry={"tracing": False, "metrics": False, "logs": False},
         max_body_size=DEFAULT_MAX_BODY_BYTES,
         responses={"default": {"model": ErrorResponse, "description": "Refusal or failure"}},
         generate_unique_id_function=lambda route: route.name,
