@@ -1,7 +1,14 @@
-import { useMutation } from "@tanstack/react-query";
+import { useMutation, useQueryClient } from "@tanstack/react-query";
+import { COMMUNITY_QUERY_KEY } from "@/constants/community";
 import { createReport } from "@/services/reportService";
 import { refreshProfileAfterRefusal } from "./useSuspension";
 
 export function useCreateReport() {
-  return useMutation({ mutationFn: createReport, onError: refreshProfileAfterRefusal });
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: createReport,
+    // This report may be the one that hides the item.
+    onSuccess: () => void queryClient.invalidateQueries({ queryKey: COMMUNITY_QUERY_KEY }),
+    onError: refreshProfileAfterRefusal,
+  });
 }

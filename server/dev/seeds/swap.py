@@ -23,6 +23,9 @@ from homestand.swap.search import normalize_search_text
 
 PictureFactory = Callable[[], Image.Image]
 
+# The listing that the moderation seed reports.
+SUSPICIOUS_OFFERING = "全新藍色球帽"
+
 
 @dataclass(frozen=True)
 class SampleListing:
@@ -114,7 +117,7 @@ SAMPLE_LISTINGS = [
     ),
     SampleListing(
         "monkeys_1",
-        "全新藍色球帽",
+        SUSPICIOUS_OFFERING,
         "有誠意的私下聊",
         "懂的就懂。",
         timedelta(days=5),

@@ -1,16 +1,12 @@
-import { InfoCircleIcon } from "@solar-icons/react-native/linear/info-circle";
 import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { SuspendedNotice } from "@/components/moderation/SuspendedNotice";
-import { AppText } from "@/components/ui/AppText";
 import { FloatingButton } from "@/components/ui/FloatingButton";
-import { Icon } from "@/components/ui/Icon";
 import { LastUpdatedStrip } from "@/components/ui/LastUpdatedStrip";
 import { QueryState } from "@/components/ui/QueryState";
-import { Row } from "@/components/ui/Row";
-import { sizes, spacing } from "@/constants/theme";
+import { spacing } from "@/constants/theme";
 import { useDebouncedValue } from "@/hooks/useDebouncedValue";
 import { useSuspendedUntil } from "@/hooks/useSuspension";
 import { useListings } from "@/hooks/useSwap";
@@ -19,6 +15,7 @@ import type { ListingSearch } from "@/types/swap";
 import { ListingGrid, ListingGridSkeleton } from "./ListingGrid";
 import { ListingSearchBar } from "./ListingSearchBar";
 import { NoListings } from "./NoListings";
+import { SwapRuleHint } from "./SwapRuleHint";
 
 const SEARCH_DEBOUNCE_MS = 300;
 
@@ -35,16 +32,7 @@ export function SwapTab() {
     <View style={styles.container}>
       <View style={styles.header}>
         <ListingSearchBar value={input} onChange={setInput} />
-        {suspendedUntil ? (
-          <SuspendedNotice suspendedUntil={suspendedUntil} />
-        ) : (
-          <Row>
-            <Icon icon={InfoCircleIcon} color="textSecondary" size={sizes.iconSmall} />
-            <AppText variant="secondary" color="textSecondary" style={styles.container}>
-              {t("swap.rule")}
-            </AppText>
-          </Row>
-        )}
+        {suspendedUntil ? <SuspendedNotice suspendedUntil={suspendedUntil} /> : <SwapRuleHint />}
         <LastUpdatedStrip updatedAt={query.dataUpdatedAt} isStale={query.isRefetchError} />
       </View>
       <QueryState query={query} skeleton={<ListingGridSkeleton />}>
