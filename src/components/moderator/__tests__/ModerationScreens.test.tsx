@@ -1,0 +1,54 @@
+import { fireEvent, screen, waitFor, within } from "@testing-library/react-native";
+import { renderRouter } from "expo-router/testing-library";
+import ModerationLayout from "@/app/moderation/_layout";
+import { signInTestUser } from "@/testing/accounts";
+import { buildModeratorAction } from "@/testing/builders/moderation";
+import { mockRoute } from "@/testing/mockServer";
+import { createWrapper, renderComponent } from "@/testing/render";
+import { ActionCard } from "../ActionCard";
+import { NewsForm } from "../NewsForm";
+
+const ROUTES = {
+  index: () => null,
+  "moderation/_layout": ModerationLayout,
+  "moderation/news": NewsForm,
+};
+
+async function openNewsForm(role) {
+  await signInTestUser({ role });
+  return renderRouter(ROUTES, { initialUrl: "/moderation/news", wrapper: createWrapper() });
+}
+
+test("shows a fan an explanation instead of a moderator's screen", async () => {
+  await openNewsForm("fan");
+
+  expect(screen.getByText("This is for moderators")).toBeVisible();
+});
+
+test("publishes news with its category and club after confirmation", async () => {
+  const requests = mockRoute("post", "/moderation/news", { action_id: "action-1" });
+  const app = await openNewsForm("moderator");
+
+  fireEvent.press(screen.getByRole("button", { name: "Injury" }));
+  fireEvent.press(screen.getByRole("button", { name: "Lions" }));
+  fireEvent.changeText(screen.getByLabelText("Headline in Chinese"), "先發投手休養兩週");
+  fireEvent.press(screen.getByRole("button", { name: "Publish" }));
+  const dialog = await screen.findByLabelText("Publish and alert fans?");
+  fireEvent.press(within(dialog).getByRole("button", { name: "Publish" }));
+
+  await waitFor(() => expect(app.getPathname()).toBe("/"));
+  expect(await requests[0].json()).toMatchObject({
+    category: "injury",
+    team_id: "ADD011",
+    title_zh: "先發投手休養兩週",
+  });
+});
+
+test.each([{ kind: "reset_name" }, { undone_at: "2026-09-12T12:00:00Z" }])(
+  "offers no Undo for an action with %j",
+  (overrides) => {
+    renderComponent(<ActionCard action={buildModeratorAction(overrides)} onUndo={jest.fn()} />);
+
+    expect(screen.queryByRole("button", { name: "Undo" })).toBeNull();
+  },
+);

@@ -1,0 +1,76 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { buildUserProfile, signInTestUser } from "@/testing/accounts";
+import { buildListing } from "@/testing/builders/swap";
+import { mockRefusal, mockRoute } from "@/testing/mockServer";
+import { renderComponent, setOnline } from "@/testing/render";
+import { CommentBar } from "../CommentBar";
+
+const COMMENTS_PATH = "/swap/listings/listing-1/comments";
+const TEXT = "I have a cap";
+
+async function renderBar(profile = {}, listing = buildListing()) {
+  await signInTestUser({ is_pro: true, ...profile });
+  renderComponent(<CommentBar listing={listing} onSent={jest.fn()} />);
+}
+
+function sendComment() {
+  fireEvent.changeText(screen.getByLabelText("Add a comment…"), TEXT);
+  fireEvent.press(screen.getByRole("button", { name: "Send" }));
+}
+
+test("offers Pro to a free fan instead of the input", async () => {
+  await renderBar({ is_pro: false });
+
+  expect(screen.getByRole("button", { name: "Get Pro" })).toBeVisible();
+  expect(screen.queryByLabelText("Add a comment…")).toBeNull();
+});
+
+test("says that a traded listing is closed", async () => {
+  await renderBar({}, buildListing({ status: "traded" }));
+
+  expect(screen.getByText(/comments are closed/)).toBeVisible();
+});
+
+test("disables sending while offline", async () => {
+  await renderBar();
+  fireEvent.changeText(screen.getByLabelText("Add a comment…"), TEXT);
+
+  setOnline(false);
+
+  expect(screen.getByRole("button", { name: "Send" })).toBeDisabled();
+});
+
+test("sends a first comment only after the rules are accepted", async () => {
+  mockRoute("post", "/me/accept-rules", buildUserProfile({ is_pro: true }));
+  const requests = mockRoute("post", COMMENTS_PATH, {});
+  await renderBar({ has_accepted_rules: false });
+
+  sendComment();
+  fireEvent.press(screen.getByRole("button", { name: "Agree and continue" }));
+
+  await screen.findByDisplayValue("");
+  expect(requests).toHaveLength(1);
+});
+
+test("retries a failed comment with the same id", async () => {
+  const failedRequests = mockRefusal("post", COMMENTS_PATH, "service_unavailable");
+  await renderBar();
+  sendComment();
+  await screen.findByRole("alert");
+  const retriedRequests = mockRoute("post", COMMENTS_PATH, {});
+
+  fireEvent.press(screen.getByRole("button", { name: "Send" }));
+
+  await screen.findByDisplayValue("");
+  expect(await retriedRequests[0].json()).toEqual(await failedRequests[0].json());
+});
+
+test("shows the end date after a refusal reveals a new suspension", async () => {
+  mockRefusal("post", COMMENTS_PATH, "suspended");
+  mockRoute("get", "/me", buildUserProfile({ suspended_until: "2099-01-01T00:00:00Z" }));
+  await renderBar();
+
+  sendComment();
+
+  expect(await screen.findByText(/suspended until Thu, Jan 1 at 08:00/)).toBeVisible();
+});
