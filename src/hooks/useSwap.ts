@@ -6,6 +6,7 @@ import {
   useMutation,
   useQuery,
   useQueryClient,
+  type UseQueryResult,
 } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 import { useState } from "react";
@@ -21,6 +22,7 @@ import type {
   NewComment,
 } from "@/types/swap";
 import { createPaginationOptions } from "@/utils/pagination";
+import { useBlockedUserIds } from "./useBlocks";
 import { useIsOnline } from "./useIsOnline";
 import { useUploadPhoto } from "./usePhotos";
 import { refreshProfileAfterRefusal } from "./useSuspension";
@@ -54,9 +56,11 @@ export function useListing(id: string) {
   });
 }
 
-/** Whether `useListing` failed because the listing is removed, hidden, blocked or never existed. */
-export function isListingUnavailable(error: unknown): boolean {
-  return hasErrorCode(error, "not_found", "invalid_request");
+/** Whether the listing of `useListing` is removed, hidden or blocked, or never existed. */
+export function useIsListingUnavailable({ data, error }: UseQueryResult<Listing>): boolean {
+  const blockedUserIds = useBlockedUserIds();
+  const isBlocked = data !== undefined && blockedUserIds.has(data.author.id);
+  return isBlocked || hasErrorCode(error, "not_found", "invalid_request");
 }
 
 /** Uploads the form's new photos, then edits `listingId` or, without one, creates a listing. */

@@ -11,7 +11,7 @@ from dev.seeds.fans import get_seed_fans
 from dev.seeds.swap import SUSPICIOUS_OFFERING
 from homestand.accounts.models import Role, User
 from homestand.core.language import Language
-from homestand.moderation.content import ModeratedContent, TargetType, classify_text
+from homestand.moderation.content import ModeratedContent, classify_text
 from homestand.moderation.decisions import apply_decision
 from homestand.moderation.models import ActionKind, ReportReason
 from homestand.moderation.reports import create_report
@@ -24,12 +24,9 @@ REPORTER_KEYS = ("dragons_2", "hawks_2", "guardians_1")
 REPORT_DELAY = timedelta(minutes=3)
 DECISION_DELAY = timedelta(minutes=20)
 
-SALE = ReportReason.TICKETS_OR_SALES
-
 
 @dataclass(frozen=True)
-class SamplePost:
-    target_type: TargetType
+class SampleComment:
     fan_key: str
     text: str
     age_minutes: int
@@ -37,34 +34,13 @@ class SamplePost:
     decision: Decision | None = None
 
 
-SAMPLE_POSTS = [
-    SamplePost(
-        TargetType.MESSAGE,
-        "monkeys_2",
-        "Two seats for Saturday, message me with your best offer",
-        15,
-        [SALE, SALE, ReportReason.SPAM],
+SAMPLE_COMMENTS = [
+    SampleComment(
+        "brothers_1", "想換什麼可以寫清楚一點嗎？", 1500, [ReportReason.OTHER], ActionKind.DISMISS
     ),
-    SamplePost(
-        TargetType.MESSAGE, "lions_2", "昨天的好球帶是今年看過最扯的", 43, [ReportReason.ABUSE]
-    ),
-    SamplePost(TargetType.MESSAGE, "monkeys_2", "加賴領明牌，穩贏", 26),
-    SamplePost(TargetType.COMMENT, "lions_1", "只有白痴才會跟你換", 65),
-    SamplePost(
-        TargetType.MESSAGE,
-        "monkeys_2",
-        "運彩代操，保證獲利，私訊進群",
-        300,
-        decision=ActionKind.HIDE,
-    ),
-    SamplePost(
-        TargetType.COMMENT,
-        "brothers_1",
-        "想換什麼可以寫清楚一點嗎？",
-        1500,
-        [ReportReason.OTHER],
-        ActionKind.DISMISS,
-    ),
+    SampleComment("monkeys_2", "運彩代操，保證獲利，私訊進群", 300, decision=ActionKind.HIDE),
+    SampleComment("hawks_1", "這頂看起來就是仿的吧", 130, [ReportReason.ABUSE]),
+    SampleComment("lions_1", "只有白痴才會跟你換", 65),
 ]
 
 
@@ -83,30 +59,24 @@ async def seed_moderation(session: AsyncSession, *, now: datetime) -> None:
     listing = (
         await session.exec(select(SwapListing).where(SwapListing.offering == SUSPICIOUS_OFFERING))
     ).one()
-    await _report_content(session, listing, [SALE], fans=fans)
+    await report_content(session, listing, [ReportReason.TICKETS_OR_SALES], fans=fans)
 
-    for post in SAMPLE_POSTS:
-        content = _build_content(post, author=fans[post.fan_key], listing=listing, now=now)
+    for sample in SAMPLE_COMMENTS:
+        content = SwapComment(
+            listing_id=listing.id,
+            user_id=fans[sample.fan_key].id,
+            text=sample.text,
+            state=classify_text(sample.text),
+            created_at=now - timedelta(minutes=sample.age_minutes),
+        )
         session.add(content)
         await session.flush()
-        await _report_content(session, content, post.report_reasons, fans=fans)
-        if post.decision:
-            await _decide_content(session, content, post.decision, moderator=moderator)
+        await report_content(session, content, sample.report_reasons, fans=fans)
+        if sample.decision:
+            await _decide_content(session, content, sample.decision, moderator=moderator)
 
 
-def _build_content(
-    post: SamplePost, *, author: User, listing: SwapListing, now: datetime
-) -> ModeratedContent:
-    fields = {
-        "user_id": author.id,
-        "text": post.text,
-        "state": classify_text(post.text),
-        "created_at": now - timedelta(minutes=post.age_minutes),
-    }
-    return SwapComment.model_validate(fields, update={"listing_id": listing.id})
-
-
-async def _report_content(
+async def report_content(
     session: AsyncSession,
     content: ModeratedContent,
     reasons: Sequence[ReportReason],

@@ -31,7 +31,6 @@ export function ContentMenu({ request, onChange }: Props) {
       targetType={step === "report" ? target.type : "user"}
       targetId={step === "report" ? target.id : target.author.id}
       onClose={closeMenu}
-      onBlock={() => onChange({ target, step: "block" })}
     />
   );
 }

@@ -26,9 +26,9 @@ const REASONS: readonly ReportReason[] = [
   "other",
 ];
 
-type Props = { targetType: TargetType; targetId: string; onClose: () => void; onBlock: () => void };
+type Props = { targetType: TargetType; targetId: string; onClose: () => void };
 
-export function ReportSheet({ targetType, targetId, onClose, onBlock }: Props) {
+export function ReportSheet({ targetType, targetId, onClose }: Props) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const [reason, setReason] = useState<ReportReason | null>(null);
@@ -36,9 +36,7 @@ export function ReportSheet({ targetType, targetId, onClose, onBlock }: Props) {
 
   function handleSuccess(): void {
     onClose();
-    showSnackbar(t("moderation.report.done"), {
-      action: { label: t("moderation.menu.block"), onPress: onBlock },
-    });
+    showSnackbar(t("moderation.report.done"));
   }
 
   function submitReport(): void {

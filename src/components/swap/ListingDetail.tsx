@@ -40,6 +40,7 @@ export function ListingDetail({ listing, query }: { listing: Listing; query: Use
             onRefresh={() => Promise.all([query.refetch(), commentsQuery.refetch()])}
           />
         }
+        onLayout={followEnd}
         onContentSizeChange={followEnd}
         onScrollBeginDrag={() => (shouldFollowEnd.current = false)}
         contentContainerStyle={contentStyles.container}

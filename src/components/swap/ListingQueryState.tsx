@@ -7,7 +7,7 @@ import { QueryState } from "@/components/ui/QueryState";
 import { contentStyles } from "@/components/ui/ScrollContent";
 import { Skeleton, SkeletonBlock } from "@/components/ui/Skeleton";
 import { radii } from "@/constants/theme";
-import { isListingUnavailable } from "@/hooks/useSwap";
+import { useIsListingUnavailable } from "@/hooks/useSwap";
 import type { Listing } from "@/types/swap";
 import { goBack } from "@/utils/navigation";
 
@@ -16,7 +16,8 @@ type Props = { query: UseQueryResult<Listing>; children?: (listing: Listing) => 
 /** `QueryState` for one listing. Cached data is not shown once the server withholds the listing. */
 export function ListingQueryState({ query, children = () => null }: Props) {
   const { t } = useTranslation();
-  if (isListingUnavailable(query.error)) {
+  const isUnavailable = useIsListingUnavailable(query);
+  if (isUnavailable) {
     return (
       <EmptyState
         icon={EyeClosedIcon}

@@ -1,4 +1,4 @@
-import { GiftIcon } from "@solar-icons/react-native/linear/gift";
+import { TShirtIcon } from "@solar-icons/react-native/linear/t-shirt";
 import { TransferHorizontalIcon } from "@solar-icons/react-native/linear/transfer-horizontal";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -15,7 +15,7 @@ import { useRelativeTime } from "@/hooks/useRelativeTime";
 import type { Listing } from "@/types/swap";
 
 const TRADE_SIDES = [
-  { field: "offering", icon: GiftIcon, tone: "neutral" },
+  { field: "offering", icon: TShirtIcon, tone: "neutral" },
   { field: "wanting", icon: TransferHorizontalIcon, tone: "accent" },
 ] as const;
 

@@ -5,13 +5,13 @@ import { ListingMenuButton } from "@/components/swap/ListingMenuButton";
 import { ListingQueryState } from "@/components/swap/ListingQueryState";
 import { Screen } from "@/components/ui/Screen";
 import { StackHeader } from "@/components/ui/StackHeader";
-import { isListingUnavailable, useListing } from "@/hooks/useSwap";
+import { useIsListingUnavailable, useListing } from "@/hooks/useSwap";
 
 export default function ListingScreen() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useListing(id);
-  const isAvailable = !isListingUnavailable(query.error);
+  const isAvailable = !useIsListingUnavailable(query);
   return (
     <Screen>
       <StackHeader
