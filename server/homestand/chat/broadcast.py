@@ -62,7 +62,7 @@ class Broadcaster:
         for group in self._group_recipients(batch):
             if group.visible_messages:
                 event = NewMessagesEvent(room_id=group.room_id, messages=group.visible_messages)
-                await self._socket_server.emit_to(group.socket_ids, NEW_MESSAGES_EVENT, event)
+                await self._socket_server.emit_to_sockets(group.socket_ids, NEW_MESSAGES_EVENT, event)
 
     async def emit_message_states(self, batch: MessageBatch) -> None:
         for group in self._group_recipients(batch):
@@ -72,7 +72,7 @@ class Broadcaster:
                 removed_ids=group.invisible_ids,
                 deleted_author_ids=[],
             )
-            await self._socket_server.emit_to(group.socket_ids, MESSAGE_STATE_EVENT, event)
+            await self._socket_server.emit_to_sockets(group.socket_ids, MESSAGE_STATE_EVENT, event)
 
     async def emit_deleted_authors(self, author_ids: list[UUID]) -> None:
         """Name the authors and not their messages, of which there can be thousands."""
@@ -81,7 +81,7 @@ class Broadcaster:
                 room_id=room_id, messages=[], removed_ids=[], deleted_author_ids=author_ids
             )
             socket_ids = list(self._members.get_viewer_ids(room_id))
-            await self._socket_server.emit_to(socket_ids, MESSAGE_STATE_EVENT, event)
+            await self._socket_server.emit_to_sockets(socket_ids, MESSAGE_STATE_EVENT, event)
 
     def _group_recipients(self, batch: MessageBatch) -> list[RecipientGroup]:
         messages_by_room = defaultdict(list)

@@ -69,7 +69,7 @@ class ChatGateway:
                 del self._game_ids_by_room[room_id]
                 socket_ids = list(self.members.get_viewer_ids(room_id))
                 event = RoomReference(room_id=room_id)
-                await self._socket_server.emit_to(socket_ids, ROOM_CLOSED_EVENT, event)
+                await self._socket_server.emit_to_sockets(socket_ids, ROOM_CLOSED_EVENT, event)
 
     async def _join_room(self, connection: SocketConnection, room: RoomReference) -> None:
         """A room that is not open can be joined too, so its members receive its first message."""
