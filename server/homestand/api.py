@@ -9,6 +9,8 @@ from starlette.types import Lifespan
 from homestand.accounts.router import router as accounts_router
 from homestand.ads.router import router as ads_router
 from homestand.billing.router import router as billing_router
+from homestand.chat import schemas as chat_schemas
+from homestand.chat.router import router as chat_router
 from homestand.check_ins.router import router as check_ins_router
 from homestand.core.error_handlers import register_error_handlers
 from homestand.core.errors import ErrorResponse
@@ -32,6 +34,7 @@ DEFAULT_MAX_BODY_BYTES = 64 * 1024
 # Routes are matched in order, so the most requested come first.
 ROUTERS = [
     games_router,
+    chat_router,
     health_router,
     stats_router,
     news_router,
@@ -49,6 +52,11 @@ ROUTERS = [
 EVENT_SCHEMAS: list[type[Schema]] = [
     SocketCredentials,
     GameUpdatedEvent,
+    chat_schemas.RoomReference,
+    chat_schemas.NewMessage,
+    chat_schemas.SendReceipt,
+    chat_schemas.NewMessagesEvent,
+    chat_schemas.MessageStateEvent,
 ]
 
 

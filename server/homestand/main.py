@@ -11,6 +11,7 @@ from homestand.accounts.mail import MailSender, SmtpMailSender, SmtpSettings
 from homestand.api import create_api
 from homestand.billing.app_store import AppStoreSettings, AppStoreVerifier
 from homestand.billing.verifier import PurchaseVerifier
+from homestand.chat.gateway import ChatGateway
 from homestand.core.clock import Clock, SystemClock
 from homestand.core.database import Database
 from homestand.core.log_config import configure_logging
@@ -45,10 +46,15 @@ def create_app(settings: ApiSettings, adapters: ApiAdapters) -> FastAPI:
     socket_server = SocketServer(runtime)
     game_snapshots = GameSnapshots(runtime.database, socket_server)
     game_snapshots.subscribe(listener)
+    chat_gateway = ChatGateway(runtime, socket_server, listener)
 
     @asynccontextmanager
     async def run_background_tasks(_app: FastAPI) -> AsyncIterator[None]:
-        async with aclosing(runtime.database), listener.run_in_background():
+        async with (
+            aclosing(runtime.database),
+            listener.run_in_background(),
+            chat_gateway.run_in_background(),
+        ):
             yield
 
     app = create_api(run_background_tasks)
@@ -56,6 +62,7 @@ def create_app(settings: ApiSettings, adapters: ApiAdapters) -> FastAPI:
     app.state.adapters = adapters
     app.state.socket_server = socket_server
     app.state.game_snapshots = game_snapshots
+    app.state.chat_gateway = chat_gateway
     app.mount("/socket.io", socket_server.asgi_app)
     return app
 

@@ -2,6 +2,7 @@
 
 from functools import partial
 
+from dev.seeds.chat import seed_chat
 from dev.seeds.moderation import seed_moderation
 from dev.seeds.news import seed_news
 from dev.seeds.swap import seed_swap
@@ -16,6 +17,7 @@ async def seed_database(runtime: Runtime, storage: ObjectStorage) -> None:
         seed_news,
         seed_theme_days,
         partial(seed_swap, storage=storage),
+        seed_chat,
         # Reports the content of the seeds above.
         seed_moderation,
     ]

@@ -62,7 +62,9 @@ class Broadcaster:
         for group in self._group_recipients(batch):
             if group.visible_messages:
                 event = NewMessagesEvent(room_id=group.room_id, messages=group.visible_messages)
-                await self._socket_server.emit_to_sockets(group.socket_ids, NEW_MESSAGES_EVENT, event)
+                await self._socket_server.emit_to_sockets(
+                    group.socket_ids, NEW_MESSAGES_EVENT, event
+                )
 
     async def emit_message_states(self, batch: MessageBatch) -> None:
         for group in self._group_recipients(batch):

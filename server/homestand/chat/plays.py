@@ -28,7 +28,8 @@ async def record_timeline_plays(
     game_id = update.game.id
     await session.exec(
         delete(TimelinePlay).where(
-            col(TimelinePlay.game_id) == game_id, col(TimelinePlay.event_number).not_in(list(events))
+            col(TimelinePlay.game_id) == game_id,
+            col(TimelinePlay.event_number).not_in(list(events)),
         )
     )
     changed_rows = [

@@ -6,6 +6,7 @@ from fastapi import APIRouter, Path
 
 from homestand.accounts.dependencies import CurrentUser
 from homestand.chat import messages, plays, previews, quota, threads
+from homestand.chat.rooms import build_room_schedule
 from homestand.chat.schemas import (
     ROOM_ID_PATTERN,
     GameRoomPreview,
@@ -16,7 +17,6 @@ from homestand.chat.schemas import (
     ThreadResponse,
     TimelinePlayResponse,
 )
-from homestand.chat.rooms import build_room_schedule
 from homestand.core.dependencies import Claims, CurrentTime, Session
 from homestand.core.pagination import CursorParameter
 from homestand.core.schemas import Page
@@ -77,6 +77,10 @@ async def list_threads(
 
 @router.post("/games/{game_id}/threads")
 async def create_thread(
-    game_id: GameIdParameter, draft: NewThread, user: CurrentUser, session: Session, now: CurrentTime
+    game_id: GameIdParameter,
+    draft: NewThread,
+    user: CurrentUser,
+    session: Session,
+    now: CurrentTime,
 ) -> ThreadResponse:
     return await threads.create_thread(session, user=user, game_id=game_id, draft=draft, now=now)

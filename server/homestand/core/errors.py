@@ -63,6 +63,12 @@ class ErrorCode(StrEnum):
     REVIEW_OUTDATED = "review_outdated", 409
     UNDO_UNAVAILABLE = "undo_unavailable", 409
 
+    # Chat
+    ROOM_NOT_OPEN = "room_not_open", 409
+    ROOM_CLOSED = "room_closed", 409
+    DAILY_LIMIT_REACHED = "daily_limit_reached", 403
+    THREAD_LIMIT_REACHED = "thread_limit_reached", 409
+
     # Check-ins
     CHECK_IN_NOT_OPEN = "check_in_not_open", 409
     CHECK_IN_CLOSED = "check_in_closed", 409

@@ -38,6 +38,7 @@ class SocketServer:
     def __init__(self, runtime: Runtime) -> None:
         self._runtime = runtime
         self.connections: dict[str, SocketConnection] = {}
+        self._disconnect_handlers: list[Callable[[str], None]] = []
         self.io = socketio.AsyncServer(
             async_mode="asgi",
             # Long polling would need sticky sessions between API processes.
@@ -72,17 +73,18 @@ class SocketServer:
 
         self.io.on(event, handle_event)
 
-    async def emit_event(
-        self,
-        event: str,
-        payload: Schema,
-        *,
-        to: str | None = None,
-        skipped_socket_ids: list[str] | None = None,
-    ) -> None:
-        """Emit to the room or socket id `to`, or to every socket of this process."""
-        data = payload.model_dump(mode="json")
-        await self.io.emit(event, data, to=to, skip_sid=skipped_socket_ids)
+    def add_disconnect_handler(self, handler: Callable[[str], None]) -> None:
+        """Call `handler` with the id of each socket that disconnects."""
+        self._disconnect_handlers.append(handler)
+
+    async def emit_event(self, event: str, payload: Schema) -> None:
+        """Emit to every socket of this process."""
+        await self.io.emit(event, payload.model_dump(mode="json"))
+
+    async def emit_to_sockets(self, socket_ids: list[str], event: str, payload: Schema) -> None:
+        # Socket.IO reads an empty `to` as every socket.
+        if socket_ids:
+            await self.io.emit(event, payload.model_dump(mode="json"), to=socket_ids)
 
     async def _accept_connection(self, socket_id: str, _environ: object, auth: object) -> None:
         try:
@@ -95,6 +97,8 @@ class SocketServer:
 
     async def _remove_connection(self, socket_id: str, _reason: str) -> None:
         del self.connections[socket_id]
+        for handler in self._disconnect_handlers:
+            handler(socket_id)
 
 
 def _parse_payload(payload_class: type[PayloadT], data: object) -> PayloadT:

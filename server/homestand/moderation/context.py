@@ -6,6 +6,7 @@ from sqlalchemy import ColumnElement
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from homestand.chat.models import LOUNGE_ROOM_ID, Message
 from homestand.moderation.authors import load_authors
 from homestand.moderation.content import ModeratedContent, Target, TargetType
 from homestand.moderation.schemas import ContentLocation, ContextEntry
@@ -24,6 +25,8 @@ LOCATIONS = {
 
 
 def get_location(target_type: TargetType, row: TargetRow | None) -> ContentLocation:
+    if isinstance(row, Message) and row.room_id == LOUNGE_ROOM_ID:
+        return ContentLocation.LOUNGE
     return LOCATIONS[target_type]
 
 
@@ -36,6 +39,8 @@ async def load_context(
     """
     row = await session.get(TARGET_TABLES[target.target_type], target.target_id)
     rows: list[ModeratedContent] = []
+    if isinstance(row, Message):
+        rows += await _load_neighbors(session, row, col(Message.room_id) == row.room_id)
     if isinstance(row, SwapComment):
         rows.append(await session.get_one(SwapListing, row.listing_id))
         rows += await _load_neighbors(session, row, col(SwapComment.listing_id) == row.listing_id)

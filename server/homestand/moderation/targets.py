@@ -10,6 +10,7 @@ from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from homestand.accounts.models import User
+from homestand.chat.models import Message, Thread
 from homestand.moderation.content import ModeratedContent, Target, TargetType
 from homestand.swap.models import ListingStatus, SwapComment, SwapListing
 
@@ -17,7 +18,7 @@ TargetRow = ModeratedContent | User
 # Clients generate content ids, so an id is unique only within its table.
 TargetKey = tuple[TargetType, UUID]
 
-CONTENT_TABLES: list[type[ModeratedContent]] = [SwapListing, SwapComment]
+CONTENT_TABLES: list[type[ModeratedContent]] = [Message, Thread, SwapListing, SwapComment]
 TARGET_TABLES: dict[TargetType, type[TargetRow]] = {
     TargetType.USER: User,
     **{table.target_type: table for table in CONTENT_TABLES},
@@ -61,8 +62,10 @@ def get_text(row: TargetRow | None) -> str | None:
             return row.display_name
         case SwapListing() if row.status is not ListingStatus.REMOVED:
             return f"{row.offering}\n⇄ {row.wanting}\n{row.description}".rstrip()
-        case SwapComment():
+        case Message() | SwapComment():
             return row.text
+        case Thread():
+            return row.title
     return None
 
 

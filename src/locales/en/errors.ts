@@ -42,6 +42,11 @@ export const errors = {
   review_outdated: "This item has changed or was already reviewed.",
   undo_unavailable: "This can't be undone, because it has changed since.",
 
+  room_not_open: "This room opens two hours before the first pitch.",
+  room_closed: "This room has closed. You can still read it.",
+  daily_limit_reached: "You've sent all of today's free messages. They reset at midnight.",
+  thread_limit_reached: "You can start up to {{limit}} topics for one game.",
+
   check_in_not_open: "You can check in from two hours before the first pitch.",
   check_in_closed: "Check-in closed an hour after the game ended.",
   check_in_unavailable: "Check-in isn't available at this ballpark.",

@@ -42,6 +42,11 @@ export const errors: Translation<typeof en> = {
   review_outdated: "這則內容有變動，或已經處理過了。",
   undo_unavailable: "之後已有其他變動，無法復原。",
 
+  room_not_open: "聊天室在開賽前 2 小時開放。",
+  room_closed: "聊天室已關閉，仍然可以回顧留言。",
+  daily_limit_reached: "今天的免費留言用完了，午夜 12 點重置。",
+  thread_limit_reached: "每場比賽最多可以開 {{limit}} 個話題。",
+
   check_in_not_open: "開賽前 2 小時起就能打卡。",
   check_in_closed: "比賽結束超過 1 小時，已經不能打卡了。",
   check_in_unavailable: "這座球場目前無法打卡。",
