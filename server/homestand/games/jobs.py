@@ -11,7 +11,7 @@ from sqlmodel.sql.expression import SelectOfScalar
 
 from homestand.core.clock import get_taipei_date
 from homestand.core.jobs import JobScheduler
-from homestand.games.models import Game
+from homestand.games.models import Game, LeagueSource
 from homestand.games.reader import LeagueReader
 from homestand.games.settings import LeagueSettings
 from homestand.games.updates import get_first_recent_date
@@ -50,10 +50,12 @@ async def read_due_games(reader: LeagueReader) -> None:
 
 
 async def backfill_past_game(reader: LeagueReader) -> None:
-    """Read the newest past game that is due."""
+    """Read the newest past game that is due, unless the site is failing."""
     is_past = Game.date < get_first_recent_date(reader.clock.now())
-    statement = _select_due_games(reader).where(is_past).order_by(col(Game.date).desc()).limit(1)
-    await _read_games(reader, statement, Priority.BACKGROUND)
+    is_site_failing = select(LeagueSource).where(LeagueSource.has_read_failed).exists()
+    due_games = _select_due_games(reader).where(is_past, ~is_site_failing)
+    newest_game = due_games.order_by(col(Game.date).desc()).limit(1)
+    await _read_games(reader, newest_game, Priority.BACKGROUND)
 
 
 async def import_current_schedule(reader: LeagueReader) -> None:

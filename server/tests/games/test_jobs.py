@@ -76,6 +76,17 @@ async def test_backfill_moves_past_a_game_that_fails(database, league, reader, r
     assert league.requested_game_ids == ["2026-A-2", "2026-A-1"]
 
 
+async def test_backfill_pauses_while_the_site_is_failing(database, league, reader):
+    live_game = build_game("2026-A-1", status=GameStatus.LIVE)
+    await insert_games(database, live_game, build_past_game("2026-A-2", age_days=8))
+    league.main_games["2026-A-1"] = TRUNCATED_BODY
+    await jobs.read_live_games(reader)
+
+    await jobs.backfill_past_game(reader)
+
+    assert league.requested_game_ids == ["2026-A-1"]
+
+
 async def test_schedule_jobs_import_last_this_and_next_year(database, league, reader):
     for year in range(2024, 2029):
         league.schedules[year, "A"] = build_schedule_body(build_schedule_row(Year=str(year)))
