@@ -1,6 +1,7 @@
 import { createUniqueEmail, getSignInCode, signIn } from "../support/accounts";
 import { API_URL } from "../support/addresses";
 import { openApp } from "../support/app";
+import { pressDevControl } from "../support/devPanel";
 import { captureScreen, test } from "./capture";
 
 test("sign-in", async ({ page, t }) => {
@@ -40,10 +41,13 @@ test("account", async ({ page, t, locale }) => {
   await page.getByText(/backed up|已備份/).waitFor();
   await captureScreen(page, "account");
 
+  await pressButton(t("account.language.title"));
+  await captureScreen(page, "account-language");
+  await page.getByRole("radio", { checked: true }).click();
+
   const destinations = [
-    ["account-name", user.display_name, t("common.back")],
+    ["account-profile", user.display_name, t("common.back")],
     ["account-favorite-team", t("account.favoriteTeam.title"), t("common.back")],
-    ["account-language", t("account.language.title"), t("common.close")],
     ["account-about", t("account.about.title"), t("common.back")],
     ["account-sign-out", t("account.signOut.action"), t("common.cancel")],
     ["account-delete", t("account.deletion.action"), t("account.deletion.action")],
@@ -62,4 +66,11 @@ test("account", async ({ page, t, locale }) => {
 
   await page.goto(`${API_URL}/legal/${locale.slice(0, 2)}/privacy`);
   await captureScreen(page, "account-privacy-page");
+});
+
+test("suspended account", async ({ page, t }) => {
+  await openApp(page, "/account");
+  await pressDevControl(page, "Suspended fan");
+  await page.getByRole("button", { name: t("account.signOut.action") }).waitFor();
+  await captureScreen(page, "account-suspended");
 });

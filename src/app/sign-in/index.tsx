@@ -1,4 +1,4 @@
-import { CloudUploadIcon } from "@solar-icons/react-native/bold/cloud-upload";
+import { TicketIcon } from "@solar-icons/react-native/bold/ticket";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { EmailForm } from "@/components/account/EmailForm";
@@ -11,7 +11,7 @@ export default function SignInEmailScreen() {
   const { t } = useTranslation();
   return (
     <FormScreen header={<StackHeader />}>
-      <FormIntro icon={CloudUploadIcon} title={t("signIn.email.title")}>
+      <FormIntro icon={TicketIcon} title={t("signIn.email.title")}>
         {t("signIn.email.message")}
       </FormIntro>
       <EmailForm onCodeSent={(params) => router.push({ pathname: "/sign-in/code", params })} />

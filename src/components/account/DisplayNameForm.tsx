@@ -48,6 +48,7 @@ export function DisplayNameForm({ initialName, successMessage }: Props) {
     <>
       <TextField
         label={t("account.name.title")}
+        placeholder={t("account.name.placeholder")}
         hint={t("account.name.hint")}
         value={field.value}
         error={fieldState.error?.message}

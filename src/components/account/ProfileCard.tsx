@@ -23,7 +23,7 @@ export function ProfileCard({ user }: { user: UserProfile }) {
     <GradientCard
       teamId={favoriteTeamId}
       accessibilityHint={t("account.name.editHint")}
-      onPress={() => router.push("/account/name")}
+      onPress={() => router.push("/account/profile")}
     >
       <Row gap={spacing.md}>
         <TeamBadge teamId={favoriteTeamId} size={56} />

@@ -1,6 +1,8 @@
 export const account = {
   version: "Homestand {{version}} · An unofficial fan app",
   pro: "PRO",
+  profile: "Profile",
+  joined: "Joined {{date}}",
   suspended: "Your account is suspended until {{date}}. You can still read, and keep your diary.",
   guest: {
     title: "You're browsing as a guest",
@@ -19,13 +21,12 @@ export const account = {
   },
   name: {
     title: "Display name",
+    placeholder: "e.g. Bleacher Regular",
     editHint: "Changes your display name",
     hint: "Other fans see this name in chat and Swap. Your email stays private.",
     required: "Enter a name.",
     offline: "You're offline. Connect to change your name.",
     saved: "Name saved",
-    signedInAs: "Signed in as",
-    memberSince: "Joined",
     discardTitle: "Discard the new name?",
   },
   welcome: {

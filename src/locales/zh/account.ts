@@ -4,6 +4,8 @@ import type { Translation } from "@/locales/translation";
 export const account: Translation<typeof en> = {
   version: "看台日和 {{version}} · 非官方球迷 App",
   pro: "PRO",
+  profile: "個人資料",
+  joined: "{{date}} 加入",
   suspended: "你的帳號停權至 {{date}}，期間仍可瀏覽社群和寫日記。",
   guest: {
     title: "你目前是訪客",
@@ -20,13 +22,12 @@ export const account: Translation<typeof en> = {
   },
   name: {
     title: "暱稱",
+    placeholder: "例如：外野第一排",
     editHint: "修改暱稱",
     hint: "暱稱會顯示在聊天室和交換區，電子郵件不會公開。",
     required: "請輸入暱稱。",
     offline: "目前離線，連上網路後才能修改暱稱。",
     saved: "暱稱已儲存",
-    signedInAs: "登入信箱",
-    memberSince: "加入日期",
     discardTitle: "要捨棄新的暱稱嗎？",
   },
   welcome: {
@@ -36,7 +37,7 @@ export const account: Translation<typeof en> = {
   },
   favoriteTeam: {
     title: "支持球隊",
-    message: "通知和新的日記會跟著這一隊，之前的日記不會改變。",
+    message: "通知和新日記會跟著這一隊，舊日記不變。",
     none: "未選擇",
     clear: "沒有特別支持的球隊",
   },

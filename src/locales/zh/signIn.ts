@@ -7,7 +7,7 @@ export const signIn: Translation<typeof en> = {
   retryInHours: "嘗試次數太多了，請 {{hours}} 小時後再試。",
   email: {
     title: "登入看台日和",
-    message: "我們會寄 6 位數驗證碼給你。不用密碼，也不用另外註冊。",
+    message: "用信箱收驗證碼就能登入，免密碼、免註冊。",
     label: "電子郵件",
     placeholder: "you@example.com",
     invalid: "請輸入完整的電子郵件，例如 you@example.com。",

@@ -4,7 +4,7 @@ import { renderRouter } from "expo-router/testing-library";
 import { Linking } from "react-native";
 import AboutScreen from "@/app/account/about";
 import DeleteAccountScreen from "@/app/account/delete";
-import DisplayNameScreen from "@/app/account/name";
+import ProfileScreen from "@/app/account/profile";
 import { AccountActions } from "@/components/account/AccountActions";
 import { AccountHeader } from "@/components/account/AccountHeader";
 import { getCurrentUser, useAuthStore } from "@/stores/authStore";
@@ -23,7 +23,7 @@ const ROUTES = {
   ),
   "account/about": AboutScreen,
   "account/delete": DeleteAccountScreen,
-  "account/name": DisplayNameScreen,
+  "account/profile": ProfileScreen,
 };
 
 async function renderAccount(userOverrides = {}, entries = []) {
