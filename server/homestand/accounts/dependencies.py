@@ -9,10 +9,15 @@ from homestand.core.dependencies import Claims, CurrentTime, Session
 from homestand.core.errors import ApiError, ErrorCode
 
 
-async def get_current_user(claims: Claims, session: Session) -> User:
+async def find_token_user(claims: Claims, session: Session) -> User | None:
+    """Return None if the account was deleted after the token was issued."""
     if claims.is_guest:
         raise ApiError(ErrorCode.SIGN_IN_REQUIRED, "route does not accept a guest token")
-    user = await session.get(User, claims.subject)
+    return await session.get(User, claims.subject)
+
+
+async def get_current_user(claims: Claims, session: Session) -> User:
+    user = await find_token_user(claims, session)
     if user is None:
         raise ApiError(ErrorCode.INVALID_TOKEN, f"user_id={claims.subject} does not exist")
     return user

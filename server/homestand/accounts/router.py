@@ -6,10 +6,10 @@ from fastapi import APIRouter
 
 from homestand.account_deletion import delete_account
 from homestand.accounts.auth_router import router as auth_router
-from homestand.accounts.dependencies import CurrentUser
+from homestand.accounts.dependencies import CurrentUser, find_token_user
 from homestand.accounts.schemas import ProfileUpdate, UserProfile
 from homestand.accounts.service import apply_profile_update, build_profile
-from homestand.core.dependencies import CurrentRuntime, CurrentTime, Session
+from homestand.core.dependencies import Claims, CurrentRuntime, CurrentTime, Session
 
 router = APIRouter(tags=["accounts"])
 router.include_router(auth_router)
@@ -34,6 +34,9 @@ async def accept_community_rules(user: CurrentUser, now: CurrentTime) -> UserPro
 
 @router.delete("/me", status_code=HTTPStatus.NO_CONTENT)
 async def delete_own_account(
-    user: CurrentUser, session: Session, runtime: CurrentRuntime, now: CurrentTime
+    claims: Claims, session: Session, runtime: CurrentRuntime, now: CurrentTime
 ) -> None:
-    await delete_account(session, user=user, secret_key=runtime.settings.secret_key, now=now)
+    """Idempotent, so that a phone that lost the response can retry and then clear its data."""
+    user = await find_token_user(claims, session)
+    if user is not None:
+        await delete_account(session, user=user, secret_key=runtime.settings.secret_key, now=now)

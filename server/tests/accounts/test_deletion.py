@@ -39,6 +39,16 @@ async def test_deletion_revokes_the_sessions_of_other_devices(auth, client):
     assert (await auth.refresh_tokens(other_device_tokens)).json()["code"] == "session_expired"
 
 
+async def test_retried_deletion_succeeds(client):
+    await client.delete("/me")
+
+    assert (await client.delete("/me")).status_code == 204
+
+
+async def test_guest_cannot_request_a_deletion(guest_client):
+    assert (await guest_client.delete("/me")).json()["code"] == "sign_in_required"
+
+
 async def test_deletion_frees_the_email(auth, client):
     await client.delete("/me")
 
