@@ -4,6 +4,7 @@ import { fakeFileSharing } from "./fakes/fileSharing";
 import { fakeLocationProvider } from "./fakes/locationProvider";
 import { fakePhotoPicker } from "./fakes/photoPicker";
 import { fakePhotoStorage } from "./fakes/photoStorage";
+import { fakePush } from "./fakes/push";
 import { fakeSystemSettings } from "./fakes/systemSettings";
 import { fakeTokenStorage } from "./fakes/tokenStorage";
 
@@ -13,6 +14,7 @@ export const fakeAdapters: Adapters = {
   locationProvider: fakeLocationProvider,
   photoPicker: fakePhotoPicker,
   photoStorage: fakePhotoStorage,
+  push: fakePush,
   systemSettings: fakeSystemSettings,
   tokenStorage: fakeTokenStorage,
 };

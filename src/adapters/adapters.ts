@@ -4,6 +4,7 @@ import type { FileSharing } from "./fileSharing";
 import type { LocationProvider } from "./locationProvider";
 import type { PhotoPicker } from "./photoPicker";
 import type { PhotoStorage } from "./photoStorage";
+import type { Push } from "./push";
 import type { SystemSettings } from "./systemSettings";
 import type { TokenStorage } from "./tokenStorage";
 
@@ -14,6 +15,7 @@ export type Adapters = {
   locationProvider: LocationProvider;
   photoPicker: PhotoPicker;
   photoStorage: PhotoStorage;
+  push: Push;
   systemSettings: SystemSettings;
   tokenStorage: TokenStorage;
 };

@@ -4,6 +4,7 @@ import { deviceFileSharing } from "./device/fileSharing";
 import { deviceLocationProvider } from "./device/locationProvider";
 import { devicePhotoPicker } from "./device/photoPicker";
 import { devicePhotoStorage } from "./device/photoStorage";
+import { devicePush } from "./device/push";
 import { deviceSystemSettings } from "./device/systemSettings";
 import { deviceTokenStorage } from "./device/tokenStorage";
 
@@ -13,6 +14,7 @@ export const deviceAdapters: Adapters = {
   locationProvider: deviceLocationProvider,
   photoPicker: devicePhotoPicker,
   photoStorage: devicePhotoStorage,
+  push: devicePush,
   systemSettings: deviceSystemSettings,
   tokenStorage: deviceTokenStorage,
 };
