@@ -3,6 +3,7 @@ import type { AttendanceRecord, DiaryEntry, DiaryOutcome } from "@/types/diary";
 import type { VenueSummary } from "@/types/games";
 import type { SeasonSchedule } from "@/types/schedule";
 import { listDiaryGames } from "./diaryGames";
+import { getMonthStart } from "./diaryList";
 import { calculateRecord, deduplicateByGame, getOutcome } from "./diaryOutcome";
 import { groupBy } from "./groupBy";
 
@@ -18,8 +19,8 @@ export type Spending = {
   totalTwd: number;
   /** The mean of the entries that have an amount. */
   averageTwd: number;
-  /** Each calendar month (1 to 12) from the first with an entry to the last, over all seasons. */
-  months: { month: number; totalTwd: number }[];
+  /** The months that have an entry, oldest first. */
+  months: { monthStart: string; totalTwd: number }[];
 };
 
 /** Returns the supported team's opponent, or null if the supported team did not play. */
@@ -118,13 +119,8 @@ export function sumSpending(entries: readonly DiaryEntry[]): number {
 export function calculateSpending(entries: readonly DiaryEntry[]): Spending {
   const totalTwd = sumSpending(entries);
   const amountCount = entries.filter((entry) => entry.spend_twd > 0).length;
-  const entriesByMonth = groupBy(entries, ({ game }) => Number(game.date.slice(5, 7)));
-  const firstMonth = Math.min(...entriesByMonth.keys());
-  const lastMonth = Math.max(...entriesByMonth.keys());
-
-  const months: Spending["months"] = [];
-  for (let month = firstMonth; month <= lastMonth; month += 1) {
-    months.push({ month, totalTwd: sumSpending(entriesByMonth.get(month) ?? []) });
-  }
+  const months = [...groupBy(entries, ({ game }) => getMonthStart(game.date))]
+    .map(([monthStart, monthEntries]) => ({ monthStart, totalTwd: sumSpending(monthEntries) }))
+    .reverse();
   return { totalTwd, averageTwd: amountCount > 0 ? totalTwd / amountCount : 0, months };
 }

@@ -7,6 +7,7 @@ import { Row } from "@/components/ui/Row";
 import { Tag } from "@/components/ui/Tag";
 import { TeamBadge } from "@/components/ui/TeamBadge";
 import { TeamGradient } from "@/components/ui/TeamGradient";
+import { Touchable } from "@/components/ui/Touchable";
 import { spacing } from "@/constants/theme";
 import { useLanguage } from "@/hooks/useLanguage";
 import { useTeamName } from "@/hooks/useTeamName";
@@ -16,17 +17,26 @@ import { hasScore } from "@/utils/gameState";
 import { FieldArtwork } from "./FieldArtwork";
 import { GameScore } from "./GameScore";
 
-type Props = { game: DiaryGame; coverPhotoKey: string | undefined };
+type Props = { game: DiaryGame; coverPhotoKey: string | undefined; onCoverPress?: () => void };
 
 /** The upper part of an entry's ticket: a photo or a drawing, above the score. */
-export function TicketFace({ game, coverPhotoKey }: Props) {
+export function TicketFace({ game, coverPhotoKey, onCoverPress }: Props) {
   const { t } = useTranslation();
   const language = useLanguage();
   return (
     <View>
       <TeamGradient teamId={game.away_team_id} homeTeamId={game.home_team_id} />
       {coverPhotoKey ? (
-        <PhotoImage photo={{ key: coverPhotoKey }} size="full" style={styles.cover} />
+        <View>
+          <PhotoImage photo={{ key: coverPhotoKey }} size="full" style={styles.cover} />
+          {onCoverPress && (
+            <Touchable
+              aria-label={t("diary.fields.photos")}
+              onPress={onCoverPress}
+              style={StyleSheet.absoluteFill}
+            />
+          )}
+        </View>
       ) : (
         <FieldArtwork style={styles.artwork} />
       )}

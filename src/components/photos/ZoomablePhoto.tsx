@@ -20,8 +20,7 @@ type Props = {
 /** A pinch or double tap zooms. A drag pans a zoomed photo; a vertical one dismisses any other. */
 export function ZoomablePhoto({ photo, label, isZoomed, onZoomChange, onDismiss }: Props) {
   const frame = useSharedValue({ width: 0, height: 0 });
-  // A copy, because `withTiming` mutates the object that it animates from.
-  const transform = useSharedValue({ ...IDENTITY_TRANSFORM });
+  const transform = useSharedValue(IDENTITY_TRANSFORM);
 
   const pinch = Gesture.Pinch()
     .onChange(({ scaleChange, focalX: x, focalY: y }) => {
@@ -64,7 +63,13 @@ export function ZoomablePhoto({ photo, label, isZoomed, onZoomChange, onDismiss 
     <GestureDetector
       gesture={Gesture.Race(Gesture.Simultaneous(pinch, pan), dismissDrag, doubleTap)}
     >
-      <Animated.View accessible role="img" aria-label={label} style={styles.frame}>
+      <Animated.View
+        accessible
+        role="img"
+        aria-label={label}
+        onLayout={({ nativeEvent }) => frame.set(nativeEvent.layout)}
+        style={styles.frame}
+      >
         <Animated.View style={[styles.fill, transformStyle]}>
           <PhotoImage photo={photo} size="full" contentFit="contain" style={styles.fill} />
         </Animated.View>

@@ -40,7 +40,7 @@ export const diary: Translation<typeof en> = {
   },
   empty: {
     title: "記下你的第一次進場",
-    message: "留下每一場的座位、票根和照片，看看你是不是球隊的勝利女神。",
+    message: "留下每一場的座位、票根和照片，看看你是不是球隊的福星。",
     action: "選一場比賽",
   },
   loadFailed: {
@@ -109,6 +109,7 @@ export const diary: Translation<typeof en> = {
     month: "月份",
     allMonths: "所有月份",
     today: "今天",
+    showSeason: "看 {{season}} 球季",
     empty: "還沒有打過的比賽",
     emptyHint: "換個球季、球隊或月份看看。",
   },
@@ -152,6 +153,7 @@ export const diary: Translation<typeof en> = {
     teamRate: "球隊全年",
     teamRateOffline: "連上網路後就會顯示球隊全年勝率。",
     record: "戰績",
+    showMore: "顯示更多",
     splits: { opponent: "對手", venue: "球場", companion: "同行" },
     noOpponents: "在日記裡選擇應援球隊，就能看到對各隊的戰績。",
     noCompanions: "在日記裡加上同行的人，看看誰最帶勝。",

@@ -8,7 +8,7 @@ import { QueryState } from "@/components/ui/QueryState";
 import { contentStyles } from "@/components/ui/ScrollContent";
 import { SkeletonRows } from "@/components/ui/Skeleton";
 import { useDiaryEntries } from "@/hooks/useDiary";
-import { useGamePicker } from "@/hooks/useGamePicker";
+import { type GamePickerState, useGamePicker } from "@/hooks/useGamePicker";
 import type { DiaryGame } from "@/types/diary";
 import { findEntryForGame } from "@/utils/diaryEntries";
 import { GamePickerFilters } from "./GamePickerFilters";
@@ -56,14 +56,7 @@ export function GamePicker({ selectedGame, entryId, onSelect, onClose }: Props) 
               />
             )}
             ItemSeparatorComponent={RowDivider}
-            ListEmptyComponent={
-              <EmptyState
-                icon={CalendarIcon}
-                tone="neutral"
-                title={t("diary.picker.empty")}
-                message={t("diary.picker.emptyHint")}
-              />
-            }
+            ListEmptyComponent={<NoGames picker={picker} />}
           />
         )}
       </QueryState>
@@ -74,6 +67,24 @@ export function GamePicker({ selectedGame, entryId, onSelect, onClose }: Props) 
 /** A rescheduled game is listed once for each of its dates. */
 function getGameKey({ id, date }: DiaryGame): string {
   return `${id}/${date}`;
+}
+
+function NoGames({ picker: { seasons, filter, updateFilter } }: { picker: GamePickerState }) {
+  const { t } = useTranslation();
+  const season = seasons.find((candidate) => candidate < (filter.season ?? 0));
+  const showPreviousSeason = {
+    label: t("diary.picker.showSeason", { season }),
+    onPress: () => updateFilter({ season, monthStart: null }),
+  };
+  return (
+    <EmptyState
+      icon={CalendarIcon}
+      tone="neutral"
+      title={t("diary.picker.empty")}
+      message={t("diary.picker.emptyHint")}
+      action={season ? showPreviousSeason : undefined}
+    />
+  );
 }
 
 function RowDivider() {

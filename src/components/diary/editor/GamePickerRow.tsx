@@ -2,6 +2,7 @@ import { CheckCircleIcon } from "@solar-icons/react-native/bold/check-circle";
 import { TicketIcon } from "@solar-icons/react-native/bold/ticket";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { LiveTag } from "@/components/games/LiveTag";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/Row";
@@ -42,6 +43,7 @@ export function GamePickerRow({ game, isSelected, hasEntry, onPress }: Props) {
           <AppText compact variant="bodyBold" color={isToday ? "accent" : "text"}>
             {date}
           </AppText>
+          {game.status === "live" && <LiveTag />}
           {isSelected && <Icon icon={CheckCircleIcon} color="accent" />}
         </Row>
         <Row>

@@ -1,6 +1,8 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Animated, { ZoomIn } from "react-native-reanimated";
+import { PhotoViewer } from "@/components/photos/PhotoViewer";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { Divider } from "@/components/ui/Divider";
@@ -25,6 +27,7 @@ export function EntryTicket({ entry }: { entry: DiaryEntry }) {
   const { t } = useTranslation();
   const language = useLanguage();
   const getTeamName = useTeamName();
+  const [isViewerOpen, setIsViewerOpen] = useState(false);
   const { game } = entry;
   const supportedTeam = getOpponentId(entry)
     ? getTeamName(entry.supported_team_id)
@@ -32,7 +35,11 @@ export function EntryTicket({ entry }: { entry: DiaryEntry }) {
 
   return (
     <Card padded={false}>
-      <TicketFace game={game} coverPhotoKey={entry.photo_keys[0]} />
+      <TicketFace
+        game={game}
+        coverPhotoKey={entry.photo_keys[0]}
+        onCoverPress={() => setIsViewerOpen(true)}
+      />
       <Perforation />
       <View style={styles.stub}>
         <Row>
@@ -64,6 +71,13 @@ export function EntryTicket({ entry }: { entry: DiaryEntry }) {
         {entry.note !== "" && <AppText selectable>{entry.note}</AppText>}
         <SyncStateLabel state={entry.sync_state} />
       </View>
+      {isViewerOpen && (
+        <PhotoViewer
+          photos={entry.photo_keys.map((key) => ({ key }))}
+          initialIndex={0}
+          onClose={() => setIsViewerOpen(false)}
+        />
+      )}
     </Card>
   );
 }

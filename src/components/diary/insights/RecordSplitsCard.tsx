@@ -53,7 +53,7 @@ export function RecordSplitsCard({ entries }: { entries: readonly DiaryEntry[] }
         <Button
           small
           variant="link"
-          label={t("common.seeAll")}
+          label={t("diary.insights.showMore")}
           onPress={() => setIsExpanded(true)}
         />
       )}

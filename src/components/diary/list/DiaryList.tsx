@@ -7,6 +7,7 @@ import { ScrollContent } from "@/components/ui/ScrollContent";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { sizes, spacing } from "@/constants/theme";
 import { useRefreshDiary } from "@/hooks/useDiarySync";
+import { useIsFirstDiarySync } from "@/hooks/useIsFirstDiarySync";
 import { useLanguage } from "@/hooks/useLanguage";
 import type { DiaryEntry } from "@/types/diary";
 import { formatMonthTitle } from "@/utils/dateTime";
@@ -14,6 +15,7 @@ import { sumSpending } from "@/utils/diaryInsights";
 import { buildListItems, type DiaryListItem } from "@/utils/diaryList";
 import { calculateRecord } from "@/utils/diaryOutcome";
 import { formatTwd } from "@/utils/numberFormat";
+import { DiarySkeleton } from "../DiarySkeleton";
 import { DiaryNotices } from "./DiaryNotices";
 import { EmptyDiary } from "./EmptyDiary";
 import { EntryStub } from "./EntryStub";
@@ -24,9 +26,12 @@ type Props = { entries: DiaryEntry[]; season: number | null };
 
 export function DiaryList({ entries, season }: Props) {
   const refreshDiary = useRefreshDiary();
+  const isFirstSync = useIsFirstDiarySync();
   const items = useMemo(() => buildListItems(entries), [entries]);
 
   if (entries.length === 0) {
+    // On a new phone, the empty state would suggest that the backup is lost.
+    if (isFirstSync) return <DiarySkeleton />;
     return (
       <ScrollContent onRefresh={refreshDiary}>
         <DiaryNotices />

@@ -37,7 +37,9 @@ export function EntryShareCard({ entry }: Props) {
             {t("diary.share.gameNumber", { number: recordToDate.gameCount, season: game.season })} ·{" "}
             {formatAttendanceRecord(recordToDate)}
           </AppText>
-          <AppText variant="numeralMedium">{formatNumericDate(game.date, language)}</AppText>
+          <AppText variant="numeralMedium" style={styles.date}>
+            {formatNumericDate(game.date, language)}
+          </AppText>
           <AppText compact variant="secondary" color="textSecondary" numberOfLines={2}>
             {game.venue.name[language]}
           </AppText>
@@ -51,4 +53,5 @@ export function EntryShareCard({ entry }: Props) {
 const styles = StyleSheet.create({
   stub: { padding: spacing.lg },
   details: { flex: 1 },
+  date: { fontVariant: ["proportional-nums"] },
 });
