@@ -65,5 +65,10 @@ const styles = StyleSheet.create({
   scene: { backgroundColor: colors.background },
   bar: { backgroundColor: colors.background, borderTopColor: colors.border },
   // The negative margin lets "Community" use the item's padding on a 320-point screen.
-  label: { ...typography.caption, marginHorizontal: -spacing.xs, maxWidth: 96 },
+  label: {
+    ...typography.caption,
+    fontFamily: "System",
+    marginHorizontal: -spacing.xs,
+    maxWidth: 96,
+  },
 });
