@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { Card } from "@/components/ui/Card";
 import { Row } from "@/components/ui/Row";
 import { StatFigure } from "@/components/ui/StatFigure";
@@ -14,7 +15,7 @@ export function SeasonFigures({ entries }: { entries: readonly DiaryEntry[] }) {
   const venueCount = splitRecordByVenue(entries).length;
   return (
     <Card>
-      <Row justify="space-around" align="flex-start">
+      <Row justify="space-around" align="flex-start" style={styles.figures}>
         <StatFigure
           value={record.gameCount}
           label={t("diary.figures.games", { count: record.gameCount })}
@@ -26,3 +27,7 @@ export function SeasonFigures({ entries }: { entries: readonly DiaryEntry[] }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  figures: { flexWrap: "wrap" },
+});

@@ -9,6 +9,7 @@ import { type DisplayPhoto, PhotoImage } from "./PhotoImage";
 import { PhotoViewer } from "./PhotoViewer";
 
 export type PhotoGridLayout = {
+  /** With more than three, the remove button covers the center of a photo on a small phone. */
   columnCount?: number;
   aspectRatio?: number;
   /** Replaces "Photo 1 of 1" as the accessibility label of a grid's only photo. */
@@ -25,7 +26,7 @@ type Props = PhotoGridLayout & {
 /** Pressing a photo opens it in `PhotoViewer`. */
 export function PhotoGrid({
   photos,
-  columnCount = 4,
+  columnCount = 3,
   aspectRatio = 1,
   photoLabel,
   onRemove,

@@ -9,7 +9,7 @@ import NewDiaryEntryScreen from "@/app/diary/new";
 import { updatePreferences } from "@/stores/preferencesStore";
 import { buildGameSummary } from "@/testing/builders/games";
 import { buildSchedule } from "@/testing/builders/schedule";
-import { getCurrentDiary, getDiaryEntries, storeDiaryEntries } from "@/testing/diary";
+import { getDiaryEntries, storeDiaryEntries } from "@/testing/diary";
 import { mockRoute } from "@/testing/mockServer";
 import { createWrapper } from "@/testing/render";
 import { AddToDiaryButton } from "../AddToDiaryButton";
@@ -29,13 +29,19 @@ const ROUTES = {
   "diary/[id]/edit": EditDiaryEntryScreen,
 };
 
+/** Lets pending storage calls and query notifications update the screen. */
+async function flushUpdates() {
+  await act(() => jest.advanceTimersByTimeAsync(10));
+}
+
 /** Renders a navigator with only the diary's screens, for a Dragons fan on 2026-09-13. */
 export async function renderDiaryScreens(initialUrl, entries = [], adapters = {}) {
   updatePreferences({ favoriteTeamId: "AAA011" });
-  await getCurrentDiary().load();
   if (entries.length > 0) await storeDiaryEntries(entries);
   jest.useFakeTimers({ now: new Date("2026-09-13T12:00:00+08:00") });
-  return renderRouter(ROUTES, { initialUrl, wrapper: createWrapper(adapters) });
+  const app = renderRouter(ROUTES, { initialUrl, wrapper: createWrapper(adapters) });
+  await flushUpdates();
+  return app;
 }
 
 export function mockSchedule(entries, season = 2026) {
@@ -43,10 +49,9 @@ export function mockSchedule(entries, season = 2026) {
   mockRoute("get", `/seasons/${season}/schedule`, buildSchedule({ season, entries }));
 }
 
-/** Presses a control, and flushes the state updates of the asynchronous work that it starts. */
 export async function pressControl(name, role = "button") {
   fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
-  await act(() => jest.advanceTimersByTimeAsync(10));
+  await flushUpdates();
 }
 
 export async function typeText(label, text) {

@@ -10,7 +10,7 @@ export function EntryPhotos({ entry: { photo_keys, ticket_photo_key } }: { entry
       {photo_keys.length > 0 && (
         <>
           <SectionHeader title={t("diary.fields.photos")} detail={String(photo_keys.length)} />
-          <PhotoGrid photos={photo_keys.map((key) => ({ key }))} columnCount={3} />
+          <PhotoGrid photos={photo_keys.map((key) => ({ key }))} />
         </>
       )}
       {ticket_photo_key !== null && (

@@ -8,12 +8,7 @@ import { TeamBadge } from "@/components/ui/TeamBadge";
 import { TeamGradient } from "@/components/ui/TeamGradient";
 import { spacing } from "@/constants/theme";
 import type { DiaryEntry } from "@/types/diary";
-import {
-  findMainTeamId,
-  getLongestStreakLength,
-  listStreaks,
-  splitRecordByVenue,
-} from "@/utils/diaryInsights";
+import { findMainTeamId, splitRecordByVenue } from "@/utils/diaryInsights";
 import { listSeasons } from "@/utils/diaryList";
 import { calculateRecord } from "@/utils/diaryOutcome";
 import { formatAttendanceRecord } from "@/utils/diaryText";
@@ -57,16 +52,13 @@ export function SeasonShareCard({ entries }: { entries: readonly DiaryEntry[] })
         <ResultDots entries={entries} maxCount={MAX_RESULT_COUNT} />
       </View>
       <Perforation />
-      <Row justify="space-between" align="flex-start" style={styles.stub}>
+      <Row justify="space-around" align="flex-start" style={styles.stub}>
         <StatFigure
           value={record.gameCount}
           label={t("diary.figures.games", { count: record.gameCount })}
         />
         <StatFigure value={formatAttendanceRecord(record)} label={t("diary.figures.record")} />
-        <StatFigure
-          value={getLongestStreakLength(listStreaks(entries), "win")}
-          label={t("diary.insights.streaks.longest.win")}
-        />
+
         <StatFigure value={venueCount} label={t("diary.figures.venues", { count: venueCount })} />
       </Row>
     </Card>
@@ -74,8 +66,8 @@ export function SeasonShareCard({ entries }: { entries: readonly DiaryEntry[] })
 }
 
 const styles = StyleSheet.create({
-  face: { gap: spacing.lg, padding: spacing.lg, paddingBottom: spacing.xl },
+  face: { gap: spacing.md, padding: spacing.lg },
   title: { flex: 1 },
-  artwork: { flex: 1, height: 120 },
+  artwork: { flex: 1, height: 104 },
   stub: { padding: spacing.lg },
 });
