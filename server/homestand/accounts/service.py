@@ -91,7 +91,7 @@ async def delete_user(
     """Delete the user and the rows that cascade from it. A suspension outlives the account."""
     # The lock makes a suspension that commits during this request visible.
     await session.refresh(user, with_for_update=True)
-    if user.is_suspended_at(now):
+    if user.suspended_until is not None and user.is_suspended_at(now):
         email_hash = hash_identifier(user.email, secret_key=secret_key)
         await session.merge(
             RetainedSuspension(email_hash=email_hash, expires_at=user.suspended_until)
