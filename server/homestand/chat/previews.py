@@ -15,6 +15,7 @@ from homestand.core.clock import get_taipei_date
 from homestand.games.models import Game
 from homestand.games.service import UPCOMING_STATUSES
 from homestand.games.summaries import build_summary, load_references
+from homestand.moderation.visibility import build_visibility_condition
 
 MAX_FUTURE_GAMES = 6
 # Bounds the rows that one preview reads, however busy the room is.

@@ -1,0 +1,33 @@
+import { ChatRoundDotsIcon } from "@solar-icons/react-native/linear/chat-round-dots";
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { GameActionButton } from "@/components/games/GameActionButton";
+import { useRoomSchedule } from "@/hooks/useGameRooms";
+import { useRoomTime } from "@/hooks/useRoomTime";
+import type { GameListing } from "@/types/games";
+
+export function OpenChatButton({ game }: { game: GameListing }) {
+  const { t } = useTranslation();
+  const formatRoomTime = useRoomTime();
+  const hasStarted = game.status === "live" || game.status === "final";
+  const { data: schedule } = useRoomSchedule(game, !hasStarted);
+
+  if (!hasStarted && schedule?.status === "upcoming") {
+    const time = formatRoomTime(schedule.opens_at);
+    return (
+      <GameActionButton
+        disabled
+        icon={ChatRoundDotsIcon}
+        label={t("chat.opensAt", { time })}
+        aria-label={t("chat.composer.upcoming", { time })}
+      />
+    );
+  }
+  return (
+    <GameActionButton
+      icon={ChatRoundDotsIcon}
+      label={t("chat.openChat")}
+      onPress={() => router.push(`/rooms/${game.id}`)}
+    />
+  );
+}

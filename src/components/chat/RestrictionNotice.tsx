@@ -1,0 +1,59 @@
+import { CrownIcon } from "@solar-icons/react-native/bold/crown";
+import { ChatRoundDotsIcon } from "@solar-icons/react-native/linear/chat-round-dots";
+import { ClockCircleIcon } from "@solar-icons/react-native/linear/clock-circle";
+import { CloudCrossIcon } from "@solar-icons/react-native/linear/cloud-cross";
+import { LockKeyholeIcon } from "@solar-icons/react-native/linear/lock-keyhole";
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { SuspendedNotice } from "@/components/moderation/SuspendedNotice";
+import { AppText } from "@/components/ui/AppText";
+import { NoticeStrip } from "@/components/ui/NoticeStrip";
+import { useOpenPaywall } from "@/hooks/useOpenPaywall";
+import { useRoomTime } from "@/hooks/useRoomTime";
+import type { ComposerRestriction } from "@/types/chat";
+
+export function RestrictionNotice({ restriction }: { restriction: ComposerRestriction }) {
+  const { t } = useTranslation();
+  const formatRoomTime = useRoomTime();
+  const openPaywall = useOpenPaywall();
+  switch (restriction.type) {
+    case "guest":
+      return (
+        <NoticeStrip
+          tone="accent"
+          icon={ChatRoundDotsIcon}
+          message={t("chat.composer.guest")}
+          action={{ label: t("common.signIn"), onPress: () => router.push("/sign-in") }}
+        />
+      );
+    case "limit":
+      return (
+        <NoticeStrip
+          tone="accent"
+          icon={CrownIcon}
+          message={t("errors.daily_limit_reached")}
+          action={{ label: t("chat.composer.getPro"), onPress: () => openPaywall("messages") }}
+        />
+      );
+    case "upcoming":
+      return (
+        <NoticeStrip
+          icon={ClockCircleIcon}
+          message={t("chat.composer.upcoming", { time: formatRoomTime(restriction.opensAt) })}
+        />
+      );
+    case "closed":
+      return <NoticeStrip icon={LockKeyholeIcon} message={t("errors.room_closed")} />;
+    case "suspended":
+      return <SuspendedNotice suspendedUntil={restriction.suspendedUntil} />;
+    case "offline":
+      return <NoticeStrip icon={CloudCrossIcon} message={t("chat.composer.offline")} />;
+    case "connecting":
+      // Shown briefly on every return to the foreground, where a strip would make the list jump.
+      return (
+        <AppText aria-live="polite" variant="caption" color="textSecondary">
+          {t("chat.composer.connecting")}
+        </AppText>
+      );
+  }
+}

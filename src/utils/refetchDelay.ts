@@ -1,0 +1,10 @@
+/** Applies while the phone's clock has passed a time that the server's has not. */
+const MIN_DELAY_MS = 3_000;
+/** Bounds the lateness on a phone whose clock is behind. */
+const MAX_DELAY_MS = 5 * 60_000;
+
+/** Returns the `refetchInterval` of data that the server changes at `changeTime`. */
+export function getRefetchDelay(changeTime: string | null | undefined): number | false {
+  if (!changeTime) return false;
+  return Math.min(Math.max(Date.parse(changeTime) - Date.now(), MIN_DELAY_MS), MAX_DELAY_MS);
+}
