@@ -2,7 +2,7 @@ import { io, type Socket } from "socket.io-client";
 import type { ErrorResponse } from "@/types/api";
 import type { ClientEvents, ServerEvents } from "@/types/socketEvents";
 import { apiClient } from "./apiClient";
-import { ApiError } from "./apiError";
+import { ApiError, hasErrorCode } from "./apiError";
 import { getAccessToken, invalidateAccessToken } from "./authSession";
 import { REQUEST_TIMEOUT_MS } from "./httpClient";
 
@@ -12,6 +12,7 @@ const REFUSED_RECONNECT_DELAY_MS = 2_000;
 type Acknowledgement<Result> = { data: Result } | { error: ErrorResponse };
 
 let sharedSocket: Socket | undefined;
+let connectionToken = "";
 
 function getSocket(): Socket {
   sharedSocket ??= io(apiClient.defaults.baseURL, {
@@ -25,28 +26,31 @@ function getSocket(): Socket {
 /** Keeps the socket connected, with backoff, until the returned function is called. */
 export function connectSocket(): () => void {
   const socket = getSocket();
-  let token = "";
   let isStopped = false;
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
 
   // Socket.IO retries a transport failure itself, but not a connection that the server refused.
   function handleConnectError() {
     if (socket.active) return;
-    invalidateAccessToken(token);
+    invalidateAccessToken(connectionToken);
     reconnectTimer = setTimeout(() => socket.connect(), REFUSED_RECONNECT_DELAY_MS);
   }
 
   socket.auth = async (sendCredentials) => {
     // An empty token is refused, which schedules the next attempt.
-    token = await getAccessToken().catch(() => "");
+    const token = await getAccessToken().catch(() => "");
     // A late token must not authenticate the connection of the next user.
-    if (!isStopped) sendCredentials({ token });
+    if (isStopped) return;
+    connectionToken = token;
+    sendCredentials({ token });
   };
   socket.on("connect_error", handleConnectError).connect();
 
   return () => {
     isStopped = true;
     clearTimeout(reconnectTimer);
+    // Events that await a connection must not be sent with the next user's token.
+    socket.sendBuffer = [];
     socket.off("connect_error", handleConnectError).disconnect();
   };
 }
@@ -69,11 +73,23 @@ export function subscribeToSocketEvent<Event extends keyof ServerEvents>(
 }
 
 /** Emits an event and returns its acknowledged result. Rejects with `ApiError`. */
-export async function emitSocketEvent<Event extends keyof ClientEvents & string>(
+export async function emitSocketEvent<Event extends keyof ClientEvents>(
   event: Event,
   payload: ClientEvents[Event]["payload"],
 ): Promise<ClientEvents[Event]["result"]> {
-  const acknowledgement: Acknowledgement<ClientEvents[Event]["result"]> = await getSocket()
+  try {
+    return await emitOnce(event, payload);
+  } catch (error) {
+    if (!hasErrorCode(error, "invalid_token")) throw error;
+    // The connection has outlived its token. Socket.IO buffers the event until the new one is open.
+    invalidateAccessToken(connectionToken);
+    getSocket().disconnect().connect();
+    return emitOnce(event, payload);
+  }
+}
+
+async function emitOnce<Result>(event: string, payload: unknown): Promise<Result> {
+  const acknowledgement: Acknowledgement<Result> = await getSocket()
     .timeout(REQUEST_TIMEOUT_MS)
     .emitWithAck<string>(event, payload)
     .catch(() => {

@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { OpenChatButton } from "@/components/chat/OpenChatButton";
 import { AddToDiaryButton } from "@/components/diary/AddToDiaryButton";
 import { BoxScoreTab } from "@/components/games/BoxScoreTab";
 import { GameFallback } from "@/components/games/GameFallback";
@@ -22,7 +23,12 @@ export default function GameScreen() {
     <GameTabs
       game={game}
       onRefresh={query.refetch}
-      actions={<AddToDiaryButton game={game} />}
+      actions={
+        <>
+          <AddToDiaryButton game={game} />
+          <OpenChatButton game={game} />
+        </>
+      }
       tabs={[
         { key: "live", title: t("games.tabs.live"), component: LiveTab },
         { key: "lineups", title: t("games.tabs.lineups"), component: LineupsTab },

@@ -21,7 +21,9 @@ export function GameRoom({ game }: { game: GameListing }) {
 
   useSocketEvent("room:closed", () => void refetchSchedule());
   useSocketEvent("message:state", ({ deleted_author_ids }) => {
-    const isOutdated = threads.some(({ author }) => author && deleted_author_ids.includes(author.id));
+    const isOutdated = threads.some(
+      ({ author }) => author && deleted_author_ids.includes(author.id),
+    );
     if (isOutdated) void refetchThreads();
   });
 
@@ -29,7 +31,9 @@ export function GameRoom({ game }: { game: GameListing }) {
     <Screen edges={["bottom"]}>
       <GameRoomHeader game={game}>
         <ThreadChips threads={threads} selectedId={thread?.id ?? null} onSelect={setThreadId}>
-          {schedule?.status === "open" && <NewThreadChip gameId={game.id} onCreated={setThreadId} />}
+          {schedule?.status === "open" && (
+            <NewThreadChip gameId={game.id} onCreated={setThreadId} />
+          )}
         </ThreadChips>
       </GameRoomHeader>
       {thread && <ThreadByline thread={thread} />}

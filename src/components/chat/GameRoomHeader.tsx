@@ -32,7 +32,11 @@ function RoomMenu({ gameId }: { gameId: string }) {
   const closeSheet = () => setOpenSheet(null);
   return (
     <>
-      <IconButton icon={MenuDotsIcon} label={t("common.more")} onPress={() => setOpenSheet("menu")} />
+      <IconButton
+        icon={MenuDotsIcon}
+        label={t("common.more")}
+        onPress={() => setOpenSheet("menu")}
+      />
       <ActionSheet
         visible={openSheet === "menu"}
         onClose={closeSheet}

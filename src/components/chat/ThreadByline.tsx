@@ -38,7 +38,9 @@ export function ThreadByline({ thread }: { thread: Thread }) {
           icon={FlagIcon}
           color="textSecondary"
           label={t("chat.threads.reportOrBlock")}
-          onPress={() => setMenuRequest({ target: { type: "thread", id, author }, step: "actions" })}
+          onPress={() =>
+            setMenuRequest({ target: { type: "thread", id, author }, step: "actions" })
+          }
         />
       )}
       <ContentMenu request={menuRequest} onChange={setMenuRequest} />
@@ -47,6 +49,11 @@ export function ThreadByline({ thread }: { thread: Thread }) {
 }
 
 const styles = StyleSheet.create({
-  byline: { minHeight: 60, padding: spacing.sm, paddingLeft: spacing.lg, backgroundColor: colors.surface },
+  byline: {
+    minHeight: 60,
+    padding: spacing.sm,
+    paddingLeft: spacing.lg,
+    backgroundColor: colors.surface,
+  },
   text: { flex: 1 },
 });

@@ -22,7 +22,8 @@ export function TimelineRow({ roomId, item, onOpenMenu }: Props) {
   const userId = useCurrentUserId();
   if (item.type === "date") return <DateRow date={item.date} />;
   if (item.type === "play") return <PlayRow timelinePlay={item.play} />;
-  if (item.type === "outgoing") return <OutgoingMessageRow roomId={roomId} message={item.message} />;
+  if (item.type === "outgoing")
+    return <OutgoingMessageRow roomId={roomId} message={item.message} />;
 
   const { message, isContinuation } = item;
   if (message.author?.id === userId) return <SentMessageRow message={message} />;

@@ -2,6 +2,7 @@ export { account } from "./account";
 export { achievements } from "./achievements";
 export { ads } from "./ads";
 export { app } from "./app";
+export { chat } from "./chat";
 export { checkIns } from "./checkIns";
 export { common } from "./common";
 export { diary } from "./diary";

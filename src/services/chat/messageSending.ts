@@ -5,20 +5,29 @@ import { isTransientError } from "@/services/apiError";
 import { queryClient } from "@/services/queryClient";
 import { emitSocketEvent } from "@/services/socketClient";
 import { getCurrentUser } from "@/stores/authStore";
-import { type Outbox, removeOutgoingMessage, updateOutbox } from "@/stores/outboxStore";
+import {
+  type Outbox,
+  removeOutgoingMessage,
+  selectOutbox,
+  updateOutbox,
+  useOutboxStore,
+} from "@/stores/outboxStore";
 import type { OutgoingMessage } from "@/types/chat";
 import { addMessages } from "@/utils/chatHistory";
 import { updateHistory } from "./roomHistory";
 
-/** Moves `draft` from the composer to the timeline at once, and then sends it. */
-export function sendDraft(roomId: string, draft: string): Promise<void> {
-  const message = { id: randomUUID(), text: draft.trim(), hasFailed: false };
+/** Moves the draft from the composer to the timeline at once, and then sends it. */
+export async function sendDraft(roomId: string): Promise<void> {
+  const text = selectOutbox(useOutboxStore.getState(), roomId).draft.trim();
+  // The second press of a double tap can arrive before the button is disabled.
+  if (text === "") return;
+  const message = { id: randomUUID(), text, hasFailed: false };
   updateOutbox(roomId, ({ messages }) => ({
     draft: "",
     refusal: null,
     messages: [...messages, message],
   }));
-  return emitMessage(roomId, message);
+  await emitMessage(roomId, message);
 }
 
 /** Repeats the id, so the server stores the message once even if the first attempt reached it. */
