@@ -30,4 +30,5 @@ async def seed_check_ins(context: PersonaContext, *, check_in_count: int) -> Non
             checked_in_at=game.start_time,
         )
         for game, venue in await context.session.exec(statement)
+        if venue.latitude is not None and venue.longitude is not None
     )
