@@ -10,8 +10,8 @@ import { SkeletonRows } from "@/components/ui/Skeleton";
 import { Tag } from "@/components/ui/Tag";
 import { colors, spacing } from "@/constants/theme";
 import { useReviewContext } from "@/hooks/useModerator";
+import { useRelativeTime } from "@/hooks/useRelativeTime";
 import type { ContextEntry, ReviewItem } from "@/types/moderation";
-import { formatTime } from "@/utils/dateTime";
 
 /** The conversation around a message or comment under review. */
 export function ContextSheet({ item, onClose }: { item: ReviewItem; onClose: () => void }) {
@@ -38,6 +38,7 @@ export function ContextSheet({ item, onClose }: { item: ReviewItem; onClose: () 
 
 function ContextRow({ entry, isUnderReview }: { entry: ContextEntry; isUnderReview: boolean }) {
   const { t } = useTranslation();
+  const formatAge = useRelativeTime();
   return (
     <Row
       accessible
@@ -50,7 +51,7 @@ function ContextRow({ entry, isUnderReview }: { entry: ContextEntry; isUnderRevi
         <Row gap={6}>
           <AuthorName author={entry.author} />
           <AppText variant="caption" color="textSecondary">
-            {formatTime(entry.created_at)}
+            {formatAge(entry.created_at)}
           </AppText>
           {entry.state !== "visible" && (
             <Tag tone="neutral" label={t(`moderator.states.${entry.state}`)} />

@@ -26,6 +26,8 @@ export function SwapTab() {
   const [input, setInput] = useState<ListingSearch>({ query: "", filter: null });
   const search = { ...input, query: useDebouncedValue(input.query.trim(), SEARCH_DEBOUNCE_MS) };
   const query = useListings(search);
+  // The empty and error states have their own button, which the floating one would cover.
+  const hasListings = Boolean(query.data?.length);
   const openForm = () => runIfPro(() => router.push("/swap/new"));
 
   return (
@@ -46,7 +48,9 @@ export function SwapTab() {
           />
         )}
       </QueryState>
-      {!suspendedUntil && <FloatingButton showLabel label={t("swap.post")} onPress={openForm} />}
+      {hasListings && !suspendedUntil && (
+        <FloatingButton showLabel label={t("swap.post")} onPress={openForm} />
+      )}
     </View>
   );
 }

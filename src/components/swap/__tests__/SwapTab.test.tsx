@@ -1,9 +1,11 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { signInTestUser } from "@/testing/accounts";
 import { buildListing } from "@/testing/builders/swap";
 import { mockRoute } from "@/testing/mockServer";
 import { renderComponent } from "@/testing/render";
 import { SwapTab } from "../SwapTab";
+
+beforeEach(() => jest.useFakeTimers());
 
 function renderListings(items) {
   const requests = mockRoute("get", "/swap/listings", { items, next_cursor: null });
@@ -23,14 +25,14 @@ test("labels a card with its trade, author, comments and status", async () => {
 
 test("sends one search for consecutive keystrokes", async () => {
   const requests = renderListings([]);
-  await screen.findByText("Nothing to swap yet");
 
-  for (const text of ["c", "ca", "cap "])
+  for (const text of ["c", "ca", "cap "]) {
     fireEvent.changeText(screen.getByLabelText("Search Swap"), text);
+  }
+  await screen.findByText("Nothing matches “cap”");
+  await act(() => jest.advanceTimersByTimeAsync(1000));
 
-  await waitFor(() =>
-    expect(requests.map(({ url }) => new URL(url).searchParams.get("query"))).toEqual(["", "cap"]),
-  );
+  expect(requests.map(({ url }) => new URL(url).searchParams.get("query"))).toEqual(["", "cap"]);
 });
 
 test("hides a blocked author's listing that is still in the loaded list", async () => {
@@ -57,10 +59,9 @@ test("shows a suspension's end in Taipei time instead of Post", async () => {
 
 test("offers Post again when the suspension ends", async () => {
   await signInTestUser({ suspended_until: new Date(Date.now() + 50_000).toISOString() });
-  jest.useFakeTimers();
   renderListings([]);
 
   await act(() => jest.advanceTimersByTimeAsync(60_000));
 
-  expect(screen.getByRole("button", { name: "Post" })).toBeVisible();
+  expect(screen.getByRole("button", { name: "Post a listing" })).toBeVisible();
 });
