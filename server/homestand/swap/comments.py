@@ -6,10 +6,10 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from homestand.accounts.models import User
 from homestand.core.errors import ApiError, ErrorCode
+from homestand.core.pagination import load_page
 from homestand.core.schemas import Page
 from homestand.moderation.authors import Author, build_author, load_authors
 from homestand.moderation.content import classify_text
-from homestand.core.pagination import load_page
 from homestand.moderation.visibility import build_visibility_condition
 from homestand.moderation.write_guard import authorize_community_write, reject_suspended_user
 from homestand.swap.models import ListingStatus, SwapComment

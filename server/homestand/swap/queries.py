@@ -9,11 +9,11 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
 
 from homestand.core.errors import ApiError, ErrorCode
+from homestand.core.pagination import load_page
 from homestand.core.schemas import Page
 from homestand.media.service import sign_photos
 from homestand.media.storage import ObjectStorage
 from homestand.moderation.authors import load_authors
-from homestand.core.pagination import load_page
 from homestand.moderation.visibility import build_visibility_condition
 from homestand.swap.models import ListingStatus, SwapComment, SwapListing
 from homestand.swap.schemas import ListingFilter, ListingResponse
