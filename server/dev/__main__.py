@@ -17,6 +17,7 @@ from dev.http_server import serve_in_background
 from dev.league_site.site import create_league_site
 from dev.seeds import seed_database
 from dev.worker import add_control_middleware, build_dev_league_settings, run_first_import
+from homestand.alerts.models import Platform
 from homestand.core.clock import SystemClock, get_taipei_date
 from homestand.core.log_config import configure_logging
 from homestand.core.signals import run_until_stop_signal
@@ -29,6 +30,7 @@ async def run_services(
     runtime = app.state.runtime
     worker_adapters = WorkerAdapters(
         clock=runtime.clock,
+        push_senders=dict.fromkeys(Platform, app.state.push_sender),
         storage=app.state.adapters.storage,
     )
     add_control_middleware(site, runtime)

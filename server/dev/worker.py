@@ -4,9 +4,10 @@ from collections.abc import Awaitable, Callable
 
 from fastapi import FastAPI, Request, Response
 from pydantic import HttpUrl
-from sqlmodel import col, update
+from sqlmodel import col, delete, update
 
 from dev.league_site.league import League
+from homestand.alerts.models import Alert
 from homestand.core.runtime import Runtime
 from homestand.games.jobs import read_due_games, read_live_games
 from homestand.games.models import Game
@@ -33,6 +34,7 @@ def build_dev_league_settings(
 
 async def run_first_import(runtime: Runtime, settings: LeagueSettings, league: League) -> None:
     """Import the site's seasons, which need not be the calendar's, today's games and the stats."""
+    await delete_game_alerts(runtime)
     replayed_seasons = {game.scheduled.year for game in league.replayed_games}
     async with open_league_reader(settings, runtime.database, runtime.clock) as reader:
         for season in {league.year - 1, league.year, *replayed_seasons}:
@@ -40,6 +42,12 @@ async def run_first_import(runtime: Runtime, settings: LeagueSettings, league: L
         await read_due_games(reader)
         await read_live_games(reader)
         await StatsImporter(runtime.database, reader.main_site, runtime.clock).import_stats_if_due()
+
+
+async def delete_game_alerts(runtime: Runtime) -> None:
+    """A restarted game repeats its events, which the stored alerts would suppress as repeats."""
+    async with runtime.database.begin() as session:
+        await session.exec(delete(Alert).where(col(Alert.game_id).is_not(None)))
 
 
 def add_control_middleware(site: FastAPI, runtime: Runtime) -> None:
@@ -52,6 +60,8 @@ def add_control_middleware(site: FastAPI, runtime: Runtime) -> None:
         request: Request, call_next: Callable[[Request], Awaitable[Response]]
     ) -> Response:
         response = await call_next(request)
+        if request.url.path == "/controls/restart-game":
+            await delete_game_alerts(runtime)
         if request.method == "POST" and request.url.path.startswith("/controls"):
             async with runtime.database.begin() as session:
                 now = runtime.clock.now()

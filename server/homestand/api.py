@@ -8,6 +8,8 @@ from starlette.types import Lifespan
 
 from homestand.accounts.router import router as accounts_router
 from homestand.ads.router import router as ads_router
+from homestand.alerts.router import router as alerts_router
+from homestand.alerts.schemas import AlertPayload
 from homestand.billing.router import router as billing_router
 from homestand.chat import schemas as chat_schemas
 from homestand.chat.router import router as chat_router
@@ -42,6 +44,7 @@ ROUTERS = [
     media_router,
     check_ins_router,
     accounts_router,
+    alerts_router,
     swap_router,
     moderation_router,
     ads_router,
@@ -52,6 +55,7 @@ ROUTERS = [
 EVENT_SCHEMAS: list[type[Schema]] = [
     SocketCredentials,
     GameUpdatedEvent,
+    AlertPayload,
     chat_schemas.RoomReference,
     chat_schemas.NewMessage,
     chat_schemas.SendReceipt,

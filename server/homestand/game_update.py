@@ -5,6 +5,7 @@ from datetime import datetime
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from homestand.alerts.outbox import enqueue_game_alerts
 from homestand.chat.plays import record_timeline_plays
 from homestand.games.report_import import import_report
 from homestand.games.schedule_import import import_schedule
@@ -27,4 +28,5 @@ async def store_schedule(
 async def _apply_effects(session: AsyncSession, update: GameUpdate, now: datetime) -> None:
     """Runs for each change to a stored game. A game's first import is not a change."""
     await record_timeline_plays(session, update=update, now=now)
+    await enqueue_game_alerts(session, update=update, now=now)
     await announce_update(session, update=update, now=now)

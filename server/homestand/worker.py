@@ -1,7 +1,7 @@
 """Assembles the worker, the only process that contacts the league, and holds its entry."""
 
 import asyncio
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Mapping
 from contextlib import aclosing, asynccontextmanager
 from dataclasses import dataclass
 from functools import partial
@@ -9,6 +9,10 @@ from functools import partial
 import httpx
 
 from homestand.accounts.jobs import schedule_account_jobs
+from homestand.alerts.jobs import schedule_alert_jobs
+from homestand.alerts.models import Platform
+from homestand.alerts.push.sender import PushSender
+from homestand.alerts.push.settings import PushSettings, create_push_senders
 from homestand.core.clock import Clock, SystemClock
 from homestand.core.database import Database
 from homestand.core.jobs import JobScheduler
@@ -31,11 +35,12 @@ class WorkerAdapters:
     """The worker's connections to the outside. Without a transport, httpx uses the network."""
 
     clock: Clock
+    push_senders: Mapping[Platform, PushSender]
     storage: ObjectStorage
     league_transport: httpx.AsyncBaseTransport | None = None
 
 
-class ProductionWorkerSettings(LeagueSettings, S3Settings):
+class ProductionWorkerSettings(LeagueSettings, PushSettings, S3Settings):
     """The worker's settings together with those of its production adapters."""
 
 
@@ -58,6 +63,7 @@ async def _run_jobs(
     schedule_game_jobs(scheduler, reader, settings)
     schedule_stats_jobs(scheduler, reader.main_site)
     schedule_news_jobs(scheduler)
+    schedule_alert_jobs(scheduler, adapters.push_senders)
     schedule_account_jobs(scheduler)
     schedule_media_jobs(scheduler, adapters.storage)
     async with scheduler.run_in_background():
@@ -68,8 +74,10 @@ def run_production_worker() -> None:
     """Read the league and run the periodic jobs. A second worker waits on standby."""
     configure_logging()
     settings = load_settings(ProductionWorkerSettings)
+    clock = SystemClock()
     adapters = WorkerAdapters(
-        clock=SystemClock(),
+        clock=clock,
+        push_senders=create_push_senders(settings, clock),
         storage=S3Storage(settings),
     )
     asyncio.run(run_until_stop_signal(run_worker(settings, adapters)))

@@ -69,6 +69,10 @@ class ErrorCode(StrEnum):
     DAILY_LIMIT_REACHED = "daily_limit_reached", 403
     THREAD_LIMIT_REACHED = "thread_limit_reached", 409
 
+    # Alerts
+    LIVE_ACTIVITY_UNAVAILABLE = "live_activity_unavailable", 409
+    LIVE_ACTIVITY_LIMIT_REACHED = "live_activity_limit_reached", 409
+
     # Check-ins
     CHECK_IN_NOT_OPEN = "check_in_not_open", 409
     CHECK_IN_CLOSED = "check_in_closed", 409

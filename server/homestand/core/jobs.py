@@ -1,6 +1,7 @@
 """Scheduling of the worker's periodic jobs."""
 
 import asyncio
+import logging
 from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager, suppress
 from datetime import UTC, datetime, timedelta
@@ -11,6 +12,8 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from homestand.core.clock import Clock
 from homestand.core.database import Database
+
+logger = logging.getLogger(__name__)
 
 
 class TransactionJob(Protocol):
@@ -28,17 +31,26 @@ class JobScheduler:
         self._running_tasks: set[asyncio.Future[object]] = set()
 
     def add_job(self, job: Callable[[], Awaitable[object]], *, interval: timedelta) -> None:
-        async def run_job() -> None:
-            task = asyncio.ensure_future(job())
-            self._running_tasks.add(task)
-            task.add_done_callback(self._running_tasks.discard)
-            # APScheduler would log the cancellation at shutdown as a failure.
-            with suppress(asyncio.CancelledError):
-                await task
-
         self._scheduler.add_job(
-            run_job, "interval", seconds=interval.total_seconds(), next_run_time=datetime.now(UTC)
+            self._run_job,
+            "interval",
+            args=[job],
+            seconds=interval.total_seconds(),
+            next_run_time=datetime.now(UTC),
         )
+
+    def add_polling_job(self, job: Callable[[], Awaitable[object]], *, delay: timedelta) -> None:
+        """Wait `delay` between the runs of a job whose duration varies with its backlog."""
+
+        async def poll_forever() -> None:
+            while True:
+                try:
+                    await job()
+                except Exception:
+                    logger.exception("Polling job failed")
+                await asyncio.sleep(delay.total_seconds())
+
+        self._scheduler.add_job(self._run_job, args=[poll_forever])
 
     def add_transaction_job(self, job: TransactionJob, *, interval: timedelta) -> None:
         """Schedule a service function, each run in its own transaction."""
@@ -58,3 +70,11 @@ class JobScheduler:
         finally:
             self._scheduler.shutdown()
             await asyncio.gather(*self._running_tasks, return_exceptions=True)
+
+    async def _run_job(self, job: Callable[[], Awaitable[object]]) -> None:
+        task = asyncio.ensure_future(job())
+        self._running_tasks.add(task)
+        task.add_done_callback(self._running_tasks.discard)
+        # APScheduler would log the cancellation at shutdown as a failure.
+        with suppress(asyncio.CancelledError):
+            await task

@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from homestand.alerts.outbox import enqueue_news_alert
 from homestand.core.errors import ApiError, ErrorCode
 from homestand.core.pagination import load_page
 from homestand.core.schemas import Page
@@ -50,6 +51,8 @@ async def insert_news_item(session: AsyncSession, item: NewsItem) -> None:
     """Store a new item. Moderators' items and derived items both pass through here."""
     session.add(item)
     await session.flush()
+    if item.should_alert:
+        await enqueue_news_alert(session, item=item)
 
 
 async def delete_news_item(session: AsyncSession, *, item_id: UUID) -> None:

@@ -299,6 +299,21 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id"),
     )
     op.create_table(
+        "alert_preferences",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("team_score", sa.Boolean(), nullable=False),
+        sa.Column("opponent_score", sa.Boolean(), nullable=False),
+        sa.Column("lead_change", sa.Boolean(), nullable=False),
+        sa.Column("game_start", sa.Boolean(), nullable=False),
+        sa.Column("game_end", sa.Boolean(), nullable=False),
+        sa.Column("champion", sa.Boolean(), nullable=False),
+        sa.Column("playoffs", sa.Boolean(), nullable=False),
+        sa.Column("trades", sa.Boolean(), nullable=False),
+        sa.Column("injuries", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id"),
+    )
+    op.create_table(
         "auth_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -330,6 +345,24 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("user_id"),
     )
+    op.create_table(
+        "devices",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "platform",
+            sa.Enum("ios", "android", name="platform", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("token", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("registered_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("available_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("token"),
+    )
+    op.create_index(op.f("ix_devices_registered_at"), "devices", ["registered_at"], unique=False)
+    op.create_index(op.f("ix_devices_user_id"), "devices", ["user_id"], unique=False)
     op.create_table(
         "diaries",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -670,6 +703,35 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("date", "team_id"),
     )
     op.create_table(
+        "alerts",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("key", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("game_id", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("news_item_id", sa.Uuid(), nullable=True),
+        sa.Column("team_id", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("variants", postgresql.JSONB(), nullable=False),
+        sa.Column("due_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("is_fanned_out", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["game_id"],
+            ["games.id"],
+        ),
+        sa.ForeignKeyConstraint(["news_item_id"], ["news_items.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("key"),
+    )
+    op.create_index(
+        "ix_alerts_awaiting_fan_out",
+        "alerts",
+        ["due_at"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_fanned_out"),
+    )
+    op.create_index(op.f("ix_alerts_expires_at"), "alerts", ["expires_at"], unique=False)
+    op.create_index(op.f("ix_alerts_game_id"), "alerts", ["game_id"], unique=False)
+    op.create_index(op.f("ix_alerts_news_item_id"), "alerts", ["news_item_id"], unique=False)
+    op.create_table(
         "batting_totals",
         sa.Column("game_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("player_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
@@ -743,6 +805,40 @@ def upgrade() -> None:
             ["games.id"],
         ),
         sa.PrimaryKeyConstraint("game_id"),
+    )
+    op.create_table(
+        "live_activities",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "platform",
+            sa.Enum("ios", "android", name="platform", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("token", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("registered_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("available_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("installation_id", sa.Uuid(), nullable=False),
+        sa.Column("game_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "language",
+            sa.Enum("en", "zh", name="language", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("sent_headline", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("sent_digest", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("sent_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["game_id"],
+            ["games.id"],
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("installation_id", "game_id"),
+    )
+    op.create_index(
+        "ix_live_activities_game_id_token", "live_activities", ["game_id", "token"], unique=False
+    )
+    op.create_index(
+        op.f("ix_live_activities_registered_at"), "live_activities", ["registered_at"], unique=False
     )
     op.create_table(
         "reports",
@@ -880,11 +976,37 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("game_id", "event_number"),
     )
+    op.create_table(
+        "alert_deliveries",
+        sa.Column("alert_id", sa.Integer(), nullable=False),
+        sa.Column(
+            "platform",
+            sa.Enum("ios", "android", name="platform", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column("variant_index", sa.Integer(), nullable=False),
+        sa.Column(
+            "language",
+            sa.Enum("en", "zh", name="language", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("due_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["alert_id"], ["alerts.id"], ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["device_id"], ["devices.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("alert_id", "platform", "device_id"),
+    )
+    op.create_index(
+        op.f("ix_alert_deliveries_device_id"), "alert_deliveries", ["device_id"], unique=False
+    )
     # ### end Alembic commands ###
 
 
 def downgrade() -> None:
     # ### commands auto generated by Alembic - please adjust! ###
+    op.drop_index(op.f("ix_alert_deliveries_device_id"), table_name="alert_deliveries")
+    op.drop_table("alert_deliveries")
     op.drop_table("timeline_plays")
     op.drop_index(op.f("ix_threads_user_id"), table_name="threads")
     op.drop_index(
@@ -907,12 +1029,24 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_reports_author_id"), table_name="reports")
     op.drop_index(op.f("ix_reports_action_id"), table_name="reports")
     op.drop_table("reports")
+    op.drop_index(op.f("ix_live_activities_registered_at"), table_name="live_activities")
+    op.drop_index("ix_live_activities_game_id_token", table_name="live_activities")
+    op.drop_table("live_activities")
     op.drop_table("game_reports")
     op.drop_index("ix_diary_entries_revision", table_name="diary_entries")
     op.drop_table("diary_entries")
     op.drop_table("check_ins")
     op.drop_index(op.f("ix_batting_totals_player_id"), table_name="batting_totals")
     op.drop_table("batting_totals")
+    op.drop_index(op.f("ix_alerts_news_item_id"), table_name="alerts")
+    op.drop_index(op.f("ix_alerts_game_id"), table_name="alerts")
+    op.drop_index(op.f("ix_alerts_expires_at"), table_name="alerts")
+    op.drop_index(
+        "ix_alerts_awaiting_fan_out",
+        table_name="alerts",
+        postgresql_where=sa.text("NOT is_fanned_out"),
+    )
+    op.drop_table("alerts")
     op.drop_table("theme_days")
     op.drop_index(op.f("ix_swap_listings_user_id"), table_name="swap_listings")
     op.drop_index(
@@ -947,12 +1081,16 @@ def downgrade() -> None:
     op.drop_index("ix_diary_tombstones_revision", table_name="diary_tombstones")
     op.drop_table("diary_tombstones")
     op.drop_table("diaries")
+    op.drop_index(op.f("ix_devices_user_id"), table_name="devices")
+    op.drop_index(op.f("ix_devices_registered_at"), table_name="devices")
+    op.drop_table("devices")
     op.drop_table("daily_post_counts")
     op.drop_index(op.f("ix_blocks_blocked_user_id"), table_name="blocks")
     op.drop_table("blocks")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_index(op.f("ix_auth_sessions_expires_at"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
+    op.drop_table("alert_preferences")
     op.drop_table("worker_heartbeat")
     op.drop_table("venues")
     op.drop_index(op.f("ix_users_favorite_team_id"), table_name="users")

@@ -47,6 +47,9 @@ export const errors = {
   daily_limit_reached: "You've sent all of today's free messages. They reset at midnight.",
   thread_limit_reached: "You can start up to {{limit}} topics for one game.",
 
+  live_activity_unavailable:
+    "The live score is available from 3 hours before the game until it ends.",
+  live_activity_limit_reached: "You can follow {{limit}} games at a time. Stop one first.",
   check_in_not_open: "You can check in from two hours before the first pitch.",
   check_in_closed: "Check-in closed an hour after the game ended.",
   check_in_unavailable: "Check-in isn't available at this ballpark.",

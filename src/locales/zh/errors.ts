@@ -47,6 +47,8 @@ export const errors: Translation<typeof en> = {
   daily_limit_reached: "今天的免費留言用完了，午夜 12 點重置。",
   thread_limit_reached: "每場比賽最多可以開 {{limit}} 個話題。",
 
+  live_activity_unavailable: "即時動態從開賽前 3 小時開放，到比賽結束為止。",
+  live_activity_limit_reached: "最多同時追蹤 {{limit}} 場比賽，請先關閉其中一場。",
   check_in_not_open: "開賽前 2 小時起就能打卡。",
   check_in_closed: "比賽結束超過 1 小時，已經不能打卡了。",
   check_in_unavailable: "這座球場目前無法打卡。",
