@@ -29,7 +29,7 @@ export const fakeBilling: Billing = {
 
   async getProducts() {
     assertStoreReachable();
-    return PRODUCTS;
+    return fakeBilling.isAvailable ? PRODUCTS : [];
   },
 
   async purchase(id) {

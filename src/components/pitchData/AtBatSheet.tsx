@@ -25,12 +25,12 @@ export type AtBatSelectionProps = {
 
 type Props = AtBatSelectionProps & { onClose: () => void };
 
-/** Lists the at-bats of one inning at a time, starting with that of `selectedAtBat`. */
+/** Lists the at-bats of one inning, newest first. It opens on the inning of `selectedAtBat`. */
 export function AtBatSheet({ game, atBats, selectedAtBat, onSelect, onClose }: Props) {
   const { t } = useTranslation();
   const [listedInning, setListedInning] = useState(selectedAtBat.inning);
   const innings = [...new Set(atBats.map(({ inning }) => inning))];
-  const listedAtBats = atBats.filter(({ inning }) => inning === listedInning);
+  const listedAtBats = atBats.filter(({ inning }) => inning === listedInning).reverse();
 
   return (
     <Sheet

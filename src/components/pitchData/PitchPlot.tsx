@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { Row } from "@/components/ui/Row";
@@ -21,13 +21,13 @@ export function PitchPlot({ pitches, selectedIndex, onSelect }: Props) {
   );
 
   return (
-    <Card padded={false} style={styles.card}>
-      <Row align="flex-start" justify="space-between" style={styles.captions}>
+    <Card padded={false}>
+      <Row justify="space-between" style={styles.captions}>
         <AppText compact variant="caption" color="textSecondary">
           {t("pitchData.catcherView")}
         </AppText>
         {/* Repeats the selected row, which can be below the fold. */}
-        <View aria-hidden style={styles.readout}>
+        <Row aria-hidden align="baseline">
           <AppText compact variant="caption" color="textSecondary">
             {t("pitchData.pitchNumber", { pitchNumber: selectedIndex + 1 })}
           </AppText>
@@ -38,7 +38,7 @@ export function PitchPlot({ pitches, selectedIndex, onSelect }: Props) {
               {t("pitchData.notTracked")}
             </AppText>
           )}
-        </View>
+        </Row>
       </Row>
       <StrikeZone>
         {markers.map(({ index, ...marker }) => (
@@ -57,7 +57,5 @@ export function PitchPlot({ pitches, selectedIndex, onSelect }: Props) {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: spacing.sm },
-  captions: { position: "absolute", top: spacing.md, right: spacing.lg, left: spacing.lg },
-  readout: { alignItems: "flex-end" },
+  captions: { minHeight: spacing.xxl, paddingTop: spacing.sm, paddingHorizontal: spacing.lg },
 });
