@@ -1,5 +1,6 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Linking } from "react-native";
+import { queryClient } from "@/services/queryClient";
 import { signInTestUser } from "@/testing/accounts";
 import { buildBilling } from "@/testing/builders/billing";
 import { mockRoute } from "@/testing/mockServer";
@@ -15,22 +16,23 @@ const SPONSOR = {
 
 const openUrl = jest.spyOn(Linking, "openURL");
 
-function renderBanner(sponsor, billing = buildBilling()) {
+async function renderBanner(sponsor, billing = buildBilling()) {
   openUrl.mockReset().mockResolvedValue(true);
   mockRoute("get", "/ads/banner", { sponsor });
   mockRoute("get", "/contact", { email: "support@example.com" });
   renderComponent(<AdBanner />, { adapters: { billing } });
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
 }
 
 test("labels a sponsor's banner as an ad", async () => {
-  renderBanner(SPONSOR);
+  await renderBanner(SPONSOR);
 
   await screen.findByRole("link", { name: "Ad: Second lunchbox half price. Bats & Bento" });
   expect(screen.getByText("Ad")).toBeVisible();
 });
 
 test("opens the sponsor's link", async () => {
-  renderBanner(SPONSOR);
+  await renderBanner(SPONSOR);
 
   fireEvent.press(await screen.findByRole("link"));
 
@@ -38,7 +40,7 @@ test("opens the sponsor's link", async () => {
 });
 
 test("reports the ad by email to the contact address", async () => {
-  renderBanner(SPONSOR);
+  await renderBanner(SPONSOR);
 
   fireEvent.press(await screen.findByRole("button", { name: "Ad options" }));
   fireEvent.press(await screen.findByRole("button", { name: /Report this ad/, disabled: false }));
@@ -49,19 +51,19 @@ test("reports the ad by email to the contact address", async () => {
 });
 
 test("promotes the Pro trial when there is no sponsor", async () => {
-  renderBanner(null);
+  await renderBanner(null);
 
   expect(await screen.findByText("Try yearly Pro free for 7 days")).toBeVisible();
 });
 
 test("promises no trial on a phone without a store", async () => {
-  renderBanner(null, buildBilling({ isAvailable: false }));
+  await renderBanner(null, buildBilling({ isAvailable: false }));
 
   expect(await screen.findByText("Get Homestand Pro")).toBeVisible();
 });
 
 test("disappears when the fan becomes Pro", async () => {
-  renderBanner(SPONSOR);
+  await renderBanner(SPONSOR);
   await screen.findByRole("link");
 
   await signInTestUser({ is_pro: true });
