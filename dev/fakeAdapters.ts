@@ -1,5 +1,6 @@
 import type { Adapters } from "@/adapters/adapters";
 import { fakeBilling } from "./fakes/billing";
+import { applyCameraPermission } from "./fakes/cameraPermission";
 import { fakeFileSharing } from "./fakes/fileSharing";
 import { fakeLocationProvider } from "./fakes/locationProvider";
 import { fakePhotoPicker } from "./fakes/photoPicker";
@@ -12,7 +13,7 @@ export const fakeAdapters: Adapters = {
   billing: fakeBilling,
   fileSharing: fakeFileSharing,
   locationProvider: fakeLocationProvider,
-  photoPicker: fakePhotoPicker,
+  photoPicker: applyCameraPermission(fakePhotoPicker),
   photoStorage: fakePhotoStorage,
   push: fakePush,
   systemSettings: fakeSystemSettings,

@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, View } from "react-native";
 import { Sheet } from "@/components/ui/Sheet";
 import { colors, radii } from "@/constants/theme";
 import { AccountSection } from "./AccountSection";
+import { CameraSection } from "./CameraSection";
 import { GameControls } from "./GameControls";
 import { LocationSection } from "./LocationSection";
 import { StoreSection } from "./StoreSection";
@@ -24,6 +25,7 @@ export function DevPanel() {
         <AccountSection />
         <GameControls />
         <LocationSection />
+        <CameraSection />
         <StoreSection />
       </Sheet>
     </>

@@ -2,6 +2,7 @@ import type { Page } from "@playwright/test";
 import { signIn } from "../support/accounts";
 import { API_URL } from "../support/addresses";
 import { openApp } from "../support/app";
+import { pressDevControl } from "../support/devPanel";
 import { fetchAllGames, filterByDragonsOutcome, storeGuestEntries } from "../support/diaryEntries";
 import { captureScreen, test } from "./capture";
 
@@ -120,4 +121,23 @@ test("refused and unreadable entries", async ({ page, t }) => {
   await captureScrolledScreen(page, "diary-entry-states");
   await pressButton(page, t("diary.notices.review"));
   await captureScreen(page, "diary-not-backed-up");
+});
+
+test("denied camera and failed save", async ({ page, t }) => {
+  const [game] = filterByDragonsOutcome(await fetchAllGames(page), "win");
+  await openApp(page, `/games/${game.id}`);
+  await pressDevControl(page, "Camera denied");
+  await captureScreen(page, "diary-game-detail-button");
+  await pressButton(page, t("diary.addToDiary"));
+  await pressButton(page, t("photos.add"));
+  await pressButton(page, t("photos.sources.camera"));
+  await captureScreen(page, "diary-camera-denied");
+  await pressButton(page, t("photos.sources.library"));
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new Error("storage quota exceeded");
+    };
+  });
+  await pressButton(page, t("common.save"));
+  await captureScrolledScreen(page, "diary-save-failed");
 });

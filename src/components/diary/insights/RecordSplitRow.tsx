@@ -38,5 +38,5 @@ const styles = StyleSheet.create({
   },
   wins: { backgroundColor: colors.win },
   losses: { backgroundColor: colors.neutral },
-  record: { minWidth: 46 },
+  record: { minWidth: 56 },
 });
