@@ -32,6 +32,7 @@ def run_api(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> None
     """Serve HTTP and Socket.IO."""
     # Reports invalid settings once, before uvicorn starts its worker processes.
     load_settings(ProductionSettings)
+    typer.echo(f"Starting the API on {host}:{port}", err=True)
     uvicorn.run(
         "homestand.main:create_production_app",
         factory=True,
@@ -39,6 +40,9 @@ def run_api(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> None
         port=port,
         workers=workers,
         access_log=False,
+        # At INFO, uvicorn logs every socket connection with the client's address.
+        log_level="warning",
+        server_header=False,
         ws_max_size=MAX_FRAME_BYTES,
         # A compression context would quadruple the memory of each socket.
         ws_per_message_deflate=False,
