@@ -33,7 +33,10 @@ export function formatRecord({ wins, losses, ties }: TeamRecord): string {
 }
 
 /** `Game 301` or `Taiwan Series G4` */
-export function formatGameNumber(t: TFunction, { kind, number }: GameSummary): string {
+export function formatGameNumber(
+  t: TFunction,
+  { kind, number }: Pick<GameSummary, "kind" | "number">,
+): string {
   if (kind === TAIWAN_SERIES_KIND) return t("games.kind.series", { number });
   return t(kind === PLAYOFF_KIND ? "games.kind.playoff" : "games.kind.regular", { number });
 }

@@ -12,6 +12,7 @@ import { Tabs } from "expo-router/js-tabs";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { OnboardingGate } from "@/components/onboarding/OnboardingGate";
 import { Icon } from "@/components/ui/Icon";
 import { colors, spacing, typography } from "@/constants/theme";
 
@@ -29,35 +30,37 @@ export default function TabsLayout() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
-    <Tabs
-      screenOptions={{
-        headerShown: false,
-        sceneStyle: styles.scene,
-        tabBarActiveTintColor: colors.accent,
-        tabBarInactiveTintColor: colors.textMuted,
-        tabBarAllowFontScaling: false,
-        tabBarLabelPosition: "below-icon",
-        tabBarLabelStyle: styles.label,
-        tabBarStyle: [styles.bar, { height: TAB_BAR_HEIGHT + insets.bottom }],
-      }}
-    >
-      {TABS.map(({ route, titleKey, icon, activeIcon }) => (
-        <Tabs.Screen
-          key={route}
-          name={route}
-          options={{
-            title: t(`common.tabs.${titleKey}`),
-            tabBarIcon: ({ focused }) => (
-              <Icon
-                icon={focused ? activeIcon : icon}
-                color={focused ? "accent" : "textMuted"}
-                size={26}
-              />
-            ),
-          }}
-        />
-      ))}
-    </Tabs>
+    <OnboardingGate>
+      <Tabs
+        screenOptions={{
+          headerShown: false,
+          sceneStyle: styles.scene,
+          tabBarActiveTintColor: colors.accent,
+          tabBarInactiveTintColor: colors.textMuted,
+          tabBarAllowFontScaling: false,
+          tabBarLabelPosition: "below-icon",
+          tabBarLabelStyle: styles.label,
+          tabBarStyle: [styles.bar, { height: TAB_BAR_HEIGHT + insets.bottom }],
+        }}
+      >
+        {TABS.map(({ route, titleKey, icon, activeIcon }) => (
+          <Tabs.Screen
+            key={route}
+            name={route}
+            options={{
+              title: t(`common.tabs.${titleKey}`),
+              tabBarIcon: ({ focused }) => (
+                <Icon
+                  icon={focused ? activeIcon : icon}
+                  color={focused ? "accent" : "textMuted"}
+                  size={26}
+                />
+              ),
+            }}
+          />
+        ))}
+      </Tabs>
+    </OnboardingGate>
   );
 }
 

@@ -5,6 +5,7 @@ import { TodayCheckIn } from "@/components/checkIns/TodayCheckIn";
 import { SeasonRecap } from "@/components/diary/SeasonRecap";
 import { GamesSkeleton } from "@/components/games/GamesSkeleton";
 import { TodayGameLists, TodayHeadline, TodayLastUpdated } from "@/components/games/TodaySections";
+import { LatestNews } from "@/components/news/LatestNews";
 import { QueryState } from "@/components/ui/QueryState";
 import { RootHeader } from "@/components/ui/RootHeader";
 import { Screen } from "@/components/ui/Screen";
@@ -40,6 +41,7 @@ export default function TodayScreen() {
           )}
         </QueryState>
         <AdBanner />
+        <LatestNews />
       </ScrollContent>
     </Screen>
   );

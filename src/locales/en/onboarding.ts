@@ -1,0 +1,20 @@
+export const onboarding = {
+  step: "Step {{number}} of {{total}}",
+  team: {
+    title: "Who's your team?",
+    message: "Score alerts and your ballpark win rate follow this team.",
+    footnote: "An unofficial fan app with no link to the league or its clubs",
+  },
+  notifications: {
+    title: "Never miss a run",
+    message: "Runs, lead changes, finals and big news, as they happen.",
+    footnote: "Alerts start once you sign in. Choose which ones in Account.",
+    allow: "Turn on notifications",
+  },
+  examples: {
+    label: "Example alerts",
+    gameEnd: { title: "{{team}} win!", body: "{{opponent}} 3, {{team}} 5" },
+    leadChange: { title: "{{team}} lead", body: "Two-run double in the 7th" },
+    gameStart: { title: "Play ball", body: "{{opponent}} at {{team}}" },
+  },
+};

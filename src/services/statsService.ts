@@ -1,0 +1,18 @@
+import type { Leaderboards, Standings, TeamStats } from "@/types/stats";
+import { apiClient } from "./apiClient";
+
+/** A null `season` selects the latest season in which a game has been played. */
+export async function fetchStandings(season: number | null): Promise<Standings> {
+  const { data } = await apiClient.get<Standings>("/standings", { params: { season } });
+  return data;
+}
+
+export async function fetchTeamStats(season: number): Promise<TeamStats> {
+  const { data } = await apiClient.get<TeamStats>("/team-stats", { params: { season } });
+  return data;
+}
+
+export async function fetchLeaderboards(season: number): Promise<Leaderboards> {
+  const { data } = await apiClient.get<Leaderboards>("/leaderboards", { params: { season } });
+  return data;
+}
