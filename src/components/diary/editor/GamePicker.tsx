@@ -23,7 +23,6 @@ type Props = {
 };
 
 export function GamePicker({ selectedGame, entryId, onSelect, onClose }: Props) {
-  const { t } = useTranslation();
   const picker = useGamePicker(selectedGame);
   const otherEntries = useDiaryEntries().filter(({ id }) => id !== entryId);
   const selectedKey = selectedGame && getGameKey(selectedGame);
