@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 import type { TFunction } from "i18next";
 import { i18n } from "@/locales/i18n";
+import { API_URL } from "../support/addresses";
 import { test as base } from "../support/app";
 
 const SAFE_AREA_INSETS = { top: 44, bottom: 24 };
@@ -24,4 +25,26 @@ export async function captureScreen(page: Page, name: string) {
     path: `screenshots/${test.info().project.name}/${name}.png`,
     style: HIDE_DEV_PANEL_STYLE,
   });
+}
+
+/** Changes a real response, for a state that the simulated league is not in. */
+export async function overrideResponse(page: Page, path: string, getOverrides) {
+  await page.route(`${API_URL}${path}`, async (route) => {
+    const response = await route.fetch({
+      headers: { ...route.request().headers(), "if-none-match": "" },
+    });
+    const body = await response.json();
+    await route.fulfill({ response, json: { ...body, ...getOverrides(body) } });
+  });
+}
+
+export async function captureLoadedScreen(page: Page, name: string) {
+  await page.getByRole("tab").first().waitFor();
+  await page.getByRole("progressbar").first().waitFor({ state: "hidden" });
+  await captureScreen(page, name);
+}
+
+export async function scrollContent(page: Page, distance: number) {
+  await page.mouse.move(8, 500);
+  await page.mouse.wheel(0, distance);
 }

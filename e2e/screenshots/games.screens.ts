@@ -1,32 +1,15 @@
-import type { Page } from "@playwright/test";
 import { API_URL } from "../support/addresses";
 import { openApp } from "../support/app";
 import { controlLeague, getLeagueState } from "../support/league";
-import { captureScreen, test } from "./capture";
+import {
+  captureLoadedScreen,
+  captureScreen,
+  overrideResponse,
+  scrollContent,
+  test,
+} from "./capture";
 
 const DAY_MS = 24 * 60 * 60 * 1000;
-
-/** Changes a real response, for a state that the simulated league is not in. */
-async function overrideResponse(page: Page, path: string, getOverrides) {
-  await page.route(`${API_URL}${path}`, async (route) => {
-    const response = await route.fetch({
-      headers: { ...route.request().headers(), "if-none-match": "" },
-    });
-    const body = await response.json();
-    await route.fulfill({ response, json: { ...body, ...getOverrides(body) } });
-  });
-}
-
-async function captureLoadedScreen(page: Page, name: string) {
-  await page.getByRole("tab").first().waitFor();
-  await page.getByRole("progressbar").first().waitFor({ state: "hidden" });
-  await captureScreen(page, name);
-}
-
-async function scrollContent(page: Page, distance: number) {
-  await page.mouse.move(8, 500);
-  await page.mouse.wheel(0, distance);
-}
 
 test.beforeAll(() => controlLeague("restart-game"));
 test.afterEach(({ page }) => page.unrouteAll({ behavior: "ignoreErrors" }));
