@@ -1,5 +1,6 @@
 /** Runs the app's sync code under Node against the real server. No browser is involved. */
 import { expect, test } from "@playwright/test";
+import axios from "axios";
 import fc from "fast-check";
 import { listPhotoKeys } from "@/utils/diaryEntries";
 import { createUniqueEmail } from "./support/accounts";
@@ -34,6 +35,10 @@ const scenarioArbitrary = fc.record({
   steps: fc.array(stepArbitrary, { minLength: 4, maxLength: 12 }),
 });
 
+async function createProAccount() {
+  return (await axios.post(`${API_URL}/dev/test-logins/pro`, { email: createUniqueEmail() })).data;
+}
+
 async function runSteps(devices: SimulatedDevice[], model, steps) {
   for (const { deviceIndex, edit, shouldRestart, sync } of steps) {
     const device = devices[deviceIndex];
@@ -62,14 +67,11 @@ function getPhotoKeysByEntryId(device: SimulatedDevice) {
   );
 }
 
-test("two unreliable devices converge on exactly what the fan kept", async ({ request }) => {
+test("two unreliable devices converge on exactly what the fan kept", async () => {
   test.setTimeout(RUN_COUNT * TIMEOUT_PER_RUN_MS);
 
   const property = fc.asyncProperty(scenarioArbitrary, async ({ clockOffsetsMs, steps }) => {
-    const response = await request.post(`${API_URL}/dev/test-logins/pro`, {
-      data: { email: createUniqueEmail() },
-    });
-    const account = await response.json();
+    const account = await createProAccount();
     const [first, second] = clockOffsetsMs.map((offset) => createSimulatedDevice(account, offset));
     await first.sync();
     await second.sync();
@@ -95,5 +97,11 @@ test("two unreliable devices converge on exactly what the fan kept", async ({ re
     }
   });
 
-  await fc.assert(property, { seed: SEED, numRuns: RUN_COUNT, includeErrorInReport: true });
+  // Shrinking would replay hundreds of scenarios, and time out before it reports one.
+  await fc.assert(property, {
+    seed: SEED,
+    numRuns: RUN_COUNT,
+    endOnFailure: true,
+    includeErrorInReport: true,
+  });
 });
