@@ -3,7 +3,7 @@ import type { Diary, DiaryState } from "@/stores/diaryStore";
 import { isAwaitingResult } from "@/utils/diaryGames";
 import { createDiaryApi } from "./diaryApi";
 import { syncEntries } from "./entrySync";
-import { refreshGames } from "./gameRefresh";
+import { listStaleGameIds, refreshGames } from "./gameRefresh";
 
 const FIRST_RETRY_DELAY_MS = 5_000;
 const GAME_IN_PROGRESS_DELAY_MS = 60_000;
@@ -56,11 +56,13 @@ async function runSyncSteps(
   if (accountId !== diary.accountId) return;
   if (accountId) await moveGuestEntries(guestDiary, diary);
   if (!isOnline) return;
+  // Listed before the pull, whose entries arrive with their current games.
+  const staleGameIds = listStaleGameIds(diary);
   try {
     if (accountId && !isSessionExpired) await syncEntries(diary, createDiaryApi(client, accountId));
   } finally {
     // An entry whose upload keeps failing still gets its result.
-    await refreshGames(diary, client);
+    await refreshGames(diary, client, staleGameIds);
   }
 }
 

@@ -7,24 +7,30 @@ import { fetchDiaryGames, MAX_BATCH_SIZE } from "./diaryApi";
 
 const CORRECTION_PERIOD_MS = 3 * 24 * 60 * 60 * 1000;
 
-/** Updates the entries' copies of their games: all once per app start, then those likely to change. */
-export async function refreshGames(diary: Diary, client: AxiosInstance): Promise<void> {
+/** Returns every entry's game once per app start, and afterward those likely to change. */
+export function listStaleGameIds(diary: Diary): string[] {
   const { entries, hasRefreshedAllGames } = diary.store.getState();
   const nowMs = diary.environment.getTimeMs();
   const gameIds = entries
     .filter(({ game }) => !hasRefreshedAllGames || isLikelyToChange(game, nowMs))
     .map(({ game }) => game.id);
+  return [...new Set(gameIds)];
+}
 
-  for (const ids of splitIntoBatches([...new Set(gameIds)], MAX_BATCH_SIZE)) {
+/** Updates the entries' copies of the games in `gameIds`. */
+export async function refreshGames(
+  diary: Diary,
+  client: AxiosInstance,
+  gameIds: string[],
+): Promise<void> {
+  for (const ids of splitIntoBatches(gameIds, MAX_BATCH_SIZE)) {
     const gamesById = new Map((await fetchDiaryGames(client, ids)).map((game) => [game.id, game]));
     await diary.update((state) =>
       state.entries.flatMap((entry) => {
         const game = gamesById.get(entry.game.id);
         if (!game) return [];
-        return {
-          id: entry.id,
-          record: { ...entry, game: convertToDiaryGame(game, entry.game.date) },
-        };
+        const record = { ...entry, game: convertToDiaryGame(game, entry.game.date) };
+        return { id: entry.id, record };
       }),
     );
   }

@@ -79,6 +79,15 @@ describe("saving", () => {
     expect(findEntry(original.id).unsynced_write.removed_photo_keys).toEqual(["shown"]);
   });
 
+  it("names the photos removed by every edit since the last sync", async () => {
+    const entry = buildDiaryEntry({ photo_keys: ["first", "second"] });
+    await editEntry(entry, { photos: [{ key: "second" }] });
+
+    await editEntry(findEntry(entry.id), { photos: [] });
+
+    expect(findEntry(entry.id).unsynced_write.removed_photo_keys).toEqual(["first", "second"]);
+  });
+
   it("rejects and changes nothing when the disk is full", async () => {
     const photo = buildPickedPhoto();
     const writePairs = AsyncStorage.multiSet.getMockImplementation();
