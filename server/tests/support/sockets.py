@@ -13,6 +13,8 @@ class RecordingSocket:
         self.client = socketio.AsyncClient(reconnection=False, handle_sigint=False)
         self.events = defaultdict(asyncio.Queue)
         self.client.on("*", lambda event, payload: self.events[event].put_nowait(payload))
+        self.refusal_code = None
+        self.client.on("connect_error", self._record_refusal)
 
     async def connect(self, url, *, token):
         await self.client.connect(
@@ -28,3 +30,6 @@ class RecordingSocket:
 
     async def receive_event(self, event):
         return await asyncio.wait_for(self.events[event].get(), EVENT_TIMEOUT_SECONDS)
+
+    def _record_refusal(self, error):
+        self.refusal_code = error["message"]
