@@ -1,0 +1,135 @@
+import type { Page } from "@playwright/test";
+import { signIn } from "./support/accounts";
+import { API_URL } from "./support/addresses";
+import { expect, openApp, test } from "./support/app";
+import { buildTexts, sendAsUser } from "./support/chat";
+import { controlLeague, getLeagueState } from "./support/league";
+import { createApiUser, longPress } from "./support/moderation";
+import { openSwap } from "./support/swap";
+
+const OPENING_TIME = /^Chat opens at .*\d\d:\d\d$/;
+
+function getComposer(page: Page) {
+  return page.getByRole("textbox", { name: "Message" });
+}
+
+function getMessage(page: Page, text: string) {
+  return page.getByRole("log").getByText(text, { exact: true });
+}
+
+async function sendMessage(page: Page, text: string) {
+  await getComposer(page).fill(text);
+  await page.getByRole("button", { name: "Send", exact: true }).click();
+  await expect(getMessage(page, text)).toBeInViewport();
+  await expect(page.getByText("Sending…")).toBeHidden();
+}
+
+async function openLounge(page: Page) {
+  const user = await signIn(page);
+  await openApp(page, "/community");
+  await expect(getComposer(page)).toBeEditable();
+  return user;
+}
+
+async function scrollToTop(page: Page) {
+  await page.getByRole("log").hover();
+  await page.mouse.wheel(0, -10_000);
+}
+
+test.afterAll(() => controlLeague("start-time", { minutes_from_now: 180 }));
+
+test("acceptance 7: a room's composer shows the opening time, then enables itself", async ({
+  page,
+}) => {
+  await controlLeague("start-time", { minutes_from_now: 180 });
+  await openLounge(page);
+  await page.getByRole("tab", { name: "Game Rooms" }).click();
+
+  await page.getByText(OPENING_TIME).first().click();
+  await expect(page.getByText("The gates aren't open yet")).toBeVisible();
+  await expect(page.getByText(OPENING_TIME).filter({ visible: true })).toHaveCount(1);
+  await expect(getComposer(page)).not.toBeEditable();
+
+  // The room then opens in nine seconds, with no further change at the league.
+  await controlLeague("start-time", { minutes_from_now: 120.15 });
+  await expect(getComposer(page)).toBeEditable();
+});
+
+SWAPCHECKS
+test("acceptance 10: a blocked fan's Lounge message is not shown", async ({ page, secondPage }) => {
+  await openLounge(page);
+  await openLounge(secondPage);
+  await sendMessage(secondPage, "Before the block");
+
+  await longPress(getMessage(page, "Before the block"));
+  await page.getByRole("button", { name: "Block", exact: true }).click();
+  await page.getByRole("alertdialog").getByRole("button", { name: "Block" }).click();
+  await expect(getMessage(page, "Before the block")).toBeHidden();
+  await sendMessage(secondPage, "After the block");
+  await sendAsUser(await createApiUser(page, "fan"), ["From a third fan"]);
+
+  await expect(getMessage(page, "From a third fan")).toBeVisible();
+  await expect(getMessage(page, "After the block")).toBeHidden();
+  await page.reload();
+  await expect(getMessage(page, "From a third fan")).toBeVisible();
+  await expect(getMessage(page, "After the block")).toBeHidden();
+});
+
+test("a deleted account's message reads 'deleted' on an open screen", async ({ page }) => {
+  const author = await createApiUser(page, "fan");
+  await openLounge(page);
+  await sendAsUser(author, ["My last message"]);
+  await expect(getMessage(page, "My last message")).toBeVisible();
+
+  const headers = { Authorization: `Bearer ${author.access_token}` };
+  await page.request.delete(`${API_URL}/me`, { headers, failOnStatusCode: true });
+
+  await expect(getMessage(page, "My last message")).toBeHidden();
+  await expect(getMessage(page, "deleted").last()).toBeVisible();
+});
+
+test("a fan opens a game's chat, starts a topic and posts in it", async ({ page }) => {
+  await signIn(page);
+  await openApp(page, `/games/${(await getLeagueState()).live_game_id}`);
+
+  await page.getByRole("button", { name: "Open chat" }).click();
+  await page.getByRole("button", { name: "Start a topic" }).click();
+  await page.getByRole("textbox", { name: "Topic title" }).fill("Best seats");
+  await page.getByRole("button", { name: "Create topic" }).click();
+  await expect(page.getByRole("heading", { name: "Best seats" })).toBeVisible();
+  await sendMessage(page, "Behind first base");
+
+  await page.getByRole("button", { name: "Game chat" }).click();
+  await expect(page.getByRole("log")).toContainText(/runs? scores?/);
+  await expect(getMessage(page, "Behind first base")).toBeHidden();
+});
+
+test("the list follows a busy room, loads earlier messages and counts new ones", async ({ page }) => {
+  const [firstFan, secondFan] = [await createApiUser(page, "fan"), await createApiUser(page, "fan")];
+  await sendAsUser(firstFan, buildTexts("First", 30));
+  await openLounge(page);
+  await sendAsUser(secondFan, buildTexts("Second", 28));
+  await expect(getMessage(page, "Second 28")).toBeInViewport();
+
+  await page.reload();
+  await expect(getMessage(page, "Second 28")).toBeInViewport();
+  await scrollToTop(page);
+  await expect(getMessage(page, "First 8")).toBeAttached();
+  await sendAsUser(secondFan, buildTexts("Latest", 2));
+  await expect(getMessage(page, "First 12")).toBeInViewport();
+
+  await page.getByRole("button", { name: "2 new messages" }).click();
+  await expect(getMessage(page, "Latest 2")).toBeInViewport();
+});
+
+test("a phone that was offline catches up", async ({ page, context }) => {
+  const author = await createApiUser(page, "fan");
+  await openLounge(page);
+  await context.setOffline(true);
+  await expect(getComposer(page)).not.toBeEditable();
+
+  await sendAsUser(author, ["Sent while offline"]);
+  await context.setOffline(false);
+
+  await expect(getMessage(page, "Sent while offline")).toBeInViewport();
+});
