@@ -55,7 +55,28 @@ test("acceptance 7: a room's composer shows the opening time, then enables itsel
   await expect(getComposer(page)).toBeEditable();
 });
 
-SWAPCHECKS
+test("acceptance 8: a free fan who tries to post in Swap gets the paywall", async ({ page }) => {
+  await signIn(page, "fan");
+  await openSwap(page);
+
+  await page.getByRole("button", { name: "Post", exact: true }).click();
+
+  await expect(page).toHaveURL(/\/paywall/);
+  await expect(page.getByText("Posting and commenting in Swap need Pro.")).toBeVisible();
+});
+
+test("acceptance 9: a listing that mentions a ticket is rejected", async ({ page }) => {
+  await signIn(page, "pro");
+  await openApp(page, "/swap/new");
+
+  await page.getByRole("textbox", { name: "Offering" }).fill("Trade ticket for cap");
+  await page.getByRole("textbox", { name: "Wanting" }).fill("Cap");
+  await page.getByRole("button", { name: "Post listing" }).click();
+
+  await expect(page.getByText("Tickets and sales aren't allowed in Swap")).toBeVisible();
+  await expect(page.getByRole("textbox", { name: "Offering" })).toHaveValue("Trade ticket for cap");
+});
+
 test("acceptance 10: a blocked fan's Lounge message is not shown", async ({ page, secondPage }) => {
   await openLounge(page);
   await openLounge(secondPage);
@@ -104,8 +125,13 @@ test("a fan opens a game's chat, starts a topic and posts in it", async ({ page 
   await expect(getMessage(page, "Behind first base")).toBeHidden();
 });
 
-test("the list follows a busy room, loads earlier messages and counts new ones", async ({ page }) => {
-  const [firstFan, secondFan] = [await createApiUser(page, "fan"), await createApiUser(page, "fan")];
+test("the list follows a busy room, loads earlier messages and counts new ones", async ({
+  page,
+}) => {
+  const [firstFan, secondFan] = [
+    await createApiUser(page, "fan"),
+    await createApiUser(page, "fan"),
+  ];
   await sendAsUser(firstFan, buildTexts("First", 30));
   await openLounge(page);
   await sendAsUser(secondFan, buildTexts("Second", 28));

@@ -3,28 +3,6 @@ import { expect, openApp, test } from "./support/app";
 import { createApiUser } from "./support/moderation";
 import { getListingCard, openSwap, postListing } from "./support/swap";
 
-test("check 8: a free fan who tries to post in Swap gets the paywall", async ({ page }) => {
-  await signIn(page, "fan");
-  await openSwap(page);
-
-  await page.getByRole("button", { name: "Post", exact: true }).click();
-
-  await expect(page).toHaveURL(/\/paywall/);
-  await expect(page.getByText("Posting and commenting in Swap need Pro.")).toBeVisible();
-});
-
-test("check 9: a listing that mentions a ticket is rejected", async ({ page }) => {
-  await signIn(page, "pro");
-  await openApp(page, "/swap/new");
-
-  await page.getByRole("textbox", { name: "Offering" }).fill("Trade ticket for cap");
-  await page.getByRole("textbox", { name: "Wanting" }).fill("Cap");
-  await page.getByRole("button", { name: "Post listing" }).click();
-
-  await expect(page.getByText("Tickets and sales aren't allowed in Swap")).toBeVisible();
-  await expect(page.getByRole("textbox", { name: "Offering" })).toHaveValue("Trade ticket for cap");
-});
-
 test("a Pro fan posts a listing with photos and finds it by search", async ({ page }) => {
   await signIn(page, "pro");
   await openSwap(page);

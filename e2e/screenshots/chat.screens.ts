@@ -95,7 +95,9 @@ test("game room", async ({ page, t }) => {
 test("failed message", async ({ page, t }) => {
   await page.routeWebSocket(/socket\.io/, (socket) => {
     const server = socket.connectToServer();
-    socket.onMessage((frame) => (frame.includes("message:send") ? socket.close() : server.send(frame)));
+    socket.onMessage((frame) =>
+      frame.includes("message:send") ? socket.close() : server.send(frame),
+    );
   });
   await signIn(page);
   await openApp(page, `/rooms/${(await getLeagueState()).live_game_id}`);

@@ -3,15 +3,14 @@ import { CheckCircleIcon } from "@solar-icons/react-native/linear/check-circle";
 import { randomUUID } from "expo-crypto";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import { OfflineNotice } from "@/components/account/OfflineNotice";
+import { ComposerBar } from "@/components/community/ComposerBar";
 import { ComposerInput } from "@/components/community/ComposerInput";
 import { RulesSheet } from "@/components/moderation/RulesSheet";
 import { SuspendedNotice } from "@/components/moderation/SuspendedNotice";
 import { NoticeStrip } from "@/components/ui/NoticeStrip";
 import { FieldError } from "@/components/ui/TextField";
 import { MAX_SWAP_TEXT_LENGTH } from "@/constants/swap";
-import { colors, spacing } from "@/constants/theme";
 import { useCurrentUser } from "@/hooks/useCurrentUser";
 import { useErrorMessage } from "@/hooks/useErrorMessage";
 import { useIsOnline } from "@/hooks/useIsOnline";
@@ -44,9 +43,9 @@ export function CommentBar({ listing, onSent }: { listing: Listing; onSent: () =
     creation.mutate({ id, text }, { onSuccess: handleSuccess });
   }
 
-  if (restrictionNotice) return <View style={styles.bar}>{restrictionNotice}</View>;
+  if (restrictionNotice) return <ComposerBar>{restrictionNotice}</ComposerBar>;
   return (
-    <View style={styles.bar}>
+    <ComposerBar>
       <OfflineNotice message={t("swap.comments.offline")} />
       {creation.isError && <FieldError message={getErrorMessage(creation.error)} />}
       <ComposerInput
@@ -59,7 +58,7 @@ export function CommentBar({ listing, onSent }: { listing: Listing; onSent: () =
         onSend={() => runAfterAcceptance(sendComment)}
       />
       <RulesSheet {...rulesSheetProps} />
-    </View>
+    </ComposerBar>
   );
 }
 
@@ -82,13 +81,3 @@ function useRestrictionNotice(listing: Listing): ReactNode {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  bar: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-    borderTopWidth: StyleSheet.hairlineWidth,
-    borderTopColor: colors.border,
-  },
-});

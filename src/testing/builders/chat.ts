@@ -44,5 +44,11 @@ export function buildRoomSchedule(overrides: Partial<RoomSchedule> = {}): RoomSc
 }
 
 export function buildThread(overrides: Partial<Thread> = {}): Thread {
-  return { id: "thread-1", author: buildAuthor(), title: "Bullpen", state: "visible", ...overrides };
+  return {
+    id: "thread-1",
+    author: buildAuthor(),
+    title: "Bullpen",
+    state: "visible",
+    ...overrides,
+  };
 }

@@ -17,7 +17,10 @@ import {
 /** Only a message's row reads its text, so `readText` is called once for each render of the row. */
 function buildObservedMessage(minute) {
   const readText = jest.fn(() => `Message ${minute}`);
-  return { message: Object.defineProperty(buildMessage(minute), "text", { get: readText }), readText };
+  return {
+    message: Object.defineProperty(buildMessage(minute), "text", { get: readText }),
+    readText,
+  };
 }
 
 function scrollTo(offset) {
