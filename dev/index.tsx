@@ -21,7 +21,11 @@ function DevApp() {
 
 setApiUrl(API_URL);
 const isBrowser = Platform.OS === "web";
-// Without a language, a browser draws Chinese text with Japanese or Simplified glyph forms.
-if (isBrowser) document.documentElement.lang = "zh-Hant-TW";
+if (isBrowser) {
+  // Without a language, a browser draws Chinese text with Japanese or Simplified glyph forms.
+  document.documentElement.lang = "zh-Hant-TW";
+  // On a phone, a multiline input grows with its text.
+  document.head.insertAdjacentHTML("beforeend", "<style>textarea{field-sizing:content}</style>");
+}
 const isDesktopBrowser = isBrowser && Dimensions.get("window").width > MAX_PHONE_WIDTH;
 registerRootComponent(isDesktopBrowser ? PhoneFrame : DevApp);

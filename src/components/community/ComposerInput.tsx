@@ -38,7 +38,11 @@ export function ComposerInput({
         placeholder={placeholder}
         readOnly={disabled}
         aria-disabled={disabled}
-        style={[styles.input, inputProps.value === "" && styles.emptyInput]}
+        style={[
+          styles.input,
+          inputProps.value === "" && styles.emptyInput,
+          disabled && styles.disabled,
+        ]}
         {...inputProps}
       />
       {sending ? (
@@ -67,5 +71,6 @@ const styles = StyleSheet.create({
     borderRadius: sizes.touchTarget / 2,
     backgroundColor: colors.surface,
   },
+  disabled: { opacity: 0.6 },
   emptyInput: { height: sizes.touchTarget },
 });
