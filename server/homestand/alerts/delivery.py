@@ -73,7 +73,7 @@ async def _load_pushes(
 ) -> list[Push]:
     messages = _build_messages(alert)
     rows = await session.exec(
-        select(Device, AlertDelivery.variant_index, AlertDelivery.language)
+        select(Device, AlertDelivery.variant_index, col(AlertDelivery.language))
         .join(AlertDelivery)
         .where(AlertDelivery.alert_id == alert.id, _is_due(platform, now))
         .limit(BATCH_SIZE)

@@ -33,7 +33,7 @@ async def update_live_activities(dispatcher: PushDispatcher) -> None:
     """Each round sends one batch per game and language, so that no audience delays another."""
     while True:
         async with dispatcher.database.begin() as session:
-            statement = select(LiveActivity.game_id, LiveActivity.language).distinct()
+            statement = select(LiveActivity.game_id, col(LiveActivity.language)).distinct()
             on_platform = LiveActivity.platform == dispatcher.platform
             audiences = (await session.exec(statement.where(on_platform))).all()
         batch_sizes = [

@@ -1,0 +1,28 @@
+import { type QueryKey, useQuery } from "@tanstack/react-query";
+import { queryClient } from "@/services/queryClient";
+
+const RETRY_INTERVAL_MS = 30_000;
+
+/**
+ * Runs `sync` when `queryKey` changes, and on foreground and reconnection once its last success is
+ * `staleTime` old. It waits while the phone is offline, and repeats after a failure.
+ */
+export function useBackgroundSync(
+  queryKey: QueryKey,
+  sync: () => Promise<void>,
+  staleTime: number,
+): void {
+  useQuery({
+    queryKey,
+    queryFn: () => sync().then(() => null),
+    staleTime,
+    gcTime: 0,
+    refetchInterval: ({ state }) => (state.error ? RETRY_INTERVAL_MS : false),
+    notifyOnChangeProps: [],
+  });
+}
+
+/** A reset starts a new run. An invalidation would only join a first run that is in progress. */
+export function restartBackgroundSync(keyPrefix: string): void {
+  void queryClient.resetQueries({ queryKey: [keyPrefix] });
+}
