@@ -1,0 +1,66 @@
+import type { Page } from "@playwright/test";
+import { signIn } from "./support/accounts";
+import { API_URL } from "./support/addresses";
+import { allowNotifications, openLockScreen, pauseLiveGameAtOpening } from "./support/alerts";
+import { expect, openApp, test } from "./support/app";
+import { pressDevControl } from "./support/devPanel";
+import { controlLeague } from "./support/league";
+
+async function openAlertsAsLinkedFan(page: Page) {
+  await signIn(page);
+  await openApp(page, "/account/alerts");
+  await allowNotifications(page);
+}
+
+test.afterAll(() => controlLeague("restart-game"));
+
+test("acceptance 3: with lead change off, a lead change sends only a scoring push", async ({
+  page,
+}) => {
+  await pauseLiveGameAtOpening();
+  await openAlertsAsLinkedFan(page);
+  const saveResponse = page.waitForResponse(`${API_URL}/alerts/preferences/lead_change`);
+  await page.getByRole("switch", { name: "Lead change" }).click();
+  await saveResponse;
+
+  await controlLeague("score-run", { side: "away" });
+  await controlLeague("score-run", { side: "away" });
+  // Alerts arrive in order, so the end's alert shows that no other one is still to come.
+  await controlLeague("end-game");
+
+  const lockScreen = await openLockScreen(page);
+  await expect(lockScreen.getByRole("button")).toHaveText([
+    / winFinal: .* 4–3 Dragons/,
+    / scoreTop .* 4–3 Dragons/,
+    / tie the gameTop .* 3–3 Dragons/,
+  ]);
+});
+
+test("an alert shows a banner, and opens its game from a cold start", async ({ page }) => {
+  const gameId = await pauseLiveGameAtOpening();
+  await openAlertsAsLinkedFan(page);
+  await controlLeague("score-run", { side: "home" });
+  await expect(page.getByText("Dragons score!")).toBeVisible();
+
+  await pressDevControl(page, "Open last alert at next launch");
+  await page.goto("/");
+
+  await expect(page).toHaveURL(`/games/${gameId}`);
+});
+
+test("a guest's live activity follows the game across a restart, to the final", async ({
+  page,
+}) => {
+  await openApp(page, `/games/${await pauseLiveGameAtOpening()}`);
+  await page.getByRole("button", { name: "Start live activity" }).click();
+  await expect(page.getByText("The score is on your lock screen")).toBeVisible();
+  await page.reload();
+  await expect(page.getByRole("button", { name: "Stop live activity" })).toBeVisible();
+  const activity = (await openLockScreen(page)).getByRole("group");
+
+  await controlLeague("score-run", { side: "home" });
+  await expect(activity).toHaveAccessibleName(/2–4 Dragons/);
+  await controlLeague("end-game");
+
+  await expect(activity).toContainText("Final");
+});
