@@ -7,6 +7,7 @@ import { API_URL } from "./devServer";
 import { fakeAdapters } from "./fakeAdapters";
 import { DevPanel } from "./panel/DevPanel";
 import { PhoneFrame } from "./PhoneFrame";
+import { runPushRelay } from "./pushRelay";
 
 const MAX_PHONE_WIDTH = 500;
 
@@ -28,4 +29,5 @@ if (isBrowser) {
   document.head.insertAdjacentHTML("beforeend", "<style>textarea{field-sizing:content}</style>");
 }
 const isDesktopBrowser = isBrowser && Dimensions.get("window").width > MAX_PHONE_WIDTH;
+if (!isDesktopBrowser) void runPushRelay();
 registerRootComponent(isDesktopBrowser ? PhoneFrame : DevApp);

@@ -6,6 +6,7 @@ import { AccountSection } from "./AccountSection";
 import { CameraSection } from "./CameraSection";
 import { GameControls } from "./GameControls";
 import { LocationSection } from "./LocationSection";
+import { PushSection } from "./PushSection";
 import { StoreSection } from "./StoreSection";
 
 /** Controls for the stand-ins, behind a handle in the screen's right margin. */
@@ -24,6 +25,7 @@ export function DevPanel() {
       <Sheet title="Dev panel" visible={isOpen} onClose={() => setIsOpen(false)}>
         <AccountSection />
         <GameControls />
+        <PushSection closePanel={() => setIsOpen(false)} />
         <LocationSection />
         <CameraSection />
         <StoreSection />

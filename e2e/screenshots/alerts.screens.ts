@@ -46,7 +46,10 @@ test("alerts and the live activity", async ({ page, t }) => {
   await captureScreen(page, "alerts");
 
   await page.goto("/");
-  await page.getByRole("heading", { name: t("common.tabs.today") }).first().waitFor();
+  await page
+    .getByRole("heading", { name: t("common.tabs.today") })
+    .first()
+    .waitFor();
   await controlLeague("score-run", { side: "home" });
   const banner = page.getByText(/Dragons score!|味全龍得分！/);
   await banner.waitFor();

@@ -1,6 +1,7 @@
 import { createContext } from "react";
 import type { Billing } from "./billing";
 import type { FileSharing } from "./fileSharing";
+import type { LiveActivity } from "./liveActivity";
 import type { LocationProvider } from "./locationProvider";
 import type { PhotoPicker } from "./photoPicker";
 import type { PhotoStorage } from "./photoStorage";
@@ -12,6 +13,7 @@ import type { TokenStorage } from "./tokenStorage";
 export type Adapters = {
   billing: Billing;
   fileSharing: FileSharing;
+  liveActivity: LiveActivity;
   locationProvider: LocationProvider;
   photoPicker: PhotoPicker;
   photoStorage: PhotoStorage;

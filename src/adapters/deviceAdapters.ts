@@ -1,6 +1,7 @@
 import type { Adapters } from "./adapters";
 import { deviceBilling } from "./device/billing";
 import { deviceFileSharing } from "./device/fileSharing";
+import { deviceLiveActivity } from "./device/liveActivity";
 import { deviceLocationProvider } from "./device/locationProvider";
 import { devicePhotoPicker } from "./device/photoPicker";
 import { devicePhotoStorage } from "./device/photoStorage";
@@ -11,6 +12,7 @@ import { deviceTokenStorage } from "./device/tokenStorage";
 export const deviceAdapters: Adapters = {
   billing: deviceBilling,
   fileSharing: deviceFileSharing,
+  liveActivity: deviceLiveActivity,
   locationProvider: deviceLocationProvider,
   photoPicker: devicePhotoPicker,
   photoStorage: devicePhotoStorage,

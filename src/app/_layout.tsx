@@ -3,6 +3,7 @@ import { DarkTheme, Stack, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
+import { AlertBanner } from "@/components/alerts/AlertBanner";
 import { AppEffects } from "@/components/app/AppEffects";
 import { SnackbarHost } from "@/components/ui/SnackbarHost";
 import { colors } from "@/constants/theme";
@@ -34,6 +35,7 @@ export default function RootLayout() {
               <Stack.Screen name="paywall" options={{ animation: "slide_from_bottom" }} />
             </Stack>
           </ThemeProvider>
+          <AlertBanner />
           <SnackbarHost />
           <AppEffects />
         </PersistQueryClientProvider>

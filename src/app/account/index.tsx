@@ -6,6 +6,7 @@ import { AccountActions } from "@/components/account/AccountActions";
 import { AccountHeader } from "@/components/account/AccountHeader";
 import { FavoriteTeamRow } from "@/components/account/FavoriteTeamRow";
 import { LanguageRow } from "@/components/account/LanguageRow";
+import { AlertsRow } from "@/components/alerts/AlertsRow";
 import { ExportDiaryRow } from "@/components/diary/ExportDiaryRow";
 import { BlockedUsersRow } from "@/components/moderation/BlockedUsersRow";
 import { ModerationRow } from "@/components/moderator/ModerationRow";
@@ -34,6 +35,7 @@ export default function AccountScreen() {
         </ListGroup>
         <ListGroup>
           <FavoriteTeamRow />
+          <AlertsRow />
           <LanguageRow />
           {user && <BlockedUsersRow />}
           {user?.role === "moderator" && <ModerationRow />}

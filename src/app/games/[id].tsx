@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { LiveActivityButton } from "@/components/alerts/LiveActivityButton";
 import { OpenChatButton } from "@/components/chat/OpenChatButton";
 import { AddToDiaryButton } from "@/components/diary/AddToDiaryButton";
 import { BoxScoreTab } from "@/components/games/BoxScoreTab";
@@ -25,6 +26,7 @@ export default function GameScreen() {
       onRefresh={query.refetch}
       actions={
         <>
+          <LiveActivityButton game={game} />
           <AddToDiaryButton game={game} />
           <OpenChatButton game={game} />
         </>

@@ -16,7 +16,11 @@ export function GuestAlerts() {
   const { t } = useTranslation();
   return (
     <>
-      <EmptyState icon={BellIcon} title={t("alerts.guest.title")} message={t("alerts.guest.message")}>
+      <EmptyState
+        icon={BellIcon}
+        title={t("alerts.guest.title")}
+        message={t("alerts.guest.message")}
+      >
         <View style={styles.categories}>
           {FEATURED_CATEGORIES.map((category) => (
             <Tag
@@ -27,7 +31,11 @@ export function GuestAlerts() {
             />
           ))}
         </View>
-        <Button label={t("common.signIn")} style={styles.button} onPress={() => router.push("/sign-in")} />
+        <Button
+          label={t("common.signIn")}
+          style={styles.button}
+          onPress={() => router.push("/sign-in")}
+        />
       </EmptyState>
       <NoticeStrip icon={SmartphoneIcon} message={t("alerts.guest.liveActivityHint")} />
     </>

@@ -1,6 +1,7 @@
 export { account } from "./account";
 export { achievements } from "./achievements";
 export { ads } from "./ads";
+export { alerts } from "./alerts";
 export { app } from "./app";
 export { chat } from "./chat";
 export { checkIns } from "./checkIns";
