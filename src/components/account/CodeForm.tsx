@@ -3,6 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Button } from "@/components/ui/Button";
+import { OfflineNotice } from "@/components/ui/OfflineNotice";
 import { FieldError } from "@/components/ui/TextField";
 import { spacing } from "@/constants/theme";
 import { useIsOnline } from "@/hooks/useIsOnline";
@@ -17,7 +18,6 @@ import { showSnackbar } from "@/stores/snackbarStore";
 import type { SignInResult } from "@/types/account";
 import { CODE_LENGTH } from "@/utils/signInInput";
 import { CodeInput } from "./CodeInput";
-import { OfflineNotice } from "./OfflineNotice";
 import { ResendCodeButton } from "./ResendCodeButton";
 
 type Props = { sentCode: SentCode; onSignedIn: (result: SignInResult) => void };

@@ -3,13 +3,13 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
 import { ConfirmDialog } from "@/components/ui/ConfirmDialog";
+import { OfflineNotice } from "@/components/ui/OfflineNotice";
 import { useDeleteAccount } from "@/hooks/useAccount";
 import { useCurrentUser } from "@/hooks/useCurrentUser";
 import { useErrorMessage } from "@/hooks/useErrorMessage";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { showSnackbar } from "@/stores/snackbarStore";
 import { goBack } from "@/utils/navigation";
-import { OfflineNotice } from "./OfflineNotice";
 
 export function DeleteAccountButton() {
   const { t } = useTranslation();

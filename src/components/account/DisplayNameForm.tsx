@@ -2,6 +2,7 @@ import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
 import { DiscardChangesGuard } from "@/components/ui/DiscardChangesGuard";
+import { OfflineNotice } from "@/components/ui/OfflineNotice";
 import { TextField } from "@/components/ui/TextField";
 import { useUpdateProfile } from "@/hooks/useAccount";
 import { useErrorMessage } from "@/hooks/useErrorMessage";
@@ -9,7 +10,6 @@ import { useIsOnline } from "@/hooks/useIsOnline";
 import { hasErrorCode } from "@/services/apiError";
 import { showSnackbar } from "@/stores/snackbarStore";
 import { goBack } from "@/utils/navigation";
-import { OfflineNotice } from "./OfflineNotice";
 
 const MAX_NAME_LENGTH = 20;
 

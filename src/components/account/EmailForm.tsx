@@ -2,13 +2,13 @@ import { useController, useForm } from "react-hook-form";
 import { Trans, useTranslation } from "react-i18next";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
+import { OfflineNotice } from "@/components/ui/OfflineNotice";
 import { TextField } from "@/components/ui/TextField";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useOpenLegalPage } from "@/hooks/useOpenLegalPage";
 import { type SentCode, useRequestSignInCode, useSignInErrorMessage } from "@/hooks/useSignIn";
 import { useAuthStore } from "@/stores/authStore";
 import type { LegalDocument } from "@/types/account";
-import { OfflineNotice } from "./OfflineNotice";
 
 export function EmailForm({ onCodeSent }: { onCodeSent: (sentCode: SentCode) => void }) {
   const { t } = useTranslation();

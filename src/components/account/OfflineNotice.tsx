@@ -1,9 +1,1 @@
-import { CloudCrossIcon } from "@solar-icons/react-native/linear/cloud-cross";
-import { NoticeStrip } from "@/components/ui/NoticeStrip";
-import { useIsOnline } from "@/hooks/useIsOnline";
-
-/** Gives the reason for a control that is disabled while offline. */
-export function OfflineNotice({ message }: { message: string }) {
-  const isOnline = useIsOnline();
-  return isOnline ? null : <NoticeStrip icon={CloudCrossIcon} message={message} />;
-}
+export { OfflineNotice } from "@/components/ui/OfflineNotice";

@@ -1,12 +1,12 @@
 import { useState } from "react";
 import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { OfflineNotice } from "@/components/account/OfflineNotice";
 import { Button } from "@/components/ui/Button";
 import { DiscardChangesGuard } from "@/components/ui/DiscardChangesGuard";
 import { FormScreen } from "@/components/ui/FormScreen";
 import { FormTextField } from "@/components/ui/FormTextField";
 import { MutationDialog } from "@/components/ui/MutationDialog";
+import { OfflineNotice } from "@/components/ui/OfflineNotice";
 import { StackHeader } from "@/components/ui/StackHeader";
 import { TEAMS } from "@/constants/teams";
 import { useIsOnline } from "@/hooks/useIsOnline";

@@ -1,11 +1,11 @@
 import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { OfflineNotice } from "@/components/account/OfflineNotice";
 import { Button } from "@/components/ui/Button";
 import { DiscardChangesGuard } from "@/components/ui/DiscardChangesGuard";
 import { FormScreen } from "@/components/ui/FormScreen";
 import { FormTextField } from "@/components/ui/FormTextField";
 import { NoticeStrip } from "@/components/ui/NoticeStrip";
+import { OfflineNotice } from "@/components/ui/OfflineNotice";
 import { QueryState } from "@/components/ui/QueryState";
 import { StackHeader } from "@/components/ui/StackHeader";
 import { FieldError } from "@/components/ui/TextField";

@@ -1,7 +1,6 @@
 import { notificationAsync } from "expo-haptics";
 import { Controller, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { OfflineNotice } from "@/components/account/OfflineNotice";
 import { RulesSheet } from "@/components/moderation/RulesSheet";
 import { SuspendedNotice } from "@/components/moderation/SuspendedNotice";
 import { Button } from "@/components/ui/Button";
@@ -9,6 +8,7 @@ import { DiscardChangesGuard } from "@/components/ui/DiscardChangesGuard";
 import { FormScreen } from "@/components/ui/FormScreen";
 import { FormTextField } from "@/components/ui/FormTextField";
 import { NoticeStrip } from "@/components/ui/NoticeStrip";
+import { OfflineNotice } from "@/components/ui/OfflineNotice";
 import { StackHeader } from "@/components/ui/StackHeader";
 import { FieldError } from "@/components/ui/TextField";
 import { MAX_ITEM_LENGTH, MAX_SWAP_TEXT_LENGTH } from "@/constants/swap";
