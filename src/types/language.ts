@@ -1,1 +1,3 @@
-export type Language = "en" | "zh";
+import type { Schemas } from "./api";
+
+export type Language = Schemas["Language"];

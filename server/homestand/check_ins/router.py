@@ -1,3 +1,5 @@
+from http import HTTPStatus
+
 from fastapi import APIRouter
 
 from homestand.accounts.dependencies import CurrentUser
@@ -5,12 +7,12 @@ from homestand.check_ins import service
 from homestand.check_ins.achievements import evaluate_achievements
 from homestand.check_ins.schemas import Achievement, CheckInRequest, CheckInResult, SeasonCheckIns
 from homestand.core.dependencies import CurrentTime, Session
-from homestand.games.router import SeasonParameter
+from homestand.core.season import Season
 
 router = APIRouter(tags=["check-ins"])
 
 
-@router.post("/check-ins", status_code=201)
+@router.post("/check-ins", status_code=HTTPStatus.CREATED)
 async def create_check_in(
     request: CheckInRequest, user: CurrentUser, session: Session, now: CurrentTime
 ) -> CheckInResult:
@@ -19,7 +21,7 @@ async def create_check_in(
 
 @router.get("/seasons/{season}/check-ins")
 async def get_season_check_ins(
-    season: SeasonParameter, user: CurrentUser, session: Session
+    season: Season, user: CurrentUser, session: Session
 ) -> SeasonCheckIns:
     game_ids = await service.list_checked_in_game_ids(session, user_id=user.id, season=season)
     return SeasonCheckIns(game_ids=game_ids)

@@ -13,8 +13,8 @@ from sqlalchemy.exc import OperationalError
 from homestand.core.clock import SystemClock, get_taipei_date
 from homestand.core.commands import run_transaction
 from homestand.core.database import Database
+from homestand.core.season import MAX_SEASON, MIN_SEASON
 from homestand.core.settings import load_settings
-from homestand.games.models import FIRST_SEASON
 from homestand.games.reader import open_league_reader
 from homestand.games.settings import LeagueSettings
 from homestand.games.theme_day_csv import import_theme_day_csv
@@ -25,7 +25,7 @@ commands = typer.Typer()
 
 
 @commands.command()
-def import_season(year: Annotated[int, typer.Argument(min=FIRST_SEASON, max=9999)]) -> None:
+def import_season(year: Annotated[int, typer.Argument(min=MIN_SEASON, max=MAX_SEASON)]) -> None:
     """Import a season's games and standings. The worker then backfills each game's details."""
     try:
         game_count = asyncio.run(_import_season(load_settings(LeagueSettings), year))

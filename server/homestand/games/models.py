@@ -8,8 +8,6 @@ from homestand.core.json_document import JsonDocument
 from homestand.league.codes import GameKind, GameStatus, SeasonPeriod
 from homestand.league.types import GameReport, LogEvent, PitchTracking, Situation
 
-FIRST_SEASON = 1990
-
 
 class Team(SQLModel, table=True):
     __tablename__ = "teams"

@@ -11,6 +11,7 @@ from homestand.accounts.dependencies import ProUser
 from homestand.core.clock import get_taipei_date
 from homestand.core.dependencies import Claims, Session, get_claims
 from homestand.core.runtime import Runtime
+from homestand.core.season import Season
 from homestand.core.snapshots import Snapshot, build_snapshot_response
 from homestand.games.detail_schemas import (
     GameBoxScore,
@@ -19,7 +20,6 @@ from homestand.games.detail_schemas import (
     GameLog,
     GamePitchData,
 )
-from homestand.games.models import FIRST_SEASON
 from homestand.games.schemas import SeasonList, SeasonSchedule, TodayGames
 from homestand.games.snapshots import GameSnapshots
 from homestand.league.types import GAME_ID_PATTERN
@@ -28,7 +28,6 @@ READ_AT_HEADER = "League-Read-At"
 SOURCE_STATE_HEADER = "League-State"
 
 GameIdParameter = Annotated[str, Path(pattern=GAME_ID_PATTERN)]
-SeasonParameter = Annotated[int, Path(ge=FIRST_SEASON, le=9999)]
 
 router = APIRouter(tags=["games"])
 
@@ -101,7 +100,7 @@ async def list_seasons(request: Request, _claims: Claims) -> Response:
 
 
 @router.get("/seasons/{season}/schedule", response_model=SeasonSchedule)
-async def get_schedule(request: Request, season: SeasonParameter, _claims: Claims) -> Response:
+async def get_schedule(request: Request, season: Season, _claims: Claims) -> Response:
     return await _build_response(request, await _get_snapshots(request).schedules.get(season))
 
 

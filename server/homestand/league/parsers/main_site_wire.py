@@ -5,11 +5,10 @@ from typing import Annotated, TypeVar
 from pydantic import BeforeValidator, Field
 from pydantic_core import from_json
 
+from homestand.core.season import Season
 from homestand.league.codes import GameKind, GameStatus, SeasonPeriod
 from homestand.league.errors import LeagueNoDataError
 from homestand.league.parsers.wire import (
-    MAX_SEASON,
-    MIN_SEASON,
     Count,
     ModelT,
     Name,
@@ -48,7 +47,7 @@ class _Envelope(WireModel):
 
 
 class GameRow(WireModel):
-    season: int = Field(alias="Year", ge=MIN_SEASON, le=MAX_SEASON)
+    season: Season = Field(alias="Year")
     kind: GameKind = Field(alias="KindCode")
     number: int = Field(alias="GameSno", ge=1, le=9999)
     season_half_code: str | None = Field(alias="GameSeasonCode")
