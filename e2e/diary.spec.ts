@@ -1,7 +1,9 @@
 import { readFile } from "node:fs/promises";
 import type { Page } from "@playwright/test";
 import { signIn } from "./support/accounts";
+import { API_URL } from "./support/addresses";
 import { expect, openApp, test } from "./support/app";
+import { pressDevControl } from "./support/devPanel";
 import { fetchAllGames, filterByDragonsOutcome } from "./support/diaryEntries";
 
 function getButton(page: Page, name: string | RegExp) {
@@ -20,6 +22,13 @@ async function startEntryForLatestFinal(page: Page) {
 async function saveEntry(page: Page) {
   await getButton(page, "Save").click();
   await getButton(page, "Edit").waitFor();
+}
+
+async function fetchCheckedInGameIds(page: Page, accessToken: string) {
+  const options = { headers: { Authorization: `Bearer ${accessToken}` }, failOnStatusCode: true };
+  const { seasons } = await (await page.request.get(`${API_URL}/seasons`, options)).json();
+  const response = await page.request.get(`${API_URL}/seasons/${seasons[0]}/check-ins`, options);
+  return (await response.json()).game_ids;
 }
 
 test("acceptance 5: 2 wins, 1 loss and 1 tie read 4 games, 2-1-1, win rate .667", async ({
@@ -41,6 +50,35 @@ test("acceptance 5: 2 wins, 1 loss and 1 tie read 4 games, 2-1-1, win rate .667"
 
   const header = getButton(page, /^4 games, 2-1-1, win rate \.667/);
   await expect(header.getByText(/\d/)).toHaveText([".667", "4", "2-1-1"]);
+});
+
+test("acceptance 6: a check-in 5 km away is refused with the distance, and not stored", async ({
+  page,
+}) => {
+  const { access_token } = await signIn(page);
+  await openApp(page);
+  await pressDevControl(page, "5 km away");
+
+  await getButton(page, "Check in").click();
+
+  await expect(page.getByText("You're 5.0 km from Tianmu")).toBeVisible();
+  expect(await fetchCheckedInGameIds(page, access_token)).toEqual([]);
+});
+
+test("a check-in at the ballpark is stored, and opens that game's diary entry", async ({
+  page,
+}) => {
+  const { access_token } = await signIn(page);
+  await openApp(page);
+
+  await getButton(page, "Check in").click();
+  await expect(page.getByText(/^Checked in\. You unlocked/)).toBeVisible();
+  await getButton(page, "Write today's entry").click();
+
+  await expect(page).toHaveURL("/diary/new");
+  await expect(getButton(page, /Dragons.*Tianmu/)).toBeVisible();
+  await expect(getInput(page, "Seat")).toBeVisible();
+  expect(await fetchCheckedInGameIds(page, access_token)).toHaveLength(1);
 });
 
 test("acceptance 11: an offline entry is pending, then synced, then on a second phone", async ({
