@@ -54,8 +54,11 @@ function describeOutcome(t: TFunction, appearance: PlateAppearance): string | nu
 
 export function describeEvent(t: TFunction, event: PlayEvent): string {
   if (event.kind === "pitch" && event.pitch_result) return t(`plays.pitches.${event.pitch_result}`);
-  if (event.kind === "other" && event.runner_play)
+  if (event.kind === "other" && event.runner_play) {
     return t(`plays.runnerPlays.${event.runner_play}`);
+  }
+  // Scorers sometimes enter a walk or a strikeout in a row of its own, after the pitch.
+  if (event.kind === "other" && event.result) return t(`plays.results.${event.result}`);
   const isPitchingChange = event.substitutions.some(({ kind }) => kind === "pitcher");
   return isPitchingChange ? t("plays.pitchingChange") : t(`plays.events.${event.kind}`);
 }

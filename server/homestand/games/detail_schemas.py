@@ -30,6 +30,7 @@ class PlayEvent(Schema):
     kind: EventKind
     text: str
     pitch_result: PitchResult | None
+    result: PlateAppearanceResult | None
     runner_play: RunnerPlay | None
     substitutions: list[PlayerChange]
     runs_scored: int

@@ -127,6 +127,7 @@ class RunnerPlay(StrEnum):
     PICKED_OFF = "picked_off"
     WILD_PITCH = "wild_pitch"
     PASSED_BALL = "passed_ball"
+    ERROR = "error"
 
 
 class SubstitutionKind(StrEnum):

@@ -74,7 +74,6 @@ class GameHeader:
     start_time: datetime
     end_time: datetime | None = None
     venue_name: str
-    venue_code: str | None = None
     away_team: TeamRef
     home_team: TeamRef
     away_score: int

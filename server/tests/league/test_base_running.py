@@ -21,6 +21,11 @@ PLAYS = {
     "stolen base": ([1], "壞球。 一壘跑者石家銘 盜壘上二壘。", [2]),
     "caught stealing": ([1], "壞球。 一壘跑者石家銘出局-盜壘刺 1人出局。", []),
     "pickoff throw": ([1], "投手牽制一壘跑者。", [1]),
+    "pickoff throw after a strikeout": (
+        [1],
+        "好球沒揮棒。捕手牽制一壘跑者 打者出局-三振出局。 2人出局。",
+        [1],
+    ),
     "pinch runner": ([1], "更換代跑：石家銘=>方奕安。", [1]),
     "force out": (
         [1],

@@ -96,3 +96,9 @@ def test_missing_file_is_an_error_line(tmp_path):
     _, [line] = inspect_paths(tmp_path / "missing.json")
 
     assert "No such file" in line["error"]
+
+
+def test_log_without_its_response_is_an_error_line(inspect_bodies):
+    _, [line] = inspect_bodies(json.dumps(build_log(build_pitch_row())).encode())
+
+    assert line["error"].endswith("body: Input should be an object")

@@ -191,3 +191,30 @@ def test_whitespace_in_the_text_is_normalized():
     [event] = parse_rows(build_event_row(" 教練暫停。  投手牽制。\r\n 教練暫停。\r\n")).events
 
     assert event.text == "教練暫停。 投手牽制。\n教練暫停。"
+
+
+@pytest.mark.parametrize("member", ["PitchCnt", "BallCnt", "StrikeCnt", "BattingOrder", "IsBall"])
+def test_inserted_row_can_leave_a_count_or_flag_blank(member):
+    report = parse_rows(build_substitution_row(**{member: None}), build_pitch_row())
+
+    assert [event.kind for event in report.events] == [EventKind.SUBSTITUTION, EventKind.PITCH]
+
+
+def test_unflagged_row_that_increments_the_pitch_count_is_a_pitch():
+    report = parse_rows(build_pitch_row(PitchCnt=1), build_event_row("壞球。", PitchCnt=2))
+
+    assert [event.pitch_result for event in report.events] == ["ball", "ball"]
+
+
+def test_result_row_that_follows_its_pitch_is_not_a_second_pitch():
+    report = parse_rows(build_pitch_row(PitchCnt=4), build_event_row("四壞球上壘。", PitchCnt=4))
+
+    assert report.pitch_count == 1
+
+
+def test_unknown_wording_keeps_the_outs_and_runners():
+    unknown_row = build_event_row("球場照明故障。", SecondBase="2")
+
+    situation = parse_rows(build_strikeout_row(), unknown_row).situation
+
+    assert (situation.outs, situation.bases) == (1, Bases(second=True))

@@ -92,7 +92,9 @@ def test_direction_of_a_ball_in_play(result_label, text, expected):
         ("投手牽制一壘跑者。 一壘跑者石家銘-投手 傳一壘手觸殺出局 1人出局。", "picked_off"),
         ("一壘跑者石家銘 投手暴投上二壘。", "wild_pitch"),
         ("一壘跑者石家銘 捕手捕逸上二壘。", "passed_ball"),
+        ("一壘跑者石家銘 因捕手 傳二壘手失誤上三壘。", "error"),
         ("投手牽制一壘跑者。", None),
+        ("好球沒揮棒。捕手牽制一壘跑者 打者出局-三振出局。 2人出局。", None),
     ],
 )
 def test_runner_play(text, expected):

@@ -164,3 +164,9 @@ def test_renamed_tracking_member_names_its_path():
         parse_tracking(trackman)
 
     assert raised.value.field == "Data.Game.LiveLog.0.Trackman.Pitch.Release.RelSpeed"
+
+
+def test_unknown_position_is_omitted():
+    report = parse_game(away={"Hitters": [build_batting_row(DefendStation="RF(OF)")]})
+
+    assert report.away.batting[0].positions == (Position.RIGHT_FIELD,)

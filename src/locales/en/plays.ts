@@ -68,6 +68,7 @@ export const plays = {
     picked_off: "Picked off",
     wild_pitch: "Wild pitch",
     passed_ball: "Passed ball",
+    error: "Advance on an error",
   },
   substitutions: {
     pitcher: "{{player}} relieves {{replaced}}",

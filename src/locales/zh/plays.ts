@@ -83,6 +83,7 @@ export const plays: Translation<typeof en> = {
     picked_off: "牽制出局",
     wild_pitch: "暴投",
     passed_ball: "捕逸",
+    error: "失誤進壘",
   },
   substitutions: {
     pitcher: "{{player}} 接替 {{replaced}}",

@@ -105,6 +105,7 @@ export function buildPlayEvent(overrides = {}) {
     kind: "pitch",
     text: "壞球。",
     pitch_result: "ball",
+    result: null,
     runner_play: null,
     substitutions: [],
     runs_scored: 0,

@@ -57,3 +57,9 @@ test("a pitching change names both pitchers", () => {
   expect(describeEvent(english, event)).toBe("Pitching change");
   expect(describeEventDetail(english, event, "en")).toBe("溫哲緯 relieves 許承翰");
 });
+
+test("a result in a row without a pitch is named", () => {
+  const event = buildPlayEvent({ kind: "other", pitch_result: null, result: "strikeout" });
+
+  expect(describeEvent(english, event)).toBe("Strikeout");
+});

@@ -13,7 +13,8 @@ _BATTER = 0
 
 _PARENTHESIZED_NOTE = re.compile(r"\([^()]*\)")
 _OUT_TOTAL = re.compile(r"([1-3])人出局")
-_RUNNER = re.compile(r"([一二三])壘跑者(.+?)(?=[ \-]|出局|回本壘|$)")
+# A pickoff throw names no runner, and a space can separate it from the next play.
+_RUNNER = re.compile(r"([一二三])壘跑者(\S.*?)(?=[ \-]|出局|回本壘|$)")
 _ADVANCE = re.compile(r"上([一二三])壘")
 _BASE_HIT = re.compile(r"([一二三])壘(?:場地)?安打")
 _BATTER_OUT_OR_HOME = re.compile(r"(?<![1-3]人)出局|全壘打|回本壘")

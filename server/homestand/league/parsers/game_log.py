@@ -11,6 +11,8 @@ from homestand.league.parsers.tracking import TrackingRecord, build_tracking
 from homestand.league.parsers.wire import (
     AWAY_SIDE,
     Count,
+    CountOrZero,
+    Flag,
     Inning,
     Name,
     OptionalPlayerId,
@@ -36,14 +38,14 @@ class LogRow(WireModel):
     event_number: str = Field(alias="MainEventNo", pattern=r"^[0-9]{10}$")
     inning: Inning = Field(alias="InningSeq")
     side: Side = Field(alias="VisitingHomeType")
-    plate_appearance_index: Count = Field(alias="BattingOrder")
+    plate_appearance_index: CountOrZero = Field(alias="BattingOrder")
     text: Text = Field(alias="Content")
     result_label: Name | None = Field(alias="BattingActionName")
-    is_ball: bool = Field(alias="IsBall")
-    is_strike: bool = Field(alias="IsStrike")
-    is_substitution: bool = Field(alias="IsChangePlayer")
-    balls: Count = Field(alias="BallCnt")
-    strikes: Count = Field(alias="StrikeCnt")
+    is_ball: Flag = Field(alias="IsBall")
+    is_strike: Flag = Field(alias="IsStrike")
+    is_substitution: Flag = Field(alias="IsChangePlayer")
+    balls: CountOrZero = Field(alias="BallCnt")
+    strikes: CountOrZero = Field(alias="StrikeCnt")
     first_base_runner: Name | None = Field(alias="FirstBase")
     second_base_runner: Name | None = Field(alias="SecondBase")
     third_base_runner: Name | None = Field(alias="ThirdBase")
@@ -54,7 +56,7 @@ class LogRow(WireModel):
     batting_order: Count | None = Field(alias="HitterLineup")
     pitcher_id: OptionalPlayerId = Field(alias="PitcherAcnt")
     pitcher_name: Name | None = Field(alias="PitcherName")
-    pitcher_pitch_count: Count = Field(alias="PitchCnt")
+    pitcher_pitch_count: CountOrZero = Field(alias="PitchCnt")
     tracking: TrackingRecord | None = Field(alias="Trackman", default=None)
 
     @property
@@ -97,6 +99,9 @@ def _parse_row(row: LogRow, previous: LogEvent | None) -> LogEvent:
     kind = play_text.parse_event_kind(
         text, changes_count=row.changes_count, is_substitution=row.is_substitution
     )
+    # Scorers occasionally flag a pitch as neither a ball nor a strike.
+    if kind is EventKind.OTHER and _is_pitch_count_incremented(row, previous):
+        kind = EventKind.PITCH
     pitch_result = result = direction = tracking = None
     if kind is EventKind.PITCH:
         pitch_result = play_text.parse_pitch_result(text, is_ball=row.is_ball)
@@ -138,6 +143,12 @@ def _parse_row(row: LogRow, previous: LogEvent | None) -> LogEvent:
 
 def _is_same_half_inning(row: LogRow, event: LogEvent) -> bool:
     return (row.inning, row.half) == (event.inning, event.half)
+
+
+def _is_pitch_count_incremented(row: LogRow, previous: LogEvent | None) -> bool:
+    if previous is None or previous.pitcher is None or previous.pitcher.id != row.pitcher_id:
+        return False
+    return row.pitcher_pitch_count == previous.pitcher_pitch_count + 1
 
 
 def _get_count(row: LogRow, previous: LogEvent | None) -> tuple[int, int]:

@@ -49,7 +49,7 @@ _STATUSES = {
     7: GameStatus.SUSPENDED,
     _DELAYED_STATUS_CODE: GameStatus.LIVE,
 }
-_POSITIONS = {
+_POSITIONS: dict[str | None, Position] = {
     "0": Position.DESIGNATED_HITTER,
     "1": Position.PITCHER,
     "2": Position.CATCHER,
@@ -60,15 +60,12 @@ _POSITIONS = {
     "7": Position.LEFT_FIELD,
     "8": Position.CENTER_FIELD,
     "9": Position.RIGHT_FIELD,
-    "10": Position.PINCH_HITTER,
-    "": Position.PINCH_HITTER,
 }
 _STARTER_EVENT_NUMBER = "0000000000"
 
 
 class _GameDetail(GameRow):
     status_code: Literal[1, 2, 3, 4, 5, 6, 7, 8] = Field(alias="GameStatus")
-    venue_code: Name | None = Field(alias="FieldNo")
     away_score: Count | None = Field(alias="VisitingTotalScore")
     home_score: Count | None = Field(alias="HomeTotalScore")
     away_starter_id: OptionalPlayerId = Field(alias="VisitingFirstAcnt")
@@ -94,7 +91,7 @@ class _LineupRow(WireModel):
     batting_order: int = Field(alias="Lineup", ge=0, le=9)
     first_event_number: str = Field(alias="MainEventNoS")
     # `DefendStationCode` is not read: it says DH for pinch hitters and pinch runners.
-    position_number: str = Field(alias="DefendStation", pattern=r"^([0-9]|10)?$")
+    position_number: str | None = Field(alias="DefendStation", pattern=r"^[0-9]*$")
     substitute_role: str | None = Field(alias="PinchHitterRunner")
 
     @property
@@ -105,7 +102,7 @@ class _LineupRow(WireModel):
     def position(self) -> Position:
         if self.substitute_role == "代跑":
             return Position.PINCH_RUNNER
-        return _POSITIONS[self.position_number]
+        return _POSITIONS.get(self.position_number, Position.PINCH_HITTER)
 
 
 class _LineScoreRow(WireModel):
@@ -162,7 +159,6 @@ def _build_header(detail: _GameDetail) -> GameHeader:
     return replace(
         build_common_header(detail, _STATUSES[detail.status_code]),
         is_delayed=detail.status_code == _DELAYED_STATUS_CODE,
-        venue_code=detail.venue_code or None,
         away_starter=build_optional_player(detail.away_starter_id, detail.away_starter_name),
         home_starter=build_optional_player(detail.home_starter_id, detail.home_starter_name),
         losing_pitcher=build_optional_player(detail.losing_pitcher_id, detail.losing_pitcher_name),

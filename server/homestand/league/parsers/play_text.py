@@ -101,6 +101,8 @@ _REPLACEMENTS = {
 _FIELDED_RESULT = re.compile(r"([投捕一二三游左中右])([滾飛失]?)")
 _FIELDER_OF_BATTER = re.compile(r"打者-[^。]*?(投|捕|[一二三]壘|游擊|[左中右]外野)手")
 _DIRECTION = re.compile(r"([左中右]外野|(?:投|捕|[一二三]壘|游擊)(?:手|方向))")
+_RUNNER_OUT = re.compile(r"跑者[^ 。][^。]*出局")
+_RUNNER_ON_ERROR = re.compile(r"跑者[^。]* 因[^。]*失誤")
 _SUBSTITUTION = re.compile(r"更換(投手|代打|代跑|選手|守備)：([^。\n]*?)=>([^。\n]+)")
 
 
@@ -117,16 +119,17 @@ def parse_event_kind(text: str, *, changes_count: bool, is_substitution: bool) -
 
 
 def parse_pitch_result(text: str, *, is_ball: bool) -> PitchResult:
-    if is_ball:
+    if is_ball or text.startswith("壞球"):
         return PitchResult.HIT_BY_PITCH if "觸身" in text else PitchResult.BALL
     return _find_code(text, _STRIKE_RESULTS) or PitchResult.STRIKE
 
 
 def parse_runner_play(text: str) -> RunnerPlay | None:
-    runner_play = _find_code(text, _RUNNER_PLAYS)
-    if runner_play is None and "牽制" in text and "出局" in text:
+    if runner_play := _find_code(text, _RUNNER_PLAYS):
+        return runner_play
+    if "牽制" in text and _RUNNER_OUT.search(text):
         return RunnerPlay.PICKED_OFF
-    return runner_play
+    return RunnerPlay.ERROR if _RUNNER_ON_ERROR.search(text) else None
 
 
 def parse_plate_appearance_result(result_label: str, text: str) -> PlateAppearanceResult:

@@ -3,7 +3,7 @@
 import re
 from typing import Annotated, Literal
 
-from pydantic import AliasPath, BeforeValidator, Field, PlainValidator
+from pydantic import AliasPath, Field, PlainValidator
 
 from homestand.league.codes import GameStatus, Position
 from homestand.league.errors import LeagueNoDataError
@@ -47,9 +47,6 @@ _STATUSES = {
 }
 _StatusCode = Literal["SCHEDULED", "START", "FINISHED", "POSTPONED", "RESERVED", "CANCELLED"]
 _GameId = Annotated[GameId, PlainValidator(lambda value: GameId.parse(str(value)))]
-_Positions = Annotated[
-    tuple[Position, ...], BeforeValidator(lambda value: re.findall(r"[^()]+", str(value)))
-]
 
 
 class _BattingRow(BattingRow):
@@ -57,7 +54,11 @@ class _BattingRow(BattingRow):
 
     batting_order: int = Field(alias="Lineup", ge=0, le=9)
     position_text: str = Field(alias="DefendStation")
-    positions: _Positions = Field(alias="DefendStation")
+
+    @property
+    def positions(self) -> tuple[Position, ...]:
+        codes = re.findall(r"\w+", self.position_text)
+        return tuple(Position(code) for code in codes if code in tuple(Position))
 
     @property
     def is_starter(self) -> bool:
@@ -89,7 +90,6 @@ class _Game(WireModel):
     id: _GameId = Field(alias="GameId")
     status_code: _StatusCode = Field(alias="GameStatus")
     start_time: TaipeiDatetime = Field(alias="PreExeDate")
-    venue_code: Name | None = Field(validation_alias=AliasPath("Field", "No"))
     venue_name: Name | None = Field(validation_alias=AliasPath("Field", "Abbe"))
     away: _Team = Field(alias="Visiting")
     home: _Team = Field(alias="Home")
@@ -123,7 +123,6 @@ def _build_header(game: _Game) -> GameHeader:
         date=game.start_time.date(),
         start_time=game.start_time,
         venue_name=game.venue_name or "",
-        venue_code=game.venue_code or None,
         away_team=TeamRef(game.away.code, game.away.name),
         home_team=TeamRef(game.home.code, game.home.name),
         away_score=game.away.score,

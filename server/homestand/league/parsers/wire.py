@@ -11,6 +11,7 @@ from typing import Annotated, Literal, TypeVar
 from pydantic import (
     AfterValidator,
     BaseModel,
+    BeforeValidator,
     ConfigDict,
     Field,
     NaiveDatetime,
@@ -36,8 +37,15 @@ def _localize_datetime(value: datetime) -> datetime:
     return value.replace(tzinfo=TAIPEI)
 
 
+def _replace_blank_with_zero(value: object) -> object:
+    return 0 if value in (None, "") else value
+
+
 TaipeiDatetime = Annotated[NaiveDatetime, AfterValidator(_localize_datetime)]
 Count = Annotated[int, Field(ge=0, le=999)]
+# A row that a scorer inserts by hand can leave counts and flags blank.
+CountOrZero = Annotated[Count, BeforeValidator(_replace_blank_with_zero)]
+Flag = Annotated[bool, BeforeValidator(_replace_blank_with_zero)]
 Inning = Annotated[int, Field(ge=1, le=99)]
 Side = Literal["1", "2"]
 Name = Annotated[str, StringConstraints(strip_whitespace=True, max_length=60, pattern=_WITHOUT_NUL)]
@@ -72,7 +80,7 @@ def validate_document(model: type[ModelT], document: object) -> ModelT:
     except ValidationError as error:
         detail = error.errors()[0]
         field = ".".join(str(part) for part in detail["loc"]) or "body"
-        reason = detail["msg"]
+        reason = "Input should be an object" if detail["type"] == "model_type" else detail["msg"]
         if not isinstance(detail["input"], dict | list):
             reason += f", got {reprlib.repr(detail['input'])}"
         # The ValidationError quotes whole rows, which hold staff account names.
