@@ -4,13 +4,15 @@ from collections.abc import Awaitable, Callable
 
 from fastapi import FastAPI, Request, Response
 from pydantic import HttpUrl
+from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, delete, update
 
+from dev.league_site.baseball.box_score import Stat
 from dev.league_site.league import League
 from homestand.alerts.models import Alert
 from homestand.core.runtime import Runtime
 from homestand.games.jobs import read_due_games, read_live_games
-from homestand.games.models import Game
+from homestand.games.models import BattingTotal, Game
 from homestand.games.reader import open_league_reader
 from homestand.games.settings import LeagueSettings
 from homestand.stats.jobs import StatsImporter
@@ -39,9 +41,30 @@ async def run_first_import(runtime: Runtime, settings: LeagueSettings, league: L
     async with open_league_reader(settings, runtime.database, runtime.clock) as reader:
         for season in {league.year - 1, league.year, *replayed_seasons}:
             await reader.import_season(season)
+        await store_batting_totals(runtime, league)
         await read_due_games(reader)
         await read_live_games(reader)
         await StatsImporter(runtime.database, reader.main_site, runtime.clock).import_stats_if_due()
+
+
+async def store_batting_totals(runtime: Runtime, league: League) -> None:
+    """Give lineups their batting averages at once. The backfill would take several minutes."""
+    now = runtime.clock.now()
+    snapshots = (game.get_snapshot(now) for game in league.current_games.values())
+    totals = [
+        {
+            "game_id": snapshot.scheduled.id,
+            "player_id": player.id,
+            "at_bats": line[Stat.AT_BATS],
+            "hits": line[Stat.HITS],
+        }
+        for snapshot in snapshots
+        if snapshot.ended_at
+        for team in snapshot.box_score.values()
+        for player, line in team.batting.items()
+    ]
+    async with runtime.database.begin() as session:
+        await session.exec(insert(BattingTotal).on_conflict_do_nothing(), params=totals)
 
 
 async def delete_game_alerts(runtime: Runtime) -> None:

@@ -40,7 +40,8 @@ def schedule_game_jobs(
 
 
 async def read_live_games(reader: LeagueReader) -> None:
-    await _read_games(reader, select(Game.id).where(Game.status == GameStatus.LIVE), Priority.LIVE)
+    live_games = select(Game.id).where(Game.status == GameStatus.LIVE)
+    await _read_games(reader, live_games, Priority.LIVE)
 
 
 async def read_due_games(reader: LeagueReader) -> None:
@@ -75,8 +76,11 @@ def _select_due_games(reader: LeagueReader) -> SelectOfScalar[str]:
 async def _read_games(
     reader: LeagueReader, statement: SelectOfScalar[str], priority: Priority
 ) -> None:
+    """Queue the games whose last read failed after the others, which their timeouts would delay."""
     async with reader.database.begin() as session:
-        game_ids = sorted(await session.exec(statement))
+        game_ids = (
+            await session.exec(statement.order_by(col(Game.has_read_failed), Game.id))
+        ).all()
     await asyncio.gather(*(reader.read_game(game_id, priority) for game_id in game_ids))
 
 

@@ -26,13 +26,16 @@ async def load_lineups(
 async def _load_batting_averages(
     session: AsyncSession, game: Game, player_ids: Sequence[str]
 ) -> dict[str, float]:
+    """Return no averages while the box score of an earlier game is still to be read."""
     is_counted = and_(
         Game.season == game.season,
         Game.kind == GameKind.REGULAR_SEASON,
         Game.status == GameStatus.FINAL,
         Game.start_time < game.start_time,
     )
-    unread_games = select(Game.id).where(is_counted, col(Game.read_at).is_(None))
+    has_totals = select(BattingTotal).where(BattingTotal.game_id == Game.id).exists()
+    is_read_planned = col(Game.next_read_at).is_not(None)
+    unread_games = select(Game.id).where(is_counted, is_read_planned, ~has_totals)
     if not player_ids or (await session.exec(unread_games.limit(1))).first():
         return {}
     totals = await session.exec(

@@ -5,7 +5,6 @@ import logging
 from collections.abc import AsyncIterator
 from contextlib import AsyncExitStack, asynccontextmanager
 from dataclasses import dataclass
-from datetime import timedelta
 from typing import TypeVar
 
 import httpx
@@ -15,6 +14,7 @@ from homestand.core.clock import Clock
 from homestand.core.database import Database
 from homestand.game_update import store_game_report, store_schedule
 from homestand.games.models import Game, StoredReport
+from homestand.games.read_plan import PAST_GAME_RETRY_DELAY, get_retry_time
 from homestand.games.settings import LeagueSettings
 from homestand.games.source import record_source_failure, record_source_success
 from homestand.health.models import Dependency
@@ -33,8 +33,8 @@ logger = logging.getLogger(__name__)
 IMPORTED_KINDS = (GameKind.REGULAR_SEASON, GameKind.PLAYOFF, GameKind.TAIWAN_SERIES)
 # How long a live game's update waits for the stats site after the main site has responded.
 LIVE_STATS_TIMEOUT_SECONDS = 2
-RETRY_DELAY = timedelta(minutes=1)
-BACKFILL_RETRY_DELAY = timedelta(hours=6)
+# How the stats site responds for an earlier season is unknown, so any failure means no data.
+FIRST_TRACKED_SEASON = 2026
 
 ClientT = TypeVar("ClientT", bound=SiteClient)
 
@@ -52,7 +52,7 @@ class LeagueReader:
         try:
             schedule = await self._fetch_schedule(season, priority)
         except LeagueError as error:
-            await self._record_site_failure(error)
+            await self._record_site_failure(error, priority)
             raise
         async with self.database.begin() as session:
             await store_schedule(session, schedule=schedule, now=self.clock.now())
@@ -62,19 +62,14 @@ class LeagueReader:
     async def read_game(self, game_id: str, priority: Priority = Priority.LIVE) -> None:
         """Store the game's current state. A failed read is recorded and changes no game data."""
         try:
-            report = await self._fetch_report(GameId.parse(game_id), priority)
-            async with self.database.begin() as session:
-                await store_game_report(session, report=report, now=self.clock.now())
-                await record_source_success(session, now=self.clock.now())
+            await self._import_game(GameId.parse(game_id), priority)
         except LeagueError as error:
             logger.warning("Game read failed: game_id=%s: %s", game_id, error)
-            await self._record_game_failure(game_id, priority)
-            # An unreadable past game does not make today's data stale.
-            if priority is not Priority.BACKGROUND or isinstance(error, LeagueBlockedError):
-                await self._record_site_failure(error)
+            await self._record_game_failure(game_id)
+            await self._record_site_failure(error, priority)
         except Exception:
             logger.exception("Game update failed: game_id=%s", game_id)
-            await self._record_game_failure(game_id, priority)
+            await self._record_game_failure(game_id)
 
     async def _fetch_schedule(self, season: int, priority: Priority) -> list[ScheduleGame]:
         schedule: list[ScheduleGame] = []
@@ -85,53 +80,73 @@ class LeagueReader:
                 logger.debug("No schedule published: season=%s kind=%s", season, kind)
         return schedule
 
-    async def _fetch_report(self, game_id: GameId, priority: Priority) -> GameReport:
+    async def _import_game(self, game_id: GameId, priority: Priority) -> None:
+        report, has_stats_site_failed = await self._fetch_report(game_id, priority)
+        now = self.clock.now()
+        async with self.database.begin() as session:
+            await store_game_report(session, report=report, now=now)
+            if has_stats_site_failed:
+                game = await session.get_one(Game, str(game_id))
+                game.next_read_at = game.next_read_at or now + PAST_GAME_RETRY_DELAY
+                await record_dependency_failure(
+                    session, dependency=Dependency.LEAGUE_STATS_SITE, now=now
+                )
+            await record_source_success(session, now=now)
+
+    async def _fetch_report(self, game_id: GameId, priority: Priority) -> tuple[GameReport, bool]:
+        """Return the merged report of both sites, and whether the stats site failed."""
         stats_task = asyncio.create_task(self._fetch_stats_report(game_id, priority))
         try:
             main_report = await self.main_site.fetch_game(game_id, priority)
-            timeout = self.live_stats_timeout_seconds if priority is Priority.LIVE else None
-            await asyncio.wait([stats_task], timeout=timeout)
-            stats_report = stats_task.result() if stats_task.done() else None
-        finally:
+        except BaseException:
             stats_task.cancel()
-        if self.stats_site and stats_report is None:
+            raise
+        timeout = self.live_stats_timeout_seconds if priority is Priority.LIVE else None
+        try:
+            return merge_reports(main_report, await asyncio.wait_for(stats_task, timeout)), False
+        except (LeagueError, TimeoutError) as error:
+            logger.warning("Stats site read failed: game_id=%s: %r", game_id, error)
             # The stored log may have come from the stats site, and be ahead of the main site's.
-            stats_report = await self._load_stored_report(game_id)
-        return merge_reports(main_report, stats_report)
+            return merge_reports(main_report, await self._load_stored_report(game_id)), True
 
     async def _fetch_stats_report(self, game_id: GameId, priority: Priority) -> GameReport | None:
+        """Return None if no stats site is configured, or if it does not cover the game."""
         if self.stats_site is None:
             return None
         try:
             return await self.stats_site.fetch_game(game_id, priority)
         except LeagueError as error:
-            # The stats site does not cover every past season.
-            if priority is not Priority.BACKGROUND and not isinstance(error, LeagueNoDataError):
-                logger.warning("Stats site read failed: game_id=%s: %s", game_id, error)
-                async with self.database.begin() as session:
-                    await record_dependency_failure(
-                        session, dependency=Dependency.LEAGUE_STATS_SITE, now=self.clock.now()
-                    )
-            return None
+            if isinstance(error, LeagueNoDataError) or game_id.season < FIRST_TRACKED_SEASON:
+                return None
+            raise
 
     async def _load_stored_report(self, game_id: GameId) -> GameReport | None:
         async with self.database.begin() as session:
             stored = await session.get(StoredReport, str(game_id))
         return stored.report if stored else None
 
-    async def _record_game_failure(self, game_id: str, priority: Priority) -> None:
-        retry_delay = BACKFILL_RETRY_DELAY if priority is Priority.BACKGROUND else RETRY_DELAY
+    async def _record_game_failure(self, game_id: str) -> None:
         async with self.database.begin() as session:
             game = await session.get_one(Game, game_id)
             game.has_read_failed = True
-            game.next_read_at = self.clock.now() + retry_delay
+            game.next_read_at = get_retry_time(game, self.clock.now())
 
-    async def _record_site_failure(self, error: LeagueError) -> None:
+    async def _record_site_failure(self, error: LeagueError, priority: Priority) -> None:
+        if not _is_site_failure(error, priority):
+            return
         async with self.database.begin() as session:
             await record_source_failure(session, error=error)
             await record_dependency_failure(
                 session, dependency=Dependency.LEAGUE_SITE, now=self.clock.now()
             )
+
+
+def _is_site_failure(error: LeagueError, priority: Priority) -> bool:
+    """Return whether `error` makes today's data stale."""
+    if priority is Priority.BACKGROUND:
+        return isinstance(error, LeagueBlockedError)
+    # The league may have no report yet for a game that is not live.
+    return priority is Priority.LIVE or not isinstance(error, LeagueNoDataError)
 
 
 @asynccontextmanager

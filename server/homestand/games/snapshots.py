@@ -30,7 +30,7 @@ class GameSnapshots:
 
     def subscribe(self, listener: NotificationListener) -> None:
         listener.add_handler(channels.GAME_UPDATED_CHANNEL, self._publish_game_update)
-        listener.add_handler(channels.GAME_BACKFILLED_CHANNEL, self._invalidate_game)
+        listener.add_handler(channels.GAME_BACKFILLED_CHANNEL, self._invalidate_after_backfill)
         listener.add_handler(channels.SCHEDULE_CHANGED_CHANNEL, self._invalidate_all)
         listener.add_handler(channels.SOURCE_CHANGED_CHANNEL, self._invalidate_source_reads)
         listener.add_reconnect_handler(self._invalidate_all)
@@ -39,15 +39,17 @@ class GameSnapshots:
         return await self._source_reads.get(None)
 
     async def _publish_game_update(self, game_id: str) -> None:
-        await self._invalidate_game(game_id)
+        self.games.invalidate(game_id)
+        self.pitch_data.invalidate(game_id)
         self.today.clear()
         self.schedules.clear()
         # Every client that receives the event requests the game, so it is loaded first.
         await self.games.get(game_id)
         await self._socket_server.emit_event(GAME_UPDATED_EVENT, GameUpdatedEvent(game_id=game_id))
 
-    async def _invalidate_game(self, game_id: str) -> None:
-        self.games.invalidate(game_id)
+    async def _invalidate_after_backfill(self, game_id: str) -> None:
+        # The game's box score counts toward the batting averages in every later lineup.
+        self.games.clear()
         self.pitch_data.invalidate(game_id)
 
     async def _invalidate_source_reads(self, _payload: str) -> None:

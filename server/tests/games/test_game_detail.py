@@ -11,6 +11,7 @@ from homestand.league.types import (
     PlayerRef,
     TeamReport,
 )
+from tests.support.clock import DEFAULT_TIME
 from tests.support.game_reports import (
     BATTER,
     PITCHER,
@@ -19,7 +20,8 @@ from tests.support.game_reports import (
     build_home_run,
     build_report,
 )
-from tests.support.games import GAME_ID, YESTERDAY, create_game
+from tests.support.games import GAME_ID, TODAY, YESTERDAY, create_game, get_start_time
+from tests.support.waiting import wait_until
 
 GAME_PATH = f"/games/{GAME_ID}"
 BATTING_LINE = BattingLine(
@@ -182,7 +184,23 @@ async def test_batting_average_covers_the_seasons_earlier_games(database, fetch_
 
 async def test_batting_average_is_null_while_an_earlier_game_is_unread(database, fetch_json):
     await store_earlier_final(database, "2026-A-1", hits=3)
-    await create_game(database, "2026-A-2", date=YESTERDAY, status=GameStatus.FINAL)
+    # The last read was before the final, which the schedule reported.
+    read_times = {"read_at": get_start_time(YESTERDAY), "next_read_at": DEFAULT_TIME}
+    await create_game(database, "2026-A-2", date=YESTERDAY, status=GameStatus.FINAL, **read_times)
     await apply_reports(database, build_report(away=AWAY_TEAM))
 
     assert (await fetch_json(f"{GAME_PATH}/lineups"))["away"][0]["batting_average"] is None
+
+
+async def test_backfill_updates_the_batting_average_of_a_cached_lineup(database, fetch_json):
+    await apply_reports(database, build_report(away=AWAY_TEAM))
+    past_game = {"game_id": "2026-A-1", "date": TODAY.replace(month=4), "status": GameStatus.FINAL}
+    await create_game(database, **past_game)
+    await fetch_json(f"{GAME_PATH}/lineups")
+
+    await apply_reports(database, build_report(away=AWAY_TEAM, **past_game))
+
+    async def has_batting_average():
+        return (await fetch_json(f"{GAME_PATH}/lineups"))["away"][0]["batting_average"] is not None
+
+    await wait_until(has_batting_average)

@@ -1,5 +1,6 @@
 from datetime import timedelta
 
+import httpx
 import pytest
 
 from homestand.core.jobs import JobScheduler
@@ -74,6 +75,37 @@ async def test_backfill_moves_past_a_game_that_fails(database, league, reader, r
     await jobs.backfill_past_game(reader)
 
     assert league.requested_game_ids == ["2026-A-2", "2026-A-1"]
+
+
+async def test_game_whose_last_read_failed_is_read_after_the_others(database, league, reader):
+    await insert_two_live_games(database, league)
+    await jobs.read_live_games(reader)
+    league.requested_game_ids.clear()
+
+    await jobs.read_live_games(reader)
+
+    assert league.requested_game_ids == ["2026-A-2", "2026-A-1"]
+
+
+@pytest.mark.parametrize(
+    ("season", "stats_status_code", "expected_read_count"),
+    [(2026, 503, 2), (2026, 404, 1), (2019, 503, 1)],
+    ids=["outage", "unknown game", "untracked season"],
+)
+async def test_backfill_is_repeated_only_after_an_outage_of_the_stats_site(
+    database, clock, league, reader, season, stats_status_code, expected_read_count
+):
+    game_id = f"{season}-A-1"
+    await insert_games(database, build_past_game(game_id, age_days=0))
+    league.main_games[game_id] = build_main_game_body(Year=str(season), GameStatus=3)
+    league.stats_games[game_id] = httpx.Response(stats_status_code)
+    clock.advance(days=8)
+    await jobs.backfill_past_game(reader)
+    clock.advance(hours=6)
+
+    await jobs.backfill_past_game(reader)
+
+    assert len(league.requested_game_ids) == expected_read_count
 
 
 async def test_backfill_pauses_while_the_site_is_failing(database, league, reader):

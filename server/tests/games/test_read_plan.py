@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import pytest
 
-from homestand.games.read_plan import get_next_read_time
+from homestand.games.read_plan import get_next_read_time, get_retry_time
 from homestand.league.codes import GameStatus
 from tests.support.games import TODAY, build_game, get_start_time
 
@@ -47,3 +47,21 @@ def test_old_final_that_was_never_read_is_due():
 
 def test_cancelled_game_is_not_read():
     assert get_next_read_time(build_game(status=GameStatus.CANCELLED), START_TIME) is None
+
+
+@pytest.mark.parametrize(
+    ("status", "minutes_from_start", "expected_minutes_from_start"),
+    [
+        (GameStatus.SCHEDULED, -5000, -1440),
+        (GameStatus.SCHEDULED, 5, 5),
+        (GameStatus.FINAL, 300, 301),
+        (GameStatus.FINAL, 5000, 5360),
+    ],
+    ids=["distant game", "starting game", "recent final", "past game"],
+)
+def test_retry_time_depends_on_the_games_urgency(
+    status, minutes_from_start, expected_minutes_from_start
+):
+    retry_time = get_retry_time(build_game(status=status), START_TIME + minutes_from_start * MINUTE)
+
+    assert retry_time == START_TIME + expected_minutes_from_start * MINUTE

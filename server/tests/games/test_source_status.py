@@ -1,10 +1,11 @@
 import httpx
 import pytest
 
+from homestand.games.jobs import import_adjacent_schedules
 from homestand.league.clients.request_queue import Priority
 from homestand.league.codes import GameStatus
 from tests.league.builders import build_main_game_body
-from tests.support.games import create_game
+from tests.support.games import TOMORROW, create_game
 from tests.support.waiting import wait_until
 
 GAME_ID = "2026-A-1"
@@ -89,5 +90,23 @@ async def test_failed_backfill_does_not_make_today_stale(database, reader, guest
     await create_game(database, "2019-A-1", status=GameStatus.FINAL)
 
     await reader.read_game("2019-A-1", Priority.BACKGROUND)
+
+    assert await fetch_source_headers(guest_client, "/games/today") == ("ok", FIRST_READ_TIME)
+
+
+async def test_failed_read_of_next_season_does_not_make_today_stale(league, reader, guest_client):
+    league.schedules[2027, "A"] = httpx.Response(503)
+
+    await import_adjacent_schedules(reader)
+
+    assert await fetch_source_headers(guest_client, "/games/today") == ("ok", FIRST_READ_TIME)
+
+
+async def test_upcoming_game_without_a_report_does_not_make_today_stale(
+    database, reader, guest_client
+):
+    await create_game(database, "2026-A-2", date=TOMORROW)
+
+    await reader.read_game("2026-A-2", Priority.NORMAL)
 
     assert await fetch_source_headers(guest_client, "/games/today") == ("ok", FIRST_READ_TIME)

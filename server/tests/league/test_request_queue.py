@@ -3,14 +3,14 @@ from datetime import timedelta
 
 import pytest
 
-from homestand.league.clients.request_queue import Priority, RequestQueue
+from homestand.league.clients.request_queue import Priority, RequestPreemptedError, RequestQueue
 
 
 class RequestRecorder:
     """Records the order in which one queue admits named requests."""
 
     def __init__(self, clock):
-        self.queue = RequestQueue(clock, spacing_seconds=1)
+        self.queue = RequestQueue(clock, spacing_seconds=1, preemption_delay_seconds=0)
         self.admitted = []
 
     async def send_request(self, name, priority=Priority.NORMAL):
@@ -30,7 +30,7 @@ def recorder(clock):
 
 
 async def test_no_request_is_admitted_while_one_is_in_flight(recorder):
-    async with recorder.queue.acquire(Priority.BACKGROUND):
+    async with recorder.queue.acquire(Priority.LIVE):
         task = await recorder.enqueue_request("live", Priority.LIVE)
         admitted_in_flight = list(recorder.admitted)
     await task
@@ -60,6 +60,18 @@ async def test_live_read_overtakes_a_request_that_is_waiting_for_the_spacing(rec
     )
 
     assert recorder.admitted == ["previous", "live", "backfill"]
+
+
+async def test_live_read_preempts_a_slow_request_of_a_lower_priority(recorder):
+    async def send_slow_request():
+        async with recorder.queue.acquire(Priority.NORMAL):
+            await asyncio.Event().wait()
+
+    outcome, _ = await asyncio.gather(
+        send_slow_request(), recorder.send_request("live", Priority.LIVE), return_exceptions=True
+    )
+
+    assert isinstance(outcome, RequestPreemptedError)
 
 
 async def test_cancelled_request_does_not_stall_the_queue(recorder):

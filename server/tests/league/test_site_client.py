@@ -8,6 +8,7 @@ import httpx
 import pytest
 
 from homestand.league.clients.main_site import MainSiteClient
+from homestand.league.clients.request_queue import Priority
 from homestand.league.errors import LeagueBlockedError, LeagueUnavailableError
 from homestand.league.parsers.compression import MAX_BODY_BYTES
 from homestand.league.types import GameId
@@ -148,6 +149,19 @@ async def test_request_without_a_response_times_out(site):
 
     with pytest.raises(LeagueUnavailableError, match="timeout_seconds"):
         await client.fetch_game(GAME_ID)
+
+
+async def test_preempted_request_is_sent_again_after_the_live_read(site, main_client, clock):
+    await main_client.fetch_game(GAME_ID)
+    site.requests.clear()
+    clock.advance(seconds=15)
+    site.enqueue_responses("/stats/toplist", never_respond)
+
+    await asyncio.gather(
+        main_client.fetch_leaderboards(), main_client.fetch_game(GAME_ID, Priority.LIVE)
+    )
+
+    assert site.paths == ["/stats/toplist", GAME_PATH, "/stats/toplist"]
 
 
 async def test_oversized_response_is_rejected(site, main_client):

@@ -1,17 +1,18 @@
 """The access rules that both sites share: spacing, cookies, limits and backoff."""
 
 import asyncio
-from collections.abc import Mapping
-from contextlib import aclosing
+from collections.abc import Callable, Mapping
+from contextlib import aclosing, suppress
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from functools import partial
 from http import HTTPStatus
 from typing import Self
 
 import httpx
 
 from homestand.core.clock import Clock
-from homestand.league.clients.request_queue import Priority, RequestQueue
+from homestand.league.clients.request_queue import Priority, RequestPreemptedError, RequestQueue
 from homestand.league.errors import (
     LeagueBlockedError,
     LeagueParseError,
@@ -88,13 +89,10 @@ class SiteClient:
         headers: Mapping[str, str] | None = None,
     ) -> bytes:
         """Return the body of a 200 response, repeating the request for the CDN's cookie check."""
+        # A request is built when it is sent, so that it has the cookies received until then.
+        build_request = partial(self._http.build_request, method, path, data=form, headers=headers)
         for _ in range(1 + MAX_COOKIE_CHECK_RETRIES):
-            self._raise_if_blocked()
-            async with self._queue.acquire(priority):
-                # Another request may have been refused while this one was queued.
-                self._raise_if_blocked()
-                request = self._http.build_request(method, path, data=form, headers=headers)
-                response, body = await self._read_response(request)
+            response, body = await self._send_when_admitted(build_request, priority)
             if refusal := _describe_refusal(response, body):
                 raise self._start_backoff(f"{method} {path} returned {refusal}")
             if response.status_code == HTTPStatus.OK:
@@ -102,6 +100,17 @@ class SiteClient:
             if not _is_cookie_check(response):
                 raise LeagueStatusError(f"{method} {path}", response.status_code)
         raise self._start_backoff(f"{method} {path} kept redirecting to itself")
+
+    async def _send_when_admitted(
+        self, build_request: Callable[[], httpx.Request], priority: Priority
+    ) -> tuple[httpx.Response, bytes]:
+        self._raise_if_blocked()
+        while True:
+            with suppress(RequestPreemptedError):
+                async with self._queue.acquire(priority):
+                    # Another request may have been refused while this one was queued.
+                    self._raise_if_blocked()
+                    return await self._read_response(build_request())
 
     async def _read_response(self, request: httpx.Request) -> tuple[httpx.Response, bytes]:
         description = f"{request.method} {request.url.path}"
