@@ -32,10 +32,10 @@ class DiaryEntry(SQLModel, table=True):
     companions: list[str] = Field(sa_type=ARRAY(String))
     note: str
     ticket_photo_key: UUID | None = None
-    photo_keys: list[UUID] = Field(default_factory=list, sa_type=ARRAY(Uuid))
+    photo_keys: list[UUID] = Field(default=[], sa_type=ARRAY(Uuid))
     # A device that has not pulled a removal yet must not restore the photo.
-    removed_photo_keys: list[UUID] = Field(default_factory=list, sa_type=ARRAY(Uuid))
-    recent_write_ids: list[UUID] = Field(default_factory=list, sa_type=ARRAY(Uuid))
+    removed_photo_keys: list[UUID] = Field(default=[], sa_type=ARRAY(Uuid))
+    recent_write_ids: list[UUID] = Field(default=[], sa_type=ARRAY(Uuid))
     created_at: datetime
     updated_at: datetime
     revision: int = 0

@@ -2,7 +2,9 @@ import json
 
 import pytest
 
+from homestand.core.errors import ApiError
 from homestand.diary.models import Diary, DiaryEntry, DiaryTombstone
+from homestand.diary.push import push_changes
 from tests.support.database import record_statements, select_rows
 from tests.support.diary import (
     build_edit,
@@ -15,7 +17,7 @@ from tests.support.diary import (
     push_write,
     push_writes,
 )
-from tests.support.users import DISTANT_FUTURE, create_user
+from tests.support.users import DISTANT_FUTURE, build_user, create_user
 
 
 async def test_pushed_entry_is_pulled_with_the_same_content(client):
@@ -185,3 +187,9 @@ async def test_account_deletion_removes_the_diary(client, database):
 
     for model in (Diary, DiaryEntry, DiaryTombstone):
         assert await select_rows(database, model) == []
+
+
+async def test_push_for_an_account_deleted_after_authentication_is_refused(database, clock):
+    async with database.begin() as session:
+        with pytest.raises(ApiError, match="was deleted"):
+            await push_changes(session, user=build_user(), writes=[], now=clock.now())
