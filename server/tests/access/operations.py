@@ -38,6 +38,30 @@ def list_parameters(operation):
     return ROUTES.get(operation, {}).get("parameters", [])
 
 
+def build_request_schema(operation):
+    parameters = {item["name"]: item["schema"] for item in list_parameters(operation)}
+    properties = {"parameters": {"properties": parameters}}
+    if operation in SOCKET_PAYLOAD_SCHEMAS:
+        properties["body"] = {"$ref": SOCKET_PAYLOAD_SCHEMAS[operation]}
+    else:
+        content = ROUTES[operation].get("requestBody", {}).get("content", {})
+        if "application/json" in content:
+            properties["body"] = content["application/json"]["schema"]
+    return _inline_references({"properties": properties})
+
+
+def _inline_references(schema):
+    match schema:
+        case {"$ref": reference}:
+            name = reference.rpartition("/")[2]
+            return _inline_references(OPENAPI_DOCUMENT["components"]["schemas"][name])
+        case dict():
+            return {key: _inline_references(member) for key, member in schema.items()}
+        case list():
+            return [_inline_references(item) for item in schema]
+    return schema
+
+
 @dataclass(frozen=True)
 class Result:
     """`code` is `OK` or the error code."""

@@ -11,13 +11,7 @@ from sqlmodel import delete
 
 from homestand.core.errors import ErrorCode
 from homestand.core.rate_limits import RateLimitCounter
-from tests.access.operations import (
-    OPENAPI_DOCUMENT,
-    ROUTES,
-    SOCKET_PAYLOAD_SCHEMAS,
-    list_operations,
-    list_parameters,
-)
+from tests.access.operations import build_request_schema, list_operations
 
 REQUESTS_PER_OPERATION = 15
 SERVER_ERROR_CODES = {code for code in ErrorCode if code.status_code >= 500}
@@ -61,30 +55,6 @@ def list_extreme_requests(operation, examples):
 
     # Each request derives from its own example, and so has its own client ids.
     return [list_variants()[index] for index in range(len(list_variants()))]
-
-
-def inline_references(schema):
-    match schema:
-        case {"$ref": reference}:
-            name = reference.rpartition("/")[2]
-            return inline_references(OPENAPI_DOCUMENT["components"]["schemas"][name])
-        case dict():
-            return {key: inline_references(member) for key, member in schema.items()}
-        case list():
-            return [inline_references(item) for item in schema]
-    return schema
-
-
-def build_request_schema(operation):
-    parameters = {item["name"]: item["schema"] for item in list_parameters(operation)}
-    properties = {"parameters": {"properties": parameters}}
-    if operation in SOCKET_PAYLOAD_SCHEMAS:
-        properties["body"] = {"$ref": SOCKET_PAYLOAD_SCHEMAS[operation]}
-    else:
-        content = ROUTES[operation].get("requestBody", {}).get("content", {})
-        if "application/json" in content:
-            properties["body"] = content["application/json"]["schema"]
-    return inline_references({"properties": properties})
 
 
 def build_strategy(schema, example):
