@@ -2,12 +2,22 @@
 
 from enum import StrEnum
 
-from sqlalchemy import URL, Enum, make_url
+import psycopg
+from psycopg.conninfo import make_conninfo
+from sqlalchemy import URL, Enum, ExceptionContext, event, make_url
 from sqlalchemy.ext.asyncio import async_sessionmaker, create_async_engine
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 POOL_SIZE = 10
 POOL_TIMEOUT_SECONDS = 10
+# libpq's defaults wait for minutes on a host that has vanished, and for hours while idle.
+CONNECTION_TIMEOUTS = {
+    "connect_timeout": 5,
+    "keepalives_idle": 15,
+    "keepalives_interval": 2,
+    # In milliseconds, unlike the others.
+    "tcp_user_timeout": 10_000,
+}
 
 
 class Database:
@@ -17,17 +27,27 @@ class Database:
         self.url = url
         self.engine = create_async_engine(
             build_driver_url(url),
+            connect_args=CONNECTION_TIMEOUTS,
             pool_size=POOL_SIZE,
             pool_timeout=POOL_TIMEOUT_SECONDS,
             pool_pre_ping=True,
             # Parameters hold emails and positions, which must stay out of logged exceptions.
             hide_parameters=True,
         )
+        event.listen(self.engine.sync_engine, "handle_error", _remove_error_detail)
         sessionmaker = async_sessionmaker(self.engine, class_=AsyncSession, expire_on_commit=False)
         self.begin = sessionmaker.begin
 
     async def aclose(self) -> None:
         await self.engine.dispose()
+
+
+async def open_dedicated_connection(
+    database_url: str, *, application_name: str
+) -> psycopg.AsyncConnection:
+    """Connect outside the pool, for session state such as LISTEN or an advisory lock."""
+    conninfo = make_conninfo(database_url, application_name=application_name, **CONNECTION_TIMEOUTS)
+    return await psycopg.AsyncConnection.connect(conninfo, autocommit=True)
 
 
 def build_driver_url(database_url: str) -> URL:
@@ -42,3 +62,10 @@ def build_enum_type(enum_class: type[StrEnum]) -> Enum:
         length=40,
         values_callable=lambda members: [member.value for member in members],
     )
+
+
+def _remove_error_detail(context: ExceptionContext) -> None:
+    """PostgreSQL's DETAIL quotes the row that violated a constraint, which must not be logged."""
+    error = context.original_exception
+    if isinstance(error, psycopg.IntegrityError) and context.sqlalchemy_exception:
+        error.args = context.sqlalchemy_exception.args = (error.diag.message_primary,)

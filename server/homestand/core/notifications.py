@@ -11,12 +11,11 @@ from psycopg import sql
 from sqlmodel import func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from homestand.core.database import open_dedicated_connection
+
 logger = logging.getLogger(__name__)
 
 RECONNECT_DELAY_SECONDS = 0.5
-# The connection only receives, so without keepalives a lost server would go unnoticed.
-KEEPALIVE_IDLE_SECONDS = 15
-KEEPALIVE_INTERVAL_SECONDS = 2
 
 NotificationHandler = Callable[[str], Awaitable[None]]
 ReconnectHandler = Callable[[], Awaitable[None]]
@@ -53,12 +52,8 @@ class NotificationListener:
                 await task
 
     async def _open_connection(self) -> psycopg.AsyncConnection:
-        connection = await psycopg.AsyncConnection.connect(
-            self._database_url,
-            autocommit=True,
-            application_name="homestand-listener",
-            keepalives_idle=KEEPALIVE_IDLE_SECONDS,
-            keepalives_interval=KEEPALIVE_INTERVAL_SECONDS,
+        connection = await open_dedicated_connection(
+            self._database_url, application_name="homestand-listener"
         )
         for channel in self._handlers:
             await connection.execute(sql.SQL("LISTEN {}").format(sql.Identifier(channel)))

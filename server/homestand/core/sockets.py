@@ -48,6 +48,8 @@ class SocketServer:
             # Disables the origin check, which protects cookies; connections carry a token instead.
             cors_allowed_origins=[],
             max_http_buffer_size=MAX_FRAME_BYTES,
+            # A binary packet spans several frames, which the server would buffer.
+            allow_binary_packets=False,
         )
         self.io.on("connect", self._accept_connection)
         self.io.on("disconnect", self._remove_connection)

@@ -7,8 +7,9 @@ from contextlib import AbstractAsyncContextManager
 from typing import NoReturn
 
 import psycopg
+import sqlalchemy.exc
 
-from homestand.core.notifications import KEEPALIVE_IDLE_SECONDS, KEEPALIVE_INTERVAL_SECONDS
+from homestand.core.database import open_dedicated_connection
 
 logger = logging.getLogger(__name__)
 
@@ -32,19 +33,16 @@ async def run_with_worker_lock(
                     await _wait_for_disconnection(connection)
         except psycopg.OperationalError as error:
             logger.warning("Worker lock connection lost: %s", error)
+        except sqlalchemy.exc.OperationalError as error:
+            logger.warning("Cannot start the jobs, retrying: %s", error)
+            await asyncio.sleep(RETRY_DELAY_SECONDS)
 
 
 async def _connect(database_url: str) -> psycopg.AsyncConnection:
     has_logged_failure = False
     while True:
         try:
-            return await psycopg.AsyncConnection.connect(
-                database_url,
-                autocommit=True,
-                application_name=APPLICATION_NAME,
-                keepalives_idle=KEEPALIVE_IDLE_SECONDS,
-                keepalives_interval=KEEPALIVE_INTERVAL_SECONDS,
-            )
+            return await open_dedicated_connection(database_url, application_name=APPLICATION_NAME)
         except psycopg.OperationalError as error:
             if not has_logged_failure:
                 logger.warning("Cannot connect to DATABASE_URL, retrying: %s", error)

@@ -1,7 +1,5 @@
 """Size limits. `tests/media/test_uploads.py` covers photos."""
 
-import pytest
-
 from homestand.core.sockets import MAX_FRAME_BYTES
 from tests.access.operations import ROUTES, build_request_schema, build_url, list_operations
 from tests.support.waiting import wait_until
