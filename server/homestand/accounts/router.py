@@ -6,7 +6,8 @@ from fastapi import APIRouter
 
 from homestand.account_deletion import delete_account
 from homestand.accounts.auth_router import router as auth_router
-from homestand.accounts.dependencies import CurrentUser, find_token_user
+from homestand.accounts.dependencies import CurrentUser, get_token_user_id
+from homestand.accounts.models import User
 from homestand.accounts.schemas import ProfileUpdate, UserProfile
 from homestand.accounts.service import apply_profile_update, build_profile
 from homestand.core.dependencies import Claims, CurrentRuntime, CurrentTime, Session
@@ -37,6 +38,6 @@ async def delete_own_account(
     claims: Claims, session: Session, runtime: CurrentRuntime, now: CurrentTime
 ) -> None:
     """Idempotent, so that a phone that lost the response can retry and then clear its data."""
-    user = await find_token_user(claims, session)
+    user = await session.get(User, get_token_user_id(claims), with_for_update=True)
     if user is not None:
         await delete_account(session, user=user, secret_key=runtime.settings.secret_key, now=now)
