@@ -9,7 +9,8 @@ import uvicorn
 from homestand.accounts.commands import commands as account_commands
 from homestand.ads.commands import commands as sponsor_commands
 from homestand.api import build_openapi_document
-from homestand.core.migrations import migrate_database
+from homestand.core.commands import exit_on_database_error
+from homestand.core.migrations import migrate_database, require_migrated_database
 from homestand.core.settings import DatabaseSettings, load_settings
 from homestand.core.sockets import MAX_FRAME_BYTES
 from homestand.games.commands import commands as game_commands
@@ -30,8 +31,8 @@ cli.add_typer(sponsor_commands, name="sponsors")
 @cli.command()
 def run_api(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> None:
     """Serve HTTP and Socket.IO."""
-    # Reports invalid settings once, before uvicorn starts its worker processes.
-    load_settings(ProductionSettings)
+    # Reports a configuration error once, before uvicorn starts its worker processes.
+    require_migrated_database(load_settings(ProductionSettings).database_url)
     typer.echo(f"Starting the API on {host}:{port}", err=True)
     uvicorn.run(
         "homestand.main:create_production_app",
@@ -52,7 +53,8 @@ def run_api(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> None
 @cli.command("migrate")
 def apply_migrations() -> None:
     """Upgrade the database to the current schema."""
-    migrate_database(load_settings(DatabaseSettings).database_url)
+    with exit_on_database_error():
+        migrate_database(load_settings(DatabaseSettings).database_url)
 
 
 @cli.command()

@@ -1,8 +1,8 @@
 """Database access for operator commands."""
 
 import asyncio
-from collections.abc import Awaitable, Callable
-from contextlib import aclosing
+from collections.abc import Awaitable, Callable, Iterator
+from contextlib import aclosing, contextmanager
 from typing import TypeVar
 
 from sqlalchemy.exc import OperationalError
@@ -25,8 +25,15 @@ def run_transaction(operation: Callable[[AsyncSession], Awaitable[ResultT]]) -> 
             return await operation(session)
 
     try:
-        return asyncio.run(run_operation())
+        with exit_on_database_error():
+            return asyncio.run(run_operation())
     except ApiError as error:
         raise SystemExit(str(error)) from None
+
+
+@contextmanager
+def exit_on_database_error() -> Iterator[None]:
+    try:
+        yield
     except OperationalError as error:
         raise SystemExit(f"Cannot use the database at DATABASE_URL: {error.orig}") from None
