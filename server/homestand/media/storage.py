@@ -2,6 +2,7 @@
 
 import asyncio
 from collections.abc import Callable, Sequence
+from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 from typing import Protocol, TypeVar
 
@@ -14,7 +15,11 @@ from homestand.core.settings import EnvironmentSettings
 
 ResultT = TypeVar("ResultT")
 
+MAX_CONCURRENT_REQUESTS = 16
+# Includes the wait for a free thread, so that an outage builds no backlog.
+REQUEST_TIMEOUT_SECONDS = 15
 S3_CLIENT_CONFIG = Config(
+    max_pool_connections=MAX_CONCURRENT_REQUESTS,
     signature_version="s3v4",
     connect_timeout=3,
     read_timeout=10,
@@ -28,7 +33,7 @@ class StorageError(Exception):
 
 
 class ObjectStorage(Protocol):
-    """A private bucket. Every method raises `StorageError` on failure."""
+    """A private bucket. A method that contacts it raises `StorageError` on failure."""
 
     async def put_jpeg(self, name: str, content: bytes) -> None: ...
 
@@ -59,16 +64,19 @@ class S3Storage:
             aws_secret_access_key=settings.s3_secret_access_key.get_secret_value(),
             config=S3_CLIENT_CONFIG,
         )
+        # In the default executor, requests to a stalled bucket would delay `sign_urls`, whose
+        # callers hold database connections.
+        self._executor = ThreadPoolExecutor(MAX_CONCURRENT_REQUESTS, thread_name_prefix="storage")
 
     async def put_jpeg(self, name: str, content: bytes) -> None:
-        await _run_in_thread(
+        await self._send_request(
             lambda: self._client.put_object(
                 Bucket=self._bucket, Key=name, Body=content, ContentType="image/jpeg"
             )
         )
 
     async def delete_objects(self, names: Sequence[str]) -> None:
-        response = await _run_in_thread(
+        response = await self._send_request(
             lambda: self._client.delete_objects(
                 Bucket=self._bucket, Delete={"Objects": [{"Key": name} for name in names]}
             )
@@ -78,7 +86,7 @@ class S3Storage:
             raise StorageError(f"{len(errors)} objects were not deleted, first error: {errors[0]}")
 
     async def sign_urls(self, names: Sequence[str], *, lifetime: timedelta) -> dict[str, str]:
-        return await _run_in_thread(
+        return await asyncio.to_thread(
             lambda: {
                 name: self._client.generate_presigned_url(
                     "get_object",
@@ -89,9 +97,11 @@ class S3Storage:
             }
         )
 
-
-async def _run_in_thread(operation: Callable[[], ResultT]) -> ResultT:
-    try:
-        return await asyncio.to_thread(operation)
-    except (BotoCoreError, ClientError) as error:
-        raise StorageError(str(error)) from error
+    async def _send_request(self, operation: Callable[[], ResultT]) -> ResultT:
+        try:
+            async with asyncio.timeout(REQUEST_TIMEOUT_SECONDS):
+                return await asyncio.get_running_loop().run_in_executor(self._executor, operation)
+        except (BotoCoreError, ClientError) as error:
+            raise StorageError(str(error)) from error
+        except TimeoutError as error:
+            raise StorageError(f"no response in {REQUEST_TIMEOUT_SECONDS} seconds") from error

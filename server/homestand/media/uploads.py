@@ -8,6 +8,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from homestand.accounts.dependencies import lock_account
 from homestand.core.database import Database
 from homestand.core.errors import ApiError, ErrorCode
 from homestand.health.errors import DependencyError
@@ -34,6 +35,8 @@ async def store_upload(
 ) -> None:
     """A repeated `key` replaces an unattached upload and leaves an attached photo unchanged."""
     async with database.begin() as session:
+        # The account can be deleted while the file is being received.
+        await lock_account(session, user_id=user_id)
         state = await _reserve_key(session, user_id=user_id, key=key, now=now)
     if state is PhotoState.ATTACHED:
         return

@@ -28,7 +28,9 @@ async def block_user(
 ) -> None:
     if blocked_user_id == user_id:
         raise ApiError(ErrorCode.INVALID_REQUEST, "blocked_user_id is the caller's own id")
-    if await session.get(User, blocked_user_id) is None:
+    # The lock delays a deletion of that account, which would violate the foreign key.
+    lock = {"read": True, "key_share": True}
+    if await session.get(User, blocked_user_id, with_for_update=lock) is None:
         raise ApiError(ErrorCode.NOT_FOUND, f"blocked_user_id={blocked_user_id} does not exist")
     await session.exec(
         insert(Block)

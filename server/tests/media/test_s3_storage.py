@@ -1,3 +1,4 @@
+import asyncio
 import socket
 from datetime import timedelta
 from uuid import uuid4
@@ -82,3 +83,17 @@ async def test_refused_connection_raises_storage_error():
 
         with pytest.raises(StorageError, match="Could not connect"):
             await storage.delete_objects(["photo.jpg"])
+
+
+async def test_urls_are_signed_while_uploads_wait_for_a_stalled_server():
+    # The listening socket accepts connections and never responds.
+    with socket.create_server(("127.0.0.1", 0)) as listening_socket:
+        storage = create_storage(f"http://127.0.0.1:{listening_socket.getsockname()[1]}", "photos")
+        # More than the 32 threads that the default executor has at most.
+        uploads = [asyncio.create_task(storage.put_jpeg("photo.jpg", b"")) for _ in range(40)]
+
+        await asyncio.create_task(sign_url(storage, "photo.jpg"))
+
+        finished_count = sum(upload.done() for upload in uploads)
+    await asyncio.gather(*uploads, return_exceptions=True)
+    assert finished_count == 0
