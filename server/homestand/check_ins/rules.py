@@ -22,7 +22,8 @@ def get_open_date(game: Game, *, now: datetime) -> GameDate:
     for game_date in game.all_dates:
         opens_at = game_date.start_time - OPENS_BEFORE_START
         ended_at = game_date.ended_at or game_date.start_time + MAX_GAME_DURATION
-        if now > ended_at + CLOSES_AFTER_END:
+        # A date that is called off early closes before it would have opened.
+        if max(now, opens_at) > ended_at + CLOSES_AFTER_END:
             continue
         if now < opens_at:
             raise ApiError(

@@ -80,6 +80,17 @@ async def test_check_in_closes_when_no_end_is_reported(database, post_check_in):
     assert (await post_check_in()).json()["code"] == "check_in_closed"
 
 
+async def test_game_called_off_early_has_no_opening_time(database, clock, post_check_in):
+    await create_game(
+        database,
+        status=GameStatus.POSTPONED,
+        start_time=clock.now() + timedelta(hours=6),
+        ended_at=clock.now(),
+    )
+
+    assert (await post_check_in()).json()["code"] == "check_in_closed"
+
+
 async def test_check_in_at_a_game_just_postponed_uses_the_attended_venue(database, post_check_in):
     await create_game(
         database,

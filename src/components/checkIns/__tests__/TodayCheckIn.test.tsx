@@ -68,6 +68,10 @@ test("check-in is disabled while offline", async () => {
 test.each([
   ["a venue without coordinates", { venue: buildVenue({ has_coordinates: false }) }],
   ["a game that ended over an hour ago", { ended_at: "2020-01-01T00:00:00Z" }],
+  [
+    "a game that was called off before the opening time",
+    { start_time: "2099-01-01T10:35:00Z", ended_at: "2099-01-01T02:00:00Z" },
+  ],
 ])("%s has no check-in", (_name, overrides) => {
   renderComponent(<TodayCheckIn games={[buildGameSummary(overrides)]} />);
 
