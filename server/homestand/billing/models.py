@@ -1,10 +1,14 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from enum import StrEnum
 from uuid import UUID
 
 from sqlmodel import Field, SQLModel
 
 from homestand.core.database import build_enum_type
+
+# The App Store can charge a renewal after the period has ended, and it retries an undelivered
+# notification only after 1 hour and after 12 more.
+RENEWAL_LEEWAY = timedelta(days=1)
 
 
 class Plan(StrEnum):
@@ -48,16 +52,26 @@ class Subscription(SQLModel, table=True):
 
     @property
     def ends_at(self) -> datetime:
-        """The time at which this subscription stops granting Pro."""
+        """The end of the period or of its grace period, or the time of its refund."""
         if self.revoked_at is not None:
             return min(self.revoked_at, self.expires_at)
         return max(self.expires_at, self.grace_period_ends_at or self.expires_at)
 
+    @property
+    def has_grace_period(self) -> bool:
+        return self.ends_at > self.expires_at
+
+    @property
+    def pro_until(self) -> datetime:
+        """The time at which this subscription stops granting Pro, unless a renewal arrives."""
+        expects_renewal = self.will_renew and self.revoked_at is None and not self.has_grace_period
+        return self.ends_at + RENEWAL_LEEWAY if expects_renewal else self.ends_at
+
     def get_state_at(self, now: datetime) -> SubscriptionState:
         if self.revoked_at is not None:
             return SubscriptionState.REFUNDED
-        if now >= self.ends_at:
+        if now >= self.pro_until:
             return SubscriptionState.EXPIRED
-        if now >= self.expires_at:
+        if now >= self.expires_at and self.has_grace_period:
             return SubscriptionState.GRACE_PERIOD
         return SubscriptionState.TRIAL if self.is_trial else SubscriptionState.ACTIVE

@@ -60,7 +60,7 @@ async def list_subscriptions(session: AsyncSession, *, user_id: UUID) -> Sequenc
 
 
 def find_latest_subscription(subscriptions: Sequence[Subscription]) -> Subscription | None:
-    return max(subscriptions, key=lambda subscription: subscription.ends_at, default=None)
+    return max(subscriptions, key=lambda subscription: subscription.pro_until, default=None)
 
 
 def _summarize_subscription(subscription: Subscription, now: datetime) -> SubscriptionSummary:
@@ -104,4 +104,4 @@ async def _update_pro_until(session: AsyncSession, user_id: UUID) -> None:
         User, user_id, with_for_update={"key_share": True}, populate_existing=True
     )
     latest = find_latest_subscription(await list_subscriptions(session, user_id=user_id))
-    user.pro_until = latest.ends_at if latest else None
+    user.pro_until = latest.pro_until if latest else None

@@ -2,6 +2,7 @@ import asyncio
 
 import pytest
 
+from homestand.billing.models import RENEWAL_LEEWAY
 from tests.support.billing import add_days, get_pro_until, send_notification, send_proof
 from tests.support.users import create_user
 
@@ -54,7 +55,7 @@ async def test_new_purchase_moves_subscription_to_its_purchaser(
     await send_proof(other_client, upgrade_proof)
 
     assert await get_pro_until(database, user) is None
-    assert await get_pro_until(database, other_user) == add_days(366)
+    assert await get_pro_until(database, other_user) == add_days(366) + RENEWAL_LEEWAY
 
 
 async def test_outdated_proof_does_not_move_subscription(
@@ -79,7 +80,7 @@ async def test_account_deletion_frees_purchase(
 
     await send_proof(other_client, proof)
 
-    assert await get_pro_until(database, other_user) == add_days(30)
+    assert await get_pro_until(database, other_user) == add_days(30) + RENEWAL_LEEWAY
 
 
 async def test_account_deletion_does_not_undo_refund(client, other_client, signer):

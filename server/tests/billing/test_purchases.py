@@ -1,7 +1,9 @@
-from datetime import datetime
+from datetime import datetime, timedelta
+
+import pytest
 
 from dev.fakes.store import build_purchase, encode_payload
-from homestand.billing.models import Plan
+from homestand.billing.models import RENEWAL_LEEWAY, Plan
 from tests.support.billing import add_days, get_billing_status, get_pro_until, send_proof
 from tests.support.clock import DEFAULT_TIME
 
@@ -15,7 +17,7 @@ TRIAL_CLAIMS = {
 async def test_proof_grants_pro_until_expiry(client, database, signer, user):
     await send_proof(client, signer.sign_transaction(expiresDate=add_days(30)))
 
-    assert await get_pro_until(database, user) == add_days(30)
+    assert await get_pro_until(database, user) == add_days(30) + RENEWAL_LEEWAY
 
 
 async def test_proof_response_describes_subscription(client, signer):
@@ -57,7 +59,7 @@ async def test_proof_of_earlier_period_keeps_later_expiry(client, database, sign
 
     await send_proof(client, signer.sign_transaction(signedDate=add_days(31)))
 
-    assert await get_pro_until(database, user) == add_days(60)
+    assert await get_pro_until(database, user) == add_days(60) + RENEWAL_LEEWAY
 
 
 async def test_shorter_subscription_keeps_longer_expiry(client, database, signer, user):
@@ -65,15 +67,22 @@ async def test_shorter_subscription_keeps_longer_expiry(client, database, signer
 
     await send_proof(client, signer.sign_transaction(originalTransactionId="2"))
 
-    assert await get_pro_until(database, user) == add_days(365)
+    assert await get_pro_until(database, user) == add_days(365) + RENEWAL_LEEWAY
 
 
-async def test_subscription_expires_without_notification(client, clock, signer):
+@pytest.mark.parametrize(
+    ("hours_overdue", "expected_is_pro", "expected_state"),
+    [(0, True, "active"), (23, True, "active"), (24, False, "expired")],
+)
+async def test_pro_continues_for_one_day_while_a_renewal_is_overdue(
+    client, clock, signer, hours_overdue, expected_is_pro, expected_state
+):
     await send_proof(client, signer.sign_transaction(expiresDate=add_days(30)))
 
-    clock.set_time(add_days(30))
+    clock.set_time(add_days(30) + timedelta(hours=hours_overdue))
 
-    assert (await get_billing_status(client))["subscription"]["state"] == "expired"
+    assert (await client.get("/me")).json()["is_pro"] is expected_is_pro
+    assert (await get_billing_status(client))["subscription"]["state"] == expected_state
 
 
 async def test_new_user_is_eligible_for_trial(client):

@@ -2,6 +2,7 @@ from itertools import permutations
 
 import pytest
 
+from homestand.billing.models import RENEWAL_LEEWAY
 from tests.support.app_store import AppStoreSigner
 from tests.support.billing import (
     add_days,
@@ -44,14 +45,14 @@ def deliver_notification(anonymous_client, signer):
 async def test_renewal_extends_pro(database, deliver_notification, user):
     await deliver_notification(*RENEWAL)
 
-    assert await get_pro_until(database, user) == add_days(60)
+    assert await get_pro_until(database, user) == add_days(60) + RENEWAL_LEEWAY
 
 
 async def test_duplicate_renewal_extends_pro_once(database, deliver_notification, user):
     await deliver_notification(*RENEWAL)
     await deliver_notification(*RENEWAL)
 
-    assert await get_pro_until(database, user) == add_days(60)
+    assert await get_pro_until(database, user) == add_days(60) + RENEWAL_LEEWAY
 
 
 async def test_cancellation_keeps_paid_period(client, deliver_notification):
@@ -59,6 +60,12 @@ async def test_cancellation_keeps_paid_period(client, deliver_notification):
 
     subscription = (await get_billing_status(client))["subscription"]
     assert (subscription["state"], subscription["will_renew"]) == ("active", False)
+
+
+async def test_cancellation_ends_pro_with_the_paid_period(database, deliver_notification, user):
+    await deliver_notification(*CANCELLATION)
+
+    assert await get_pro_until(database, user) == add_days(30)
 
 
 async def test_proof_signed_after_cancellation_keeps_renewal_off(
@@ -97,7 +104,7 @@ async def test_failed_renewal_without_grace_period_keeps_expiry(
 ):
     await deliver_notification("DID_FAIL_TO_RENEW", 30)
 
-    assert await get_pro_until(database, user) == add_days(30)
+    assert await get_pro_until(database, user) == add_days(30) + RENEWAL_LEEWAY
 
 
 async def test_refund_ends_pro(database, deliver_notification, user):
@@ -121,7 +128,7 @@ async def test_refund_reversal_restores_pro(database, deliver_notification, user
 
     await deliver_notification("REFUND_REVERSED", 11)
 
-    assert await get_pro_until(database, user) == add_days(30)
+    assert await get_pro_until(database, user) == add_days(30) + RENEWAL_LEEWAY
 
 
 async def test_refund_of_earlier_period_keeps_current_period(database, deliver_notification, user):
@@ -129,7 +136,7 @@ async def test_refund_of_earlier_period_keeps_current_period(database, deliver_n
 
     await deliver_notification("REFUND", 35, {"revocationDate": add_days(35)})
 
-    assert await get_pro_until(database, user) == add_days(60)
+    assert await get_pro_until(database, user) == add_days(60) + RENEWAL_LEEWAY
 
 
 @pytest.mark.parametrize("notifications", list(permutations([CANCELLATION, GRACE_PERIOD, RENEWAL])))
@@ -139,7 +146,7 @@ async def test_delivery_order_does_not_change_result(
     for notification in notifications:
         await deliver_notification(*notification)
 
-    assert await get_pro_until(database, user) == add_days(60)
+    assert await get_pro_until(database, user) == add_days(60) + RENEWAL_LEEWAY
     assert (await get_billing_status(client))["subscription"]["will_renew"] is True
 
 
@@ -154,7 +161,7 @@ async def test_notification_grants_pro_to_purchaser_without_proof(
 
     await deliver_notification("SUBSCRIBED", 0, transaction)
 
-    assert await get_pro_until(database, user) == add_days(365)
+    assert await get_pro_until(database, user) == add_days(365) + RENEWAL_LEEWAY
 
 
 async def test_refund_received_before_proof_applies_to_it(
@@ -191,4 +198,4 @@ async def test_notification_under_other_root_is_rejected(anonymous_client, datab
     response = await send_notification(anonymous_client, signed_payload)
 
     assert response.json()["code"] == "invalid_purchase_proof"
-    assert await get_pro_until(database, user) == add_days(30)
+    assert await get_pro_until(database, user) == add_days(30) + RENEWAL_LEEWAY

@@ -1,6 +1,7 @@
 import pytest
 
 from dev.routers.store import router as store_router
+from homestand.billing.models import RENEWAL_LEEWAY
 from tests.support.billing import add_days, get_billing_status, get_pro_until, send_proof
 from tests.support.users import create_user
 
@@ -25,7 +26,7 @@ async def test_first_yearly_purchase_is_seven_day_trial(client, database, user):
     subscription = await purchase_plan(client, "pro_yearly")
 
     assert subscription["state"] == "trial"
-    assert await get_pro_until(database, user) == add_days(7)
+    assert await get_pro_until(database, user) == add_days(7) + RENEWAL_LEEWAY
 
 
 async def test_second_yearly_purchase_has_no_trial(client, clock):

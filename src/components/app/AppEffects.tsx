@@ -3,6 +3,7 @@ import { useAlertEffects } from "@/hooks/useAlertEffects";
 import { useDiarySync } from "@/hooks/useDiarySync";
 import { useEntitlementSync } from "@/hooks/useEntitlementSync";
 import { useLiveActivitySync } from "@/hooks/useLiveActivity";
+import { useProExpiry } from "@/hooks/useProExpiry";
 import { useSchedulePrefetch } from "@/hooks/useSchedule";
 import { useSocketConnection } from "@/hooks/useSocket";
 
@@ -13,6 +14,7 @@ export function AppEffects() {
   useDiarySync();
   useEntitlementSync();
   useLiveActivitySync();
+  useProExpiry();
   useSchedulePrefetch();
   useSocketConnection();
   return null;
