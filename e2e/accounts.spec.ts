@@ -83,7 +83,7 @@ test("signing out offline revokes the session after reconnecting", async ({ page
   expect(await response.json()).toMatchObject({ code: "session_expired" });
 });
 
-test("deleting the account ends the session on both phones", async ({ page, secondPage }) => {
+test("deleting the account removes it from both phones", async ({ page, secondPage }) => {
   const { user } = await signIn(page, "fan");
   await signIn(secondPage, "fan", user.email);
   await openApp(page, "/account");
@@ -95,5 +95,5 @@ test("deleting the account ends the session on both phones", async ({ page, seco
 
   await expect(page.getByText("You're browsing as a guest")).toBeVisible();
   await openApp(secondPage, "/account");
-  await expect(secondPage.getByText("Your sign-in has expired", { exact: true })).toBeVisible();
+  await expect(secondPage.getByText("You're browsing as a guest")).toBeVisible();
 });

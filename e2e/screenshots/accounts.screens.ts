@@ -63,6 +63,8 @@ test("account", async ({ page, t, locale }) => {
   await openApp(page, "/account");
   await page.getByText(t("account.expired.prompt")).waitFor();
   await captureScreen(page, "account-expired");
+  await pressButton(t("account.removal.action"));
+  await captureScreen(page, "account-remove-confirmation");
 
   await page.goto(`${API_URL}/legal/${locale.slice(0, 2)}/privacy`);
   await captureScreen(page, "account-privacy-page");

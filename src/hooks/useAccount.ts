@@ -1,5 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
-import { deleteAccount } from "@/services/accountDeletion";
+import { deleteAccount, eraseLocalAccount } from "@/services/accountDeletion";
 import { updateProfile } from "@/services/accountService";
 import { signOut } from "@/services/authService";
 import { useAdapters } from "./useAdapters";
@@ -17,5 +17,12 @@ export function useDeleteAccount(onSuccess: () => void) {
   return useMutation({
     mutationFn: (userId: string) => deleteAccount(userId, photoStorage),
     onSuccess,
+  });
+}
+
+export function useEraseLocalAccount() {
+  const { photoStorage } = useAdapters();
+  return useMutation({
+    mutationFn: (accountId: string) => eraseLocalAccount(accountId, photoStorage),
   });
 }

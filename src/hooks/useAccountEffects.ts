@@ -6,6 +6,7 @@ import { refreshCurrentUser, uploadPreferences } from "@/services/accountService
 import { revokePendingTokens } from "@/services/authService";
 import { useAuthStore } from "@/stores/authStore";
 import { showSnackbar } from "@/stores/snackbarStore";
+import { useEraseLocalAccount } from "./useAccount";
 import { useCurrentUserId } from "./useCurrentUser";
 import { useFavoriteTeamId } from "./useFavoriteTeam";
 import { useLanguage } from "./useLanguage";
@@ -18,6 +19,7 @@ export function useAccountEffects(): void {
   useQueryResetOnUserChange();
   useAccountSync();
   useSessionExpiryPrompt();
+  useDeletedAccountErasure();
 }
 
 /** Only public data is persisted, so every other query may hold something of one account. */
@@ -68,4 +70,17 @@ function useSessionExpiryPrompt(): void {
   useEffect(() => {
     if (isSessionExpired) showPrompt();
   }, [isSessionExpired]);
+}
+
+/** Applies a deletion that was made on another phone or by the operator, or whose response was lost. */
+function useDeletedAccountErasure(): void {
+  const { t } = useTranslation();
+  const deletedAccountId = useAuthStore((state) => state.deletedAccountId);
+  const erasure = useEraseLocalAccount();
+  const eraseAccount = useEffectEvent((accountId: string) =>
+    erasure.mutate(accountId, { onSuccess: () => showSnackbar(t("account.deletion.done")) }),
+  );
+  useEffect(() => {
+    if (deletedAccountId) eraseAccount(deletedAccountId);
+  }, [deletedAccountId]);
 }

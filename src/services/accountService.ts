@@ -4,9 +4,10 @@ import { getCurrentUser, useAuthStore } from "@/stores/authStore";
 import { updatePreferences, usePreferencesStore } from "@/stores/preferencesStore";
 import type { ProfileUpdate, UserProfile } from "@/types/account";
 import type { Language } from "@/types/language";
+import { createTaskQueue } from "@/utils/taskQueue";
 import { apiClient } from "./apiClient";
 
-let lastProfileRequest: Promise<unknown> = Promise.resolve();
+const enqueueProfileRequest = createTaskQueue();
 
 /** Reloads the profile, for a change that the server made. Does nothing for a guest. */
 export async function refreshCurrentUser(): Promise<void> {
@@ -49,12 +50,10 @@ export function mergeFavoriteTeam(profile: UserProfile, previous: UserProfile | 
 /** Runs one at a time, so that a slow response cannot overwrite a newer profile. */
 function requestProfile(config: AxiosRequestConfig): Promise<void> {
   const userId = getCurrentUser()?.id;
-  const request = lastProfileRequest.then(async () => {
+  return enqueueProfileRequest(async () => {
     const { data } = await apiClient.request<UserProfile>({ ...config, userId });
     storeProfile(data);
   });
-  lastProfileRequest = request.catch(() => undefined);
-  return request;
 }
 
 function storeProfile(profile: UserProfile): void {

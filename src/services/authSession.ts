@@ -80,7 +80,7 @@ async function requestGuestToken(): Promise<string> {
 }
 
 async function refreshUserTokens(session: UserSession): Promise<string> {
-  const tokens = await requestTokenRotation(session.refreshToken);
+  const tokens = await requestTokenRotation(session);
   if (session !== userSession) throw createSignInRequiredError();
   if (!tokens) {
     userSession = null;
@@ -94,14 +94,16 @@ async function refreshUserTokens(session: UserSession): Promise<string> {
   return tokens.access_token;
 }
 
-/** Returns null only when the server itself refuses the token. Any other failure rejects. */
-async function requestTokenRotation(refreshToken: string): Promise<TokenPair | null> {
+/** Returns null only when the server reports an expired session. Any other failure rejects. */
+async function requestTokenRotation(session: UserSession): Promise<TokenPair | null> {
   try {
-    const body = { refresh_token: refreshToken };
+    const body = { refresh_token: session.refreshToken };
     return (await anonymousClient.post<TokenPair>("/auth/refresh", body)).data;
   } catch (error) {
     if (hasErrorCode(error, "session_expired")) return null;
-    throw error;
+    if (!hasErrorCode(error, "account_deleted")) throw error;
+    useAuthStore.setState({ deletedAccountId: session.userId });
+    throw createSignInRequiredError();
   }
 }
 

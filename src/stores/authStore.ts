@@ -8,10 +8,12 @@ type AuthState = {
   account: UserProfile | null;
   /** The account has no valid tokens. Its data stays on the phone until the fan signs in again. */
   isSessionExpired: boolean;
+  /** The last account that the server reported as deleted. `useAccountEffects` erases its data. */
+  deletedAccountId: string | null;
 };
 
 export const useAuthStore = create<AuthState>()(
-  persist((): AuthState => ({ account: null, isSessionExpired: false }), {
+  persist((): AuthState => ({ account: null, isSessionExpired: false, deletedAccountId: null }), {
     name: "auth",
     version: 1,
     storage: createJSONStorage(() => AsyncStorage),

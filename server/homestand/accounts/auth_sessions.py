@@ -11,6 +11,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from homestand.accounts.models import AuthSession, User
 from homestand.accounts.schemas import TokenPair
+from homestand.core.errors import ApiError, ErrorCode
 from homestand.core.tokens import ALGORITHM, AccessClaims, encode_access_token
 
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
@@ -30,7 +31,7 @@ def start_auth_session(
 ) -> TokenPair:
     auth_session = AuthSession(user_id=user.id, expires_at=now + SESSION_IDLE_LIFETIME)
     session.add(auth_session)
-    return _issue_tokens(auth_session, secret_key=secret_key, now=now)
+    return _issue_tokens(auth_session, user.id, secret_key=secret_key, now=now)
 
 
 async def rotate_refresh_token(
@@ -40,7 +41,7 @@ async def rotate_refresh_token(
 
     The previous generation stays valid until its successor is used, because the response that
     carried the successor may have been lost. An older one is a copy, so it revokes the session:
-    the caller must commit on None too.
+    the caller must commit on None too. Raises ACCOUNT_DELETED for a session of a deleted account.
     """
     claims = _decode_refresh_token(refresh_token, secret_key=secret_key)
     if claims is None:
@@ -48,12 +49,14 @@ async def rotate_refresh_token(
     auth_session = await session.get(AuthSession, claims.session_id, with_for_update=True)
     if auth_session is None or auth_session.expires_at <= now:
         return None
+    if auth_session.user_id is None:
+        raise ApiError(ErrorCode.ACCOUNT_DELETED, "refresh_token belongs to a deleted account")
     if claims.generation < auth_session.generation - 1:
         await session.delete(auth_session)
         return None
     auth_session.generation = claims.generation + 1
     auth_session.expires_at = now + SESSION_IDLE_LIFETIME
-    return _issue_tokens(auth_session, secret_key=secret_key, now=now)
+    return _issue_tokens(auth_session, auth_session.user_id, secret_key=secret_key, now=now)
 
 
 async def revoke_auth_session(
@@ -64,9 +67,11 @@ async def revoke_auth_session(
         await session.exec(delete(AuthSession).where(col(AuthSession.id) == claims.session_id))
 
 
-def _issue_tokens(auth_session: AuthSession, *, secret_key: SecretStr, now: datetime) -> TokenPair:
+def _issue_tokens(
+    auth_session: AuthSession, user_id: UUID, *, secret_key: SecretStr, now: datetime
+) -> TokenPair:
     access_claims = AccessClaims(
-        subject=auth_session.user_id, is_guest=False, expires_at=now + ACCESS_TOKEN_LIFETIME
+        subject=user_id, is_guest=False, expires_at=now + ACCESS_TOKEN_LIFETIME
     )
     refresh_payload = {
         "aud": REFRESH_AUDIENCE,

@@ -52,7 +52,9 @@ class AuthSession(SQLModel, table=True):
     __tablename__ = "auth_sessions"
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
-    user_id: UUID = Field(foreign_key="users.id", ondelete="CASCADE", index=True)
+    # None marks a deleted account, whose data the device then erases. A missing row must not mean
+    # that, because it can also be the result of a restored backup.
+    user_id: UUID | None = Field(foreign_key="users.id", ondelete="SET NULL", index=True)
     generation: int = 0
     expires_at: datetime = Field(index=True)
 

@@ -43,6 +43,7 @@ class ErrorCode(StrEnum):
     CODE_EXPIRED = "code_expired", 400
     CODE_ATTEMPTS_EXHAUSTED = "code_attempts_exhausted", 400
     SESSION_EXPIRED = "session_expired", 401
+    ACCOUNT_DELETED = "account_deleted", 401
     DISPLAY_NAME_REJECTED = "display_name_rejected", 422
 
     # Media

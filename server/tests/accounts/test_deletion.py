@@ -2,10 +2,10 @@ import asyncio
 from datetime import datetime, timedelta
 
 import pytest
-from sqlmodel import SQLModel
+from sqlmodel import SQLModel, delete
 from typer.testing import CliRunner
 
-from homestand.accounts.models import RetainedSuspension, User
+from homestand.accounts.models import AuthSession, RetainedSuspension, User
 from homestand.cli import cli
 from tests.support.clock import DEFAULT_TIME
 from tests.support.database import select_rows
@@ -31,12 +31,22 @@ async def test_deletion_invalidates_access_tokens(client):
     assert (await client.get("/me")).status_code == 401
 
 
-async def test_deletion_revokes_the_sessions_of_other_devices(auth, client):
+async def test_deletion_is_reported_to_other_devices(auth, client):
     other_device_tokens = await auth.sign_in()
 
     await client.delete("/me")
 
-    assert (await auth.refresh_tokens(other_device_tokens)).json()["code"] == "session_expired"
+    assert (await auth.refresh_tokens(other_device_tokens)).json()["code"] == "account_deleted"
+
+
+async def test_account_missing_from_a_restored_backup_is_not_reported_as_deleted(auth, database):
+    tokens = await auth.sign_in()
+
+    async with database.begin() as session:
+        await session.exec(delete(AuthSession))
+        await session.exec(delete(User))
+
+    assert (await auth.refresh_tokens(tokens)).json()["code"] == "session_expired"
 
 
 async def test_retried_deletion_succeeds(client):

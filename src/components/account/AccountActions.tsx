@@ -6,12 +6,15 @@ import { useTranslation } from "react-i18next";
 import { ListGroup } from "@/components/ui/ListGroup";
 import { ListRow } from "@/components/ui/ListRow";
 import { useAccountId } from "@/hooks/useCurrentUser";
+import { useAuthStore } from "@/stores/authStore";
+import { RemoveAccountRow } from "./RemoveAccountRow";
 import { SignOutDialog } from "./SignOutDialog";
 
 /** Sign out and Delete account. A guest has neither. */
 export function AccountActions() {
   const { t } = useTranslation();
   const accountId = useAccountId();
+  const isSessionExpired = useAuthStore((state) => state.isSessionExpired);
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
   if (!accountId) return null;
 
@@ -24,6 +27,7 @@ export function AccountActions() {
           chevron={false}
           onPress={() => setIsConfirmingSignOut(true)}
         />
+        {isSessionExpired && <RemoveAccountRow accountId={accountId} />}
         <ListRow
           danger
           icon={TrashBinTrashIcon}

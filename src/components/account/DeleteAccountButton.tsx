@@ -2,11 +2,10 @@ import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
-import { ConfirmDialog } from "@/components/ui/ConfirmDialog";
+import { MutationDialog } from "@/components/ui/MutationDialog";
 import { OfflineNotice } from "@/components/ui/OfflineNotice";
 import { useDeleteAccount } from "@/hooks/useAccount";
 import { useCurrentUser } from "@/hooks/useCurrentUser";
-import { useErrorMessage } from "@/hooks/useErrorMessage";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { showSnackbar } from "@/stores/snackbarStore";
 import { goBack } from "@/utils/navigation";
@@ -15,21 +14,16 @@ export function DeleteAccountButton() {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const isOnline = useIsOnline();
-  const getErrorMessage = useErrorMessage();
   const [isConfirming, setIsConfirming] = useState(false);
   const deletion = useDeleteAccount(() => {
     goBack();
     showSnackbar(t("account.deletion.done"));
   });
 
-  function closeDialog() {
-    if (deletion.isPending) return;
+  function openSignIn() {
+    // The session can expire while the dialog is open, and it must not reopen after the sign-in.
     setIsConfirming(false);
     deletion.reset();
-  }
-
-  function openSignIn() {
-    closeDialog();
     router.push("/sign-in");
   }
 
@@ -43,17 +37,17 @@ export function DeleteAccountButton() {
         disabled={!isOnline}
         onPress={() => setIsConfirming(true)}
       />
-      <ConfirmDialog
-        danger
-        visible={isConfirming}
-        title={t("account.deletion.confirmTitle")}
-        message={t("account.deletion.confirmMessage", { email: user.email })}
-        confirmLabel={t("account.deletion.confirm")}
-        loading={deletion.isPending}
-        error={deletion.error ? getErrorMessage(deletion.error) : undefined}
-        onConfirm={() => deletion.mutate(user.id)}
-        onCancel={closeDialog}
-      />
+      {isConfirming && (
+        <MutationDialog
+          danger
+          title={t("account.deletion.confirmTitle")}
+          message={t("account.deletion.confirmMessage", { email: user.email })}
+          confirmLabel={t("account.deletion.confirm")}
+          mutation={deletion}
+          variables={user.id}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
     </>
   );
 }

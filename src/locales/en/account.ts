@@ -71,16 +71,25 @@ export const account = {
       "{{count}} diary entries aren't backed up yet. They stay on this phone, and come back when you sign in to this account here.",
     done: "Signed out",
   },
+  removal: {
+    action: "Remove from this phone",
+    title: "Remove this account from this phone?",
+    message: "Its diary and photos are erased from this phone. Your backup isn't affected.",
+    pendingEntries_one:
+      "Its diary and photos are erased from this phone. 1 entry isn't backed up, and will be lost for good.",
+    pendingEntries_other:
+      "Its diary and photos are erased from this phone. {{count}} entries aren't backed up, and will be lost for good.",
+  },
   deletion: {
     action: "Delete account",
     title: "Delete your account",
     message: "This permanently deletes your account and everything listed below.",
-    diary: "Your diary and photos, on this phone too",
+    diary: "Your diary and photos, on every signed-in phone too",
     checkIns: "Your check-ins and achievements",
     messages: "Your messages, which will read “deleted”",
     swap: "Your Swap listings, comments and blocked users",
     subscription:
-      "This doesn't cancel Pro. Cancel the subscription separately in the App Store or Google Play, or you'll keep being charged.",
+      "This doesn't cancel Pro. Cancel the subscription separately in the App Store, or you'll keep being charged.",
     offline: "You're offline. Connect to delete your account.",
     signInRequired: "Sign in to delete your account",
     confirmTitle: "Delete your account for good?",

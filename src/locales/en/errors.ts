@@ -22,6 +22,7 @@ export const errors = {
   code_expired: "That code has expired. Send a new one.",
   code_attempts_exhausted: "No tries left for this code. Send a new one.",
   session_expired: "Your sign-in has expired. Sign in again to continue.",
+  account_deleted: "This account has been deleted.",
   display_name_rejected: "That name breaks the community rules. Try another.",
 
   no_home_game: "That club has no home game on {{date}}.",

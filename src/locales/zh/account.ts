@@ -69,16 +69,22 @@ export const account: Translation<typeof en> = {
       "有 {{count}} 篇日記還沒備份。它們會留在這支手機上，下次在這裡登入同一個帳號就會回來。",
     done: "已登出",
   },
+  removal: {
+    action: "從這支手機移除",
+    title: "要從這支手機移除帳號嗎？",
+    message: "這支手機上的日記和照片會被清除，雲端備份不受影響。",
+    pendingEntries_other:
+      "這支手機上的日記和照片會被清除。有 {{count}} 篇日記還沒備份，移除後就無法復原。",
+  },
   deletion: {
     action: "刪除帳號",
     title: "刪除你的帳號",
     message: "你的帳號和以下資料都會永久刪除。",
-    diary: "日記和照片，包含這支手機上的",
+    diary: "日記和照片，包含每支已登入手機上的",
     checkIns: "打卡紀錄和成就",
     messages: "聊天訊息，會改顯示為「已刪除」",
     swap: "交換區的刊登、留言和封鎖名單",
-    subscription:
-      "刪除帳號不會取消 Pro。請另外到 App Store 或 Google Play 取消訂閱，否則會繼續扣款。",
+    subscription: "刪除帳號不會取消 Pro。請另外到 App Store 取消訂閱，否則會繼續扣款。",
     offline: "目前離線，連上網路後才能刪除帳號。",
     signInRequired: "登入後才能刪除帳號",
     confirmTitle: "確定要永久刪除帳號？",

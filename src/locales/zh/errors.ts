@@ -23,6 +23,7 @@ export const errors: Translation<typeof en> = {
   code_expired: "驗證碼已失效，請重新寄送。",
   code_attempts_exhausted: "這組驗證碼錯太多次了，請重新寄送。",
   session_expired: "登入已過期，請重新登入。",
+  account_deleted: "這個帳號已經刪除。",
   display_name_rejected: "這個暱稱違反社群守則，請換一個。",
 
   no_home_game: "這支球隊在 {{date}} 沒有主場比賽。",

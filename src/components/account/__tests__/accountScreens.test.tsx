@@ -81,6 +81,27 @@ describe("signing out with a pending entry", () => {
   });
 });
 
+describe("removing an expired account from the phone", () => {
+  beforeEach(async () => {
+    await renderAccount({}, [buildDiaryEntry({ sync_state: "pending" })]);
+    act(() => void useAuthStore.setState({ isSessionExpired: true }));
+    pressButton("Remove from this phone");
+  });
+
+  test("warns of an entry that is not backed up", () => {
+    expect(screen.getByText(/1 entry isn't backed up/)).toBeVisible();
+  });
+
+  test("erases its diary", async () => {
+    const accountDiary = getCurrentDiary();
+
+    pressButton("Remove");
+
+    await screen.findByText("You're browsing as a guest");
+    expect(getDiaryEntries(accountDiary)).toEqual([]);
+  });
+});
+
 describe("deleting the account", () => {
   async function confirmDeletion() {
     await renderAccount({}, [buildDiaryEntry()]);

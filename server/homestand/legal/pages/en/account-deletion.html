@@ -15,15 +15,15 @@
 <p>
   Your profile, diary, photos, check-ins, achievements, Swap listings and comments, blocks, alert
   settings and sign-in tokens. Your chat messages are replaced with “deleted”. You can use the same
-  email for a new account.
+  email for a new account. Each phone that is still signed in erases its copy of your diary the next time the app is online.
 </p>
 <h2>What is kept</h2>
 <p>
   If the account is suspended, we keep a keyed hash of its email until the suspension ends, so that
-  a new account does not end it early.
+  a new account does not end it early. If you had Pro, we keep the store's transaction number, plan and dates, no longer linked to you, so that you can restore the purchase on a new account.
 </p>
 <h2>Cancel Pro separately</h2>
 <p>
-  Deleting your account does not cancel a subscription. Cancel it in the App Store or Google Play,
+  Deleting your account does not cancel a subscription. Cancel it in the App Store,
   or you will keep being charged.
 </p>
