@@ -150,12 +150,29 @@ test("the list follows a busy room, loads earlier messages and counts new ones",
 
 test("a phone that was offline catches up", async ({ page, context }) => {
   const author = await createApiUser(page, "fan");
+  await sendAsUser(author, ["Sent while online"]);
   await openLounge(page);
+  await expect(getMessage(page, "Sent while online")).toBeInViewport();
   await context.setOffline(true);
   await expect(getComposer(page)).not.toBeEditable();
+  await expect(getMessage(page, "Sent while online")).toBeInViewport({ ratio: 1 });
 
   await sendAsUser(author, ["Sent while offline"]);
   await context.setOffline(false);
 
   await expect(getMessage(page, "Sent while offline")).toBeInViewport();
+});
+
+test("a message that is refused for an expired token is sent on a new connection", async ({
+  page,
+}) => {
+  await refuseFirstSend(page, "invalid_token");
+  await openLounge(page);
+  const tokenRefresh = page.waitForResponse("**/auth/refresh");
+
+  await sendMessage(page, "Sent after a renewal");
+
+  expect((await tokenRefresh).ok()).toBe(true);
+  await page.reload();
+  await expect(getMessage(page, "Sent after a renewal")).toHaveCount(1);
 });

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import type { Page } from "@playwright/test";
 import { io } from "socket.io-client";
 import type { SignInResult } from "@/types/account";
 import { API_URL } from "./addresses";
@@ -16,6 +17,22 @@ export async function sendAsUser(user: SignInResult, texts: string[], roomId = "
   } finally {
     socket.disconnect();
   }
+}
+
+/** Answers the phone's first `message:send` with the error `code`, and forwards all else. */
+export async function refuseFirstSend(page: Page, code: string) {
+  const acknowledgement = JSON.stringify([{ error: { code, message: code, details: {} } }]);
+  let hasRefused = false;
+  await page.routeWebSocket(/socket\.io/, (socket) => {
+    const server = socket.connectToServer();
+    socket.onMessage((frame) => {
+      // A Socket.IO event is `42<id>[…]`, and its acknowledgement is `43<id>[…]`.
+      const packetId = /^42(\d+)\["message:send"/.exec(String(frame))?.[1];
+      if (hasRefused || packetId === undefined) return server.send(frame);
+      hasRefused = true;
+      socket.send(`43${packetId}${acknowledgement}`);
+    });
+  });
 }
 
 export function buildTexts(prefix: string, count: number) {

@@ -104,3 +104,10 @@ export function formatRelativeTime(value: DateInput, now: DateInput, language: L
   if (days < RELATIVE_TIME_LIMIT_DAYS) return `${days} ${text.days}`;
   return formatMonthDay(value, language);
 }
+
+/** `18:35` for a time today, and otherwise `Sep 12 18:35` */
+export function formatTimeOrDateTime(value: DateInput, language: Language): string {
+  const time = formatTime(value);
+  const isToday = getTaipeiDate(value) === getTaipeiDate();
+  return isToday ? time : `${formatMonthDay(value, language)} ${time}`;
+}

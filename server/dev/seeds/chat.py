@@ -33,8 +33,9 @@ async def seed_chat(session: AsyncSession, *, now: datetime) -> None:
         if stored.report.events and await _is_room_empty(session, game.id):
             game_fans = _assign_sides(fans, game)
             end_time = min(game.ended_at or now, now)
+            conversation = chat_texts.FINAL_GAME if game.ended_at else chat_texts.LIVE_GAME
             session.add_all(
-                _build_messages(game.id, chat_texts.IN_GAME, game_fans, game.start_time, end_time)
+                _build_messages(game.id, conversation, game_fans, game.start_time, end_time)
             )
             await _seed_plays(session, game, stored.report.events, game_fans, end_time)
             _seed_threads(session, game, game_fans, end_time)

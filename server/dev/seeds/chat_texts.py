@@ -26,7 +26,7 @@ LOUNGE: Conversation = [
     ("dragons_1", "天母微風沒下雨，很適合看球"),
 ]
 
-IN_GAME: Conversation = [
+LIVE_GAME: Conversation = [
     ("home_1", "進場了，今天人好多"),
     ("away_1", "客場應援團報到，今天一定要拿下"),
     ("home_2", "先發上一場投七局只掉一分，有機會"),
@@ -38,6 +38,17 @@ IN_GAME: Conversation = [
     ("away_1", "這局該換投了吧，球都偏高"),
     ("home_1", "現場整個炸開，嗓子快沒了"),
     ("neutral_1", "這場真的好看，兩邊守備都很穩"),
+]
+
+FINAL_GAME: Conversation = [
+    ("away_1", "搭高鐵來看客場，拜託別讓我白跑"),
+    ("home_2", "打線大風吹，新人排第二棒耶"),
+    ("neutral_2", "Both starters are working fast today"),
+    ("home_1", "中外野那個飛撲也太扯，本週好球預定"),
+    ("away_2", "殘壘有點多，看得好緊張"),
+    ("neutral_1", "九局了，心臟不好的先迴避"),
+    ("home_1", "辛苦了，明天同一時間繼續"),
+    ("away_1", "好比賽！散場人很多，大家回家小心"),
 ]
 
 SCORING_REACTIONS = ["得分啦啦啦！！", "漂亮！就是要這樣打", "這分太重要了", "再來再來，不要停"]

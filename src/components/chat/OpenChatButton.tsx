@@ -3,17 +3,18 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { GameActionButton } from "@/components/games/GameActionButton";
 import { useRoomSchedule } from "@/hooks/useGameRooms";
-import { useRoomTime } from "@/hooks/useRoomTime";
+import { useLanguage } from "@/hooks/useLanguage";
 import type { GameListing } from "@/types/games";
+import { formatTimeOrDateTime } from "@/utils/dateTime";
 
 export function OpenChatButton({ game }: { game: GameListing }) {
   const { t } = useTranslation();
-  const formatRoomTime = useRoomTime();
+  const language = useLanguage();
   const hasStarted = game.status === "live" || game.status === "final";
   const { data: schedule } = useRoomSchedule(game, !hasStarted);
 
   if (!hasStarted && schedule?.status === "upcoming") {
-    const time = formatRoomTime(schedule.opens_at);
+    const time = formatTimeOrDateTime(schedule.opens_at, language);
     return (
       <GameActionButton
         disabled

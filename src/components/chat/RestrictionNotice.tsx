@@ -8,13 +8,14 @@ import { useTranslation } from "react-i18next";
 import { SuspendedNotice } from "@/components/moderation/SuspendedNotice";
 import { AppText } from "@/components/ui/AppText";
 import { NoticeStrip } from "@/components/ui/NoticeStrip";
+import { useLanguage } from "@/hooks/useLanguage";
 import { useOpenPaywall } from "@/hooks/useOpenPaywall";
-import { useRoomTime } from "@/hooks/useRoomTime";
 import type { ComposerRestriction } from "@/types/chat";
+import { formatTimeOrDateTime } from "@/utils/dateTime";
 
 export function RestrictionNotice({ restriction }: { restriction: ComposerRestriction }) {
   const { t } = useTranslation();
-  const formatRoomTime = useRoomTime();
+  const language = useLanguage();
   const openPaywall = useOpenPaywall();
   switch (restriction.type) {
     case "guest":
@@ -31,7 +32,7 @@ export function RestrictionNotice({ restriction }: { restriction: ComposerRestri
         <NoticeStrip
           tone="accent"
           icon={CrownIcon}
-          message={t("errors.daily_limit_reached")}
+          message={t("chat.composer.limit")}
           action={{ label: t("chat.composer.getPro"), onPress: () => openPaywall("messages") }}
         />
       );
@@ -39,11 +40,13 @@ export function RestrictionNotice({ restriction }: { restriction: ComposerRestri
       return (
         <NoticeStrip
           icon={ClockCircleIcon}
-          message={t("chat.composer.upcoming", { time: formatRoomTime(restriction.opensAt) })}
+          message={t("chat.composer.upcoming", {
+            time: formatTimeOrDateTime(restriction.opensAt, language),
+          })}
         />
       );
     case "closed":
-      return <NoticeStrip icon={LockKeyholeIcon} message={t("errors.room_closed")} />;
+      return <NoticeStrip icon={LockKeyholeIcon} message={t("chat.composer.closed")} />;
     case "suspended":
       return <SuspendedNotice suspendedUntil={restriction.suspendedUntil} />;
     case "offline":

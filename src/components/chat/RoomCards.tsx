@@ -15,8 +15,8 @@ import { Row } from "@/components/ui/Row";
 import { Tag } from "@/components/ui/Tag";
 import { colors, radii, sizes, spacing } from "@/constants/theme";
 import { useLanguage } from "@/hooks/useLanguage";
-import { useRoomTime } from "@/hooks/useRoomTime";
 import type { GameRoomPreview } from "@/types/chat";
+import { formatTimeOrDateTime } from "@/utils/dateTime";
 import { getTeamName } from "@/utils/gameText";
 
 /** The server stops counting above this. */
@@ -27,12 +27,11 @@ type Props = { room: GameRoomPreview };
 export function OpenRoomCard({ room: { game, schedule, activity } }: Props) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const formatRoomTime = useRoomTime();
   const matchup = [game.away_team, game.home_team]
     .map((team) => getTeamName(team, language))
     .join(` ${t("games.at")} `);
   const detail = schedule.closes_at
-    ? t("chat.rooms.closesAt", { time: formatRoomTime(schedule.closes_at) })
+    ? t("chat.rooms.closesAt", { time: formatTimeOrDateTime(schedule.closes_at, language) })
     : game.venue.short_name[language];
   return (
     <GradientCard
@@ -90,7 +89,7 @@ function ActivityPreview({ activity }: Pick<GameRoomPreview, "activity">) {
 
 export function UpcomingRoomCard({ room: { game, schedule } }: Props) {
   const { t } = useTranslation();
-  const formatRoomTime = useRoomTime();
+  const language = useLanguage();
   return (
     <GameCard
       game={game}
@@ -101,7 +100,9 @@ export function UpcomingRoomCard({ room: { game, schedule } }: Props) {
           <Row gap={6}>
             <Icon icon={ClockCircleIcon} color="accent" size={sizes.iconSmall} />
             <AppText variant="secondary" color="textSecondary" style={styles.text}>
-              {t("chat.composer.upcoming", { time: formatRoomTime(schedule.opens_at) })}
+              {t("chat.composer.upcoming", {
+                time: formatTimeOrDateTime(schedule.opens_at, language),
+              })}
             </AppText>
           </Row>
         </>

@@ -41,6 +41,11 @@ export function Timeline({ roomId, history, plays, emptyState }: Props) {
     if (lastOutgoingId) list.current?.scrollToEnd({ animated: false });
   }, [lastOutgoingId]);
 
+  /** The keyboard, a notice and a growing draft each take height from the list. */
+  function keepEndInView(): void {
+    if (isAtEnd) list.current?.scrollToEnd({ animated: false });
+  }
+
   function loadOlderMessages(): void {
     if (history.olderCursor && !olderMessages.isPending) olderMessages.mutate();
   }
@@ -55,7 +60,7 @@ export function Timeline({ roomId, history, plays, emptyState }: Props) {
     />
   );
   return (
-    <View style={styles.container}>
+    <View onLayout={keepEndInView} style={styles.container}>
       {items.length === 0 && !history.olderCursor ? (
         emptyState
       ) : (

@@ -25,7 +25,7 @@ export function GameActionButton({
       aria-label={label}
       aria-busy={loading}
       disabled={disabled || loading}
-      style={styles.button}
+      style={[styles.button, disabled && styles.disabled]}
       {...props}
     >
       {loading ? (
@@ -52,5 +52,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
     backgroundColor: colors.overlayLight,
   },
+  // The label of a disabled button gives the reason, so it stays readable.
+  disabled: { opacity: 0.8, backgroundColor: colors.overlayDark },
   label: { flexShrink: 1, maxWidth: 76, fontSize: 12, lineHeight: 15 },
 });

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import type { StyleProp, ViewStyle } from "react-native";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useLanguage } from "@/hooks/useLanguage";
-import { type DateInput, formatMonthDay, formatTime, getTaipeiDate } from "@/utils/dateTime";
+import { type DateInput, formatTimeOrDateTime } from "@/utils/dateTime";
 import { NoticeStrip } from "./NoticeStrip";
 
 type Props = {
@@ -21,10 +21,7 @@ export function LastUpdatedStrip({ updatedAt, isStale = false, style }: Props) {
   const isOnline = useIsOnline();
   if (!updatedAt || (isOnline && !isStale)) return null;
 
-  const isToday = getTaipeiDate(updatedAt) === getTaipeiDate();
-  const time = isToday
-    ? formatTime(updatedAt)
-    : `${formatMonthDay(updatedAt, language)} ${formatTime(updatedAt)}`;
+  const time = formatTimeOrDateTime(updatedAt, language);
   const message = t(isOnline ? "common.delayedLastUpdated" : "common.offlineLastUpdated", { time });
   return <NoticeStrip icon={ClockCircleIcon} message={message} style={style} />;
 }

@@ -9,6 +9,8 @@ export const chat = {
     placeholder: "Say something…",
     remaining_one: "1 message left today",
     remaining_other: "{{count}} messages left today",
+    limit: "No free messages left until midnight",
+    closed: "This room has closed",
     getPro: "Get Pro",
     guest: "Sign in to join the conversation",
     upcoming: "Chat opens at {{time}}",

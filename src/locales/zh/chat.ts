@@ -11,6 +11,8 @@ export const chat: Translation<typeof en> = {
     label: "留言",
     placeholder: "說點什麼…",
     remaining_other: "今天還可以發 {{count}} 則",
+    limit: "今天的免費留言用完了，午夜重置",
+    closed: "聊天室已關閉，只能回顧留言",
     getPro: "升級 Pro",
     guest: "登入後就能一起聊",
     upcoming: "聊天室 {{time}} 開放",
