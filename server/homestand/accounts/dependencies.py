@@ -4,9 +4,9 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import Depends, Request
-from sqlmodel.ext.asyncio.session import AsyncSession
 
 from homestand.accounts.models import Role, User
+from homestand.accounts.service import get_account, lock_account
 from homestand.core.dependencies import Claims, CurrentTime, Session
 from homestand.core.errors import ApiError, ErrorCode
 from homestand.core.tokens import AccessClaims
@@ -18,30 +18,12 @@ def get_token_user_id(claims: AccessClaims) -> UUID:
     return claims.subject
 
 
-async def get_current_user(claims: Claims, session: Session) -> User:
-    return _require_user(await session.get(User, get_token_user_id(claims)), claims.subject)
+async def get_current_user(request: Request, claims: Claims, session: Session) -> User:
+    load_user = get_account if request.method == "GET" else lock_account
+    return await load_user(session, user_id=get_token_user_id(claims))
 
 
-async def lock_account(session: AsyncSession, *, user_id: UUID) -> User:
-    """Delay the account's deletion until the transaction ends. Other writes are not blocked."""
-    user = await session.get(User, user_id, with_for_update={"read": True, "key_share": True})
-    return _require_user(user, user_id)
-
-
-async def get_request_user(request: Request, claims: Claims, session: Session) -> User:
-    if request.method == "GET":
-        return await get_current_user(claims, session)
-    return await lock_account(session, user_id=get_token_user_id(claims))
-
-
-def _require_user(user: User | None, user_id: UUID) -> User:
-    """An account can be deleted after its token was issued."""
-    if user is None:
-        raise ApiError(ErrorCode.INVALID_TOKEN, f"user_id={user_id} does not exist")
-    return user
-
-
-CurrentUser = Annotated[User, Depends(get_request_user)]
+CurrentUser = Annotated[User, Depends(get_current_user)]
 
 
 async def get_pro_user(user: CurrentUser, now: CurrentTime) -> User:

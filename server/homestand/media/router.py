@@ -49,7 +49,7 @@ async def upload_photo(
 ) -> UploadedPhoto:
     # `CurrentUser` would hold a pooled connection for the whole of a slow upload.
     async with runtime.database.begin() as session:
-        user = await get_current_user(claims, session)
+        user = await get_current_user(request, claims, session)
         await enforce_rate_limit(session, UPLOAD_RATE_LIMIT, key=str(user.id), now=now)
     photo = await _read_photo(request)
     await store_upload(runtime.database, storage, user_id=user.id, key=key, photo=photo, now=now)

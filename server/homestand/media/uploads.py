@@ -8,7 +8,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from homestand.accounts.dependencies import lock_account
+from homestand.accounts.service import lock_account
 from homestand.core.database import Database
 from homestand.core.errors import ApiError, ErrorCode
 from homestand.health.errors import DependencyError
