@@ -58,6 +58,7 @@ async def run_worker(settings: LeagueSettings, adapters: WorkerAdapters) -> None
 async def _run_jobs(
     settings: LeagueSettings, adapters: WorkerAdapters, database: Database, reader: LeagueReader
 ) -> AsyncIterator[None]:
+    await reader.restore_backoff()
     scheduler = JobScheduler(database, adapters.clock)
     scheduler.add_transaction_job(record_heartbeat, interval=HEARTBEAT_INTERVAL)
     schedule_game_jobs(scheduler, reader, settings)

@@ -59,6 +59,7 @@ async def _import_season(settings: LeagueSettings, year: int) -> int:
         aclosing(Database(settings.database_url)) as database,
         open_league_reader(settings, database, SystemClock()) as reader,
     ):
+        await reader.restore_backoff()
         game_count = await reader.import_season(year)
         now = reader.clock.now()
         if game_count and year < get_taipei_date(now).year:

@@ -16,7 +16,7 @@ from homestand.game_update import store_game_report, store_schedule
 from homestand.games.models import Game, StoredReport
 from homestand.games.read_plan import PAST_GAME_RETRY_DELAY, get_retry_time
 from homestand.games.settings import LeagueSettings
-from homestand.games.source import record_source_failure, record_source_success
+from homestand.games.source import load_source_reads, record_source_failure, record_source_success
 from homestand.health.models import Dependency
 from homestand.health.service import record_dependency_failure
 from homestand.league.clients.main_site import MainSiteClient
@@ -46,6 +46,13 @@ class LeagueReader:
     main_site: MainSiteClient
     stats_site: StatsSiteClient | None
     live_stats_timeout_seconds: float = LIVE_STATS_TIMEOUT_SECONDS
+
+    async def restore_backoff(self) -> None:
+        """Respect a block that another process recorded, because new requests can prolong it."""
+        async with self.database.begin() as session:
+            blocked_until = (await load_source_reads(session)).blocked_until
+        if blocked_until:
+            self.main_site.resume_backoff(blocked_until)
 
     async def import_season(self, season: int, priority: Priority = Priority.NORMAL) -> int:
         """Return the number of games in the season's schedule, or raise `LeagueError`."""

@@ -79,6 +79,9 @@ class SiteClient:
     async def aclose(self) -> None:
         await self._http.aclose()
 
+    def resume_backoff(self, retry_at: datetime) -> None:
+        self._backoff = _Backoff("an earlier request was refused", retry_at)
+
     async def _send_request(
         self,
         method: str,
