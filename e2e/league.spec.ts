@@ -1,0 +1,127 @@
+import type { Page } from "@playwright/test";
+import { i18n } from "@/locales/i18n";
+import { formatMonthTitle, formatShortDate } from "@/utils/dateTime";
+import { API_URL } from "./support/addresses";
+import { expect, openApp, test } from "./support/app";
+import { controlLeague } from "./support/league";
+import { selectOption, selectPostponedDate } from "./support/schedule";
+
+function getCurrentMonthHeading(page: Page) {
+  return page.getByRole("heading", { name: formatMonthTitle(Date.now(), "en") });
+}
+
+test.beforeAll(() => controlLeague("restart-game"));
+
+test("onboarding completes without the server, and does not return", async ({ page }) => {
+  await page.route(`${API_URL}/**`, (route) => route.abort());
+  await page.goto("/");
+
+  await page.getByRole("radio", { name: "TSG Hawks" }).click();
+  await page.getByRole("button", { name: "Next" }).click();
+  await page.getByRole("button", { name: "Turn on notifications" }).click();
+
+  await expect(page.getByRole("heading", { name: "Today" })).toBeVisible();
+  await page.unrouteAll();
+  await page.reload();
+  await page.getByRole("tab", { name: "Schedule" }).click();
+  await expect(page.getByRole("button", { name: "Team: Hawks" })).toBeVisible();
+});
+
+test("the schedule opens on today's game, and a swipe changes the month", async ({ page }) => {
+  await openApp(page, "/schedule");
+  await expect(
+    page.getByRole("heading", { name: formatShortDate(Date.now(), "en") }),
+  ).toBeVisible();
+
+  await page.mouse.move(60, 300);
+  await page.mouse.down();
+  await page.mouse.move(300, 300, { steps: 8 });
+  await page.mouse.up();
+
+  await expect(getCurrentMonthHeading(page)).toBeHidden();
+  await page.getByRole("button", { name: "Today", exact: true }).click();
+  await expect(getCurrentMonthHeading(page)).toBeVisible();
+});
+
+test("a postponed date leads to the game on its new date", async ({ page }) => {
+  await openApp(page, "/schedule");
+  await selectPostponedDate(page, i18n.t);
+  const newDate = (await page.getByText(/^Moved to/).innerText()).replace("Moved to ", "");
+
+  await page.getByRole("button", { name: "Go to the new date" }).click();
+
+  await expect(page.getByRole("heading", { name: newDate })).toBeVisible();
+});
+
+test("a past season opens on its last Taiwan Series game", async ({ page }) => {
+  await openApp(page, "/schedule");
+  await selectOption(page, "Team", "All teams");
+
+  await page.getByRole("button", { name: "Season: " }).click();
+  await page.getByRole("radio").last().click();
+  await page.getByText(/^Taiwan Series G\d$/).click();
+
+  await expect(page).toHaveURL(/games\/\d{4}-C-\d/);
+});
+
+test("the schedule and the standings open from the cache without the server", async ({ page }) => {
+  await openApp(page, "/stats");
+  await page.waitForFunction(() =>
+    ["games_behind", "venue_id"].every((field) =>
+      localStorage.getItem("query-cache")?.includes(field),
+    ),
+  );
+  await page.route(`${API_URL}/**`, (route) => route.abort());
+
+  await page.reload();
+
+  await expect(page.getByLabel(/^No\. \d, /)).toHaveCount(6);
+  await page.getByRole("tab", { name: "Schedule" }).click();
+  await expect(getCurrentMonthHeading(page)).toBeVisible();
+});
+
+test("a team table's column explains itself and sorts the clubs", async ({ page }) => {
+  await openApp(page, "/stats");
+  await page.getByRole("tab", { name: "Teams" }).click();
+  await page.getByRole("button", { name: "Pitching" }).click();
+
+  await page.getByRole("button", { name: "Sort by Walks and hits per inning" }).click();
+
+  await expect(page.getByRole("heading", { name: "Walks and hits per inning" })).toBeVisible();
+  const values = (await page.getByLabel(/per inning \d\.\d\d$/).allInnerTexts()).map(Number);
+  expect(values).toHaveLength(6);
+  expect(values).toEqual(values.toSorted((first, second) => first - second));
+});
+
+test("the ERA leader card opens the pitching leaderboards", async ({ page }) => {
+  await openApp(page, "/stats");
+
+  await page.getByRole("button", { name: /^ERA/ }).click();
+
+  await expect(page.getByRole("button", { name: /^Explain [A-Z]+$/ })).toHaveText([
+    "ERA",
+    "SO",
+    "SV",
+    "W",
+    "HLD",
+  ]);
+});
+
+test("the news of last season's champion opens the deciding game", async ({ page }) => {
+  await openApp(page);
+
+  await page.getByRole("button", { name: "See all" }).click();
+  await page.getByRole("heading", { name: /win the \d{4} Taiwan Series/ }).click();
+
+  await expect(page).toHaveURL(/games\/\d{4}-C-\d/);
+});
+
+test("a deep link on the first launch opens its screen before onboarding", async ({ page }) => {
+  await page.goto("/news");
+  await expect(page.getByRole("heading", { name: /Taiwan Series/ }).first()).toBeVisible();
+
+  await page.getByRole("button", { name: "Back" }).click();
+
+  await page.getByRole("button", { name: "Skip" }).click();
+  await expect(page.getByRole("heading", { name: "Today" })).toBeVisible();
+});
