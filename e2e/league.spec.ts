@@ -46,6 +46,7 @@ test("the schedule opens on today's game, and a swipe changes the month", async 
 test("a postponed date leads to the game on its new date", async ({ page }) => {
   await openApp(page, "/schedule");
   await selectPostponedDate(page, i18n.t);
+  await expect(page.getByText(/^Moved to/)).toBeInViewport();
   const newDate = (await page.getByText(/^Moved to/).innerText()).replace("Moved to ", "");
 
   await page.getByRole("button", { name: "Go to the new date" }).click();

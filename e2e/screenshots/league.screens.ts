@@ -27,7 +27,6 @@ test("schedule", async ({ page, t }) => {
   await openApp(page, "/schedule");
   await captureLoadedScreen(page, "schedule");
   await selectPostponedDate(page, t);
-  await scrollContent(page, 600);
   await captureScreen(page, "schedule-postponed");
   await selectOption(page, t("schedule.filters.team"), t("schedule.filters.allTeams"));
   await captureScreen(page, "schedule-all-teams");
@@ -74,6 +73,7 @@ test("stats before opening day", async ({ page, t }) => {
   await overrideResponse(page, "/seasons", (body) => ({ current_season: body.current_season + 1 }));
   await overrideResponse(page, "/leaderboards*", () => ({ tables: [] }));
   await openApp(page, "/stats");
+  await page.getByRole("button", { name: t("stats.periods.full_year") }).click();
   await captureLoadedScreen(page, "standings-last-season");
   await page.getByRole("tab", { name: t("stats.tabs.leaders") }).click();
   await captureLoadedScreen(page, "stats-leaders-empty");

@@ -25,6 +25,7 @@ export const colors = {
   accentDark: "#E08E0B",
   accentDim: "#6B4A12",
   accentTint: "#F0A02026",
+  accentTintLight: "#F0A02017",
   accentSurface: "#322A1E",
 
   live: "#FF6369",

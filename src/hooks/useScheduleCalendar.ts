@@ -27,7 +27,10 @@ export function useScheduleCalendar(schedule: SeasonSchedule, filters: ScheduleF
   const currentDate = getTaipeiDate(useNow());
   const [pickedDate, selectDate] = useState<string>();
   const gamesByDate = useGamesByDate(schedule, filters);
-  const gameDates = [...gamesByDate.keys()].sort();
+  const gameDates = [...gamesByDate]
+    .filter(([, games]) => games.some(({ status }) => status !== "cancelled"))
+    .map(([date]) => date)
+    .sort();
   const months = [...new Set(schedule.entries.map(({ date }) => getMonth(date)))].sort();
 
   const isInSeason = months.includes(getMonth(currentDate));

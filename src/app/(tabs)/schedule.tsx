@@ -1,7 +1,7 @@
 import { useQueryClient } from "@tanstack/react-query";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { type ScrollView, StyleSheet } from "react-native";
 import { TodayLastUpdated } from "@/components/games/TodaySections";
 import { NoSchedule } from "@/components/schedule/NoSchedule";
 import { ScheduleBrowser } from "@/components/schedule/ScheduleBrowser";
@@ -18,6 +18,7 @@ import { useScheduleFilters } from "@/hooks/useScheduleCalendar";
 export default function ScheduleScreen() {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
+  const scrollRef = useRef<ScrollView>(null);
   const [pickedSeason, setPickedSeason] = useState<number | null>(null);
   const { filters, updateFilters } = useScheduleFilters();
   const seasonsQuery = useSeasons();
@@ -39,6 +40,7 @@ export default function ScheduleScreen() {
         }
       />
       <ScrollContent
+        ref={scrollRef}
         onRefresh={() => queryClient.refetchQueries({ type: "active" })}
         contentContainerStyle={styles.content}
       >
@@ -55,6 +57,7 @@ export default function ScheduleScreen() {
                     schedule={schedule}
                     filters={filters}
                     onFiltersChange={updateFilters}
+                    scrollRef={scrollRef}
                   />
                 )}
               </QueryState>

@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: spacing.md,
     padding: spacing.md,
-    backgroundColor: colors.overlayLight,
+    backgroundColor: colors.overlayDark,
   },
   icon: { width: 36, height: 36, borderRadius: radii.small },
   text: { flex: 1 },

@@ -7,7 +7,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/Row";
 import { Touchable } from "@/components/ui/Touchable";
-import { colors, radii, spacing } from "@/constants/theme";
+import { colors, radii } from "@/constants/theme";
 import { useLanguage } from "@/hooks/useLanguage";
 import type { ScheduleGame } from "@/types/schedule";
 import { formatShortDate } from "@/utils/dateTime";
@@ -77,15 +77,15 @@ export const DayCell = memo(function DayCell({
 const styles = StyleSheet.create({
   cell: {
     flexGrow: 1,
-    minHeight: 66,
+    minHeight: 59,
     alignItems: "center",
-    paddingVertical: spacing.xxs,
+    paddingVertical: 1,
     borderRadius: radii.small,
     borderWidth: 1,
     borderColor: "transparent",
   },
   today: { borderColor: colors.borderStrong },
   selected: { borderColor: colors.accent, backgroundColor: colors.accentSurface },
-  day: { flexShrink: 0, fontSize: 16, lineHeight: 20 },
+  day: { flexShrink: 0, fontSize: 16, lineHeight: 18 },
   mark: { width: MARK_SIZE },
 });

@@ -35,7 +35,7 @@ export function TeamDaySummary({ games, teamId }: Props & { teamId: string }) {
     return (
       <View key={game.id} style={styles.teamGame}>
         <View style={isCalledOff(game) && styles.calledOff}>
-          <TeamBadge teamId={getOpponentId(game, teamId)} size={24} />
+          <TeamBadge teamId={getOpponentId(game, teamId)} size={22} />
         </View>
         <AppText compact variant="caption" color={STATE_COLORS[state]}>
           {t(`schedule.states.${state}`)}
@@ -66,13 +66,13 @@ export function LeagueDaySummary({ games }: Props) {
 }
 
 const styles = StyleSheet.create({
-  teamGame: { alignItems: "center", gap: 1 },
+  teamGame: { alignItems: "center" },
   calledOff: { opacity: 0.35 },
   matchup: { marginBottom: spacing.xxs, borderRadius: spacing.xs, overflow: "hidden" },
   glyph: {
-    width: 17,
+    width: 16,
     fontSize: 10,
-    lineHeight: 15,
+    lineHeight: 14,
     fontWeight: "700",
     textAlign: "center",
     includeFontPadding: false,

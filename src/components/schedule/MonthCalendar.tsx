@@ -19,9 +19,13 @@ import { formatMonthTitle } from "@/utils/dateTime";
 import { DayCell } from "./DayCell";
 import { SwipeablePage } from "./SwipeablePage";
 
-type Props = { calendar: ScheduleCalendar; teamId: string | null };
+type Props = {
+  calendar: ScheduleCalendar;
+  teamId: string | null;
+  onDayPress: (date: string) => void;
+};
 
-export function MonthCalendar({ calendar, teamId }: Props) {
+export function MonthCalendar({ calendar, teamId, onDayPress }: Props) {
   const { t } = useTranslation();
   const language = useLanguage();
   const { month, previousMonth, nextMonth, currentDate, selectMonth } = calendar;
@@ -69,7 +73,7 @@ export function MonthCalendar({ calendar, teamId }: Props) {
         ))}
       </Row>
       <SwipeablePage onPrevious={showPrevious} onNext={showNext}>
-        <MonthGrid calendar={calendar} teamId={teamId} />
+        <MonthGrid calendar={calendar} teamId={teamId} onDayPress={onDayPress} />
       </SwipeablePage>
       <Row aria-hidden gap={spacing.lg} justify="center" style={styles.legend}>
         <LegendItem icon={StarIcon} color="accent" label={t("schedule.themeDay")} />
@@ -79,7 +83,7 @@ export function MonthCalendar({ calendar, teamId }: Props) {
   );
 }
 
-function MonthGrid({ calendar, teamId }: Props) {
+function MonthGrid({ calendar, teamId, onDayPress }: Props) {
   return buildMonthGrid(calendar.month).map((week, weekIndex) => (
     <Row key={weekIndex} gap={0} align="stretch">
       {week.map((date, dayIndex) => (
@@ -91,7 +95,7 @@ function MonthGrid({ calendar, teamId }: Props) {
               teamId={teamId}
               isToday={date === calendar.currentDate}
               isSelected={date === calendar.selectedDate}
-              onSelect={calendar.selectDate}
+              onSelect={onDayPress}
             />
           )}
         </View>
@@ -114,7 +118,7 @@ function LegendItem({ icon, color, label }: LegendItemProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs, padding: spacing.xs },
+  card: { gap: spacing.xxs, padding: spacing.xs },
   column: { flex: 1 },
   title: { flexShrink: 1 },
   todayButton: {
@@ -122,5 +126,5 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     justifyContent: "center",
   },
-  legend: { paddingBottom: spacing.sm },
+  legend: { paddingBottom: spacing.xs },
 });

@@ -1,5 +1,7 @@
 import { CalendarSearchIcon } from "@solar-icons/react-native/linear/calendar-search";
+import { type RefObject, useCallback } from "react";
 import { useTranslation } from "react-i18next";
+import type { ScrollView } from "react-native";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { useScheduleCalendar } from "@/hooks/useScheduleCalendar";
 import type { ScheduleFilters, SeasonSchedule } from "@/types/schedule";
@@ -12,21 +14,36 @@ type Props = {
   schedule: SeasonSchedule;
   filters: ScheduleFilters;
   onFiltersChange: (changes: Partial<ScheduleFilters>) => void;
+  scrollRef: RefObject<ScrollView | null>;
 };
 
-export function ScheduleBrowser({ schedule, filters, onFiltersChange }: Props) {
+export function ScheduleBrowser({ schedule, filters, onFiltersChange, scrollRef }: Props) {
   const { t } = useTranslation();
   const activeFilters = restrictFilters(filters, schedule);
   const calendar = useScheduleCalendar(schedule, activeFilters);
+  const { selectDate } = calendar;
   const clearFilters = () =>
     onFiltersChange({ teamId: null, venueId: null, isThemeDayOnly: false });
+
+  // A day's games can be below the visible area. They are laid out by the next frame.
+  const showDayGames = useCallback(
+    (date: string) => {
+      selectDate(date);
+      requestAnimationFrame(() => scrollRef.current?.scrollToEnd());
+    },
+    [selectDate, scrollRef],
+  );
 
   return (
     <>
       <FilterChips schedule={schedule} filters={activeFilters} onChange={onFiltersChange} />
       {calendar.nearestGameDate ? (
         <>
-          <MonthCalendar calendar={calendar} teamId={activeFilters.teamId} />
+          <MonthCalendar
+            calendar={calendar}
+            teamId={activeFilters.teamId}
+            onDayPress={showDayGames}
+          />
           <SelectedDayGames
             date={calendar.selectedDate}
             games={calendar.gamesByDate.get(calendar.selectedDate)}

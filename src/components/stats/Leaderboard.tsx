@@ -70,7 +70,7 @@ function LeaderRow({ entry, stat }: RowProps) {
           {getEntryTeamName(entry, language)}
         </AppText>
       </View>
-      <AppText variant="numeralLarge" color={isFavorite ? "accent" : "text"}>
+      <AppText variant="numeralLarge" color={isFavorite ? "accentLight" : "text"}>
         {formatStatValue(stat, entry.value)}
       </AppText>
     </Row>

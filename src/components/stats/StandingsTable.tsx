@@ -41,7 +41,7 @@ export function StandingsTable({ rows }: { rows: readonly StandingsEntry[] }) {
       >
         <Row gap={spacing.xs} style={styles.team}>
           <AppText compact variant="caption" color="textMuted">
-            {t("stats.team")}
+            {t("stats.recentForm")}
           </AppText>
           <Icon icon={InfoCircleIcon} color="textMuted" size={14} />
         </Row>
@@ -87,13 +87,13 @@ function StandingsRow({ entry }: { entry: StandingsEntry }) {
     gamesBehind: entry.games_behind || MISSING_VALUE,
   };
   const streakText = streak && t(`stats.streaks.${streak.kind}`, { length: streak.length });
-  const lastTenText = last_ten && `${t("stats.standings.lastTen.label")} ${formatRecord(last_ten)}`;
+  const lastTenText = last_ten && formatRecord(last_ten);
   const labelParts = [
     t("stats.rank", { rank }),
     teamName,
     ...COLUMNS.map(({ key }) => `${t(`stats.standings.${key}.name`)} ${values[key]}`),
     streakText,
-    lastTenText,
+    lastTenText && `${t("stats.standings.lastTen.name")} ${lastTenText}`,
   ];
 
   return (
@@ -113,7 +113,7 @@ function StandingsRow({ entry }: { entry: StandingsEntry }) {
           <AppText compact variant="bodyBold">
             {teamName}
           </AppText>
-          <View style={styles.form}>
+          <Row>
             {streak && (
               <AppText compact variant="captionBold" color={STREAK_COLORS[streak.kind]}>
                 {streakText}
@@ -124,7 +124,7 @@ function StandingsRow({ entry }: { entry: StandingsEntry }) {
                 {lastTenText}
               </AppText>
             )}
-          </View>
+          </Row>
         </View>
       </Row>
       <Row gap={0} style={styles.values}>
@@ -155,6 +155,5 @@ const styles = StyleSheet.create({
   },
   header: { flexDirection: "row", alignItems: "center" },
   team: { flex: 1 },
-  form: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.xs },
-  values: { width: "49%" },
+  values: { width: "53%" },
 });

@@ -19,5 +19,5 @@ export function TeamRow({ teamId, style, ...props }: Props) {
 
 const styles = StyleSheet.create({
   row: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.border },
-  favorite: { backgroundColor: colors.accentTint },
+  favorite: { backgroundColor: colors.accentTintLight },
 });

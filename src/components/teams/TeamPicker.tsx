@@ -1,6 +1,6 @@
 import { CheckIcon } from "@solar-icons/react-native/linear/check";
 import { selectionAsync } from "expo-haptics";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { Circle } from "@/components/ui/Circle";
@@ -11,11 +11,15 @@ import { TEAMS } from "@/constants/teams";
 import { colors, sizes, spacing } from "@/constants/theme";
 import { useTeamName } from "@/hooks/useTeamName";
 
+/** Below this window height, smaller options keep all six clubs in view. */
+const COMPACT_WINDOW_HEIGHT = 780;
+
 type Props = { value: string | null; onChange: (teamId: string) => void };
 
 /** The league's clubs in a two-column grid. */
 export function TeamPicker({ value, onChange }: Props) {
   const getTeamName = useTeamName();
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   return (
     <View role="radiogroup" style={styles.grid}>
       {TEAMS.map(({ id }) => {
@@ -24,18 +28,19 @@ export function TeamPicker({ value, onChange }: Props) {
           <Card
             key={id}
             role="radio"
+            aria-label={getTeamName(id, "fullName")}
             aria-checked={isSelected}
             variant={isSelected ? "selected" : "filled"}
-            style={styles.option}
+            style={[styles.option, isCompact && styles.compactOption]}
             onPress={() => {
               void selectionAsync();
               onChange(id);
             }}
           >
             {isSelected && <TeamGradient teamId={id} />}
-            <TeamBadge teamId={id} size={64} />
+            <TeamBadge teamId={id} size={isCompact ? 44 : 64} />
             <AppText variant="bodyBold" align="center">
-              {getTeamName(id, "fullName")}
+              {getTeamName(id, isCompact ? "name" : "fullName")}
             </AppText>
             {isSelected && (
               <Circle size={sizes.icon} backgroundColor={colors.accent} style={styles.checkMark}>
@@ -59,5 +64,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xl,
   },
+  compactOption: { gap: spacing.xs, paddingVertical: spacing.md },
   checkMark: { position: "absolute", top: spacing.md, right: spacing.md },
 });

@@ -1,8 +1,9 @@
+import type { Ref } from "react";
 import { ScrollView, type ScrollViewProps, StyleSheet } from "react-native";
 import { spacing } from "@/constants/theme";
 import { PullToRefresh } from "./PullToRefresh";
 
-type Props = ScrollViewProps & { onRefresh?: () => Promise<unknown> };
+type Props = ScrollViewProps & { ref?: Ref<ScrollView>; onRefresh?: () => Promise<unknown> };
 
 /** The scrolling body of a screen or tab: screen margins, card spacing and pull to refresh. */
 export function ScrollContent({ onRefresh, contentContainerStyle, ...props }: Props) {

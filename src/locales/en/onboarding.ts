@@ -7,8 +7,8 @@ export const onboarding = {
   },
   notifications: {
     title: "Never miss a run",
-    message: "Runs, lead changes, finals and big news, as they happen.",
-    footnote: "Alerts start once you sign in. Choose which ones in Account.",
+    message: "Scores and big news, as they happen.",
+    footnote: "Alerts start once you sign in. Each has its own switch.",
     allow: "Turn on notifications",
   },
   examples: {

@@ -5,6 +5,7 @@ export const stats = {
   groups: { batting: "Batting", pitching: "Pitching", fielding: "Fielding" },
   playerGroups: { batting: "Batters", pitching: "Pitchers" },
   team: "Team",
+  recentForm: "Streak · Last ten",
   rank: "No. {{rank}}",
   streaks: { win: "W{{length}}", loss: "L{{length}}", tie: "T{{length}}" },
   columnLabel: "{{code}}",
@@ -30,7 +31,7 @@ export const stats = {
   standings: {
     wins: { label: "W", name: "Wins", description: "Games won." },
     losses: { label: "L", name: "Losses", description: "Games lost." },
-    ties: { label: "T", name: "Ties", description: "Games that ended level." },
+    ties: { label: "T", name: "Ties", description: "Games that ended without a winner." },
     percentage: {
       label: "PCT",
       name: "Win percentage",
@@ -39,7 +40,7 @@ export const stats = {
     gamesBehind: {
       label: "GB",
       name: "Games behind",
-      description: "The wins over the leader that it would take to draw level.",
+      description: "Wins over the leader needed to catch up.",
     },
     streak: {
       label: "W3",
@@ -47,7 +48,7 @@ export const stats = {
       description: "The current run of results. W3 is three wins in a row, L2 two losses.",
     },
     lastTen: {
-      label: "L10",
+      label: "7-2-1",
       name: "Last ten",
       description: "Wins, losses and any ties in the last ten games.",
     },

@@ -3,7 +3,7 @@ import type { Translation } from "@/locales/translation";
 
 export const news: Translation<typeof en> = {
   title: "聯盟消息",
-  categories: { champion: "總冠軍", playoffs: "季後賽", trade: "球員交易", injury: "傷兵消息" },
+  categories: { champion: "封王", playoffs: "季後賽", trade: "球員交易", injury: "傷兵消息" },
   openGame: "看這場比賽",
   missingItem: "這則消息已經下架。",
   empty: {

@@ -10,7 +10,7 @@ export const onboarding: Translation<typeof en> = {
   },
   notifications: {
     title: "每一分都不錯過",
-    message: "得分、逆轉、終場比分和重大消息，第一時間通知你。",
+    message: "得分、逆轉和重大消息，第一時間通知你。",
     footnote: "登入後就會收到通知，每一類都能在「帳號」裡分別開關",
     allow: "開啟通知",
   },

@@ -8,6 +8,7 @@ export const stats: Translation<typeof en> = {
   groups: { batting: "打擊", pitching: "投球", fielding: "守備" },
   playerGroups: { batting: "打者", pitching: "投手" },
   team: "球隊",
+  recentForm: "連勝敗 · 近十場",
   rank: "第 {{rank}} 名",
   streaks: { win: "勝{{length}}", loss: "敗{{length}}", tie: "和{{length}}" },
   columnLabel: "{{name}}",
@@ -33,7 +34,7 @@ export const stats: Translation<typeof en> = {
     percentage: { label: "勝率", name: "勝率", description: "勝場除以勝場加敗場，和局不計。" },
     gamesBehind: { label: "勝差", name: "勝差", description: "要再贏第一名幾場才能追平。" },
     streak: { label: "勝3", name: "連勝／連敗", description: "「勝3」是三連勝，「敗2」是二連敗。" },
-    lastTen: { label: "近十場", name: "近十場戰績", description: "最近十場的勝、敗、和場數。" },
+    lastTen: { label: "7-2-1", name: "近十場戰績", description: "最近十場的勝、敗、和場數。" },
   },
   glossary: {
     G: { name: "出賽數", description: "出賽的場數。" },

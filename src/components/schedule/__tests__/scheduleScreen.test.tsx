@@ -143,8 +143,12 @@ test("a live score follows the poll of today's games", async () => {
   expect(await screen.findByLabelText(/^Guardians 3, Dragons 6/)).toBeOnTheScreen();
 });
 
-test("a past season opens on its last game", async () => {
-  const entries = ["2025-04-01", "2025-10-24"].map((date) => buildScheduleEntry({ date }));
+test("a past season opens on its last game that was not cancelled", async () => {
+  const entries = [
+    buildScheduleEntry({ date: "2025-04-01" }),
+    buildScheduleEntry({ date: "2025-10-24" }),
+    buildScheduleEntry({ date: "2025-10-25", status: "cancelled" }),
+  ];
   mockRoute("get", "/seasons/2025/schedule", buildSchedule({ season: 2025, entries }));
   await openSchedule();
 

@@ -40,7 +40,7 @@ describe("standings", () => {
     openStandings([buildStandingsEntry({ rank: 2, games_behind: 1.5 })]);
 
     const label =
-      "No. 2, Dragons, Wins 27, Losses 18, Ties 1, Win percentage .600, Games behind 1.5, W3, L10 7-3";
+      "No. 2, Dragons, Wins 27, Losses 18, Ties 1, Win percentage .600, Games behind 1.5, W3, Last ten 7-3";
     expect(await screen.findByLabelText(label)).toBeOnTheScreen();
   });
 
