@@ -1,7 +1,7 @@
 import datetime as dt
 from dataclasses import dataclass
 
-from sqlmodel import Field, SQLModel
+from sqlmodel import Field, Index, SQLModel
 
 from homestand.core.database import build_enum_type
 from homestand.core.json_document import JsonDocument
@@ -57,9 +57,10 @@ class Game(SQLModel, table=True):
     """`date`, `start_time`, `venue_id`, `status` and `ended_at` describe the current date."""
 
     __tablename__ = "games"
+    __table_args__ = (Index("ix_games_season_date", "season", "date"),)
 
     id: str = Field(primary_key=True)
-    season: int = Field(index=True)
+    season: int
     kind: GameKind = Field(sa_type=build_enum_type(GameKind))
     number: int
     season_half: SeasonPeriod | None = Field(sa_type=build_enum_type(SeasonPeriod))

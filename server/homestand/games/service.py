@@ -49,7 +49,12 @@ async def load_today(session: AsyncSession, *, today: date) -> TodayGames:
 
 
 async def load_seasons(session: AsyncSession, *, today: date) -> SeasonList:
-    statement = select(Game.season, func.max(Game.date)).group_by(col(Game.season))
+    # One index lookup a year, where GROUP BY would read every game.
+    first_season = select(func.min(Game.season)).scalar_subquery()
+    last_season = select(func.max(Game.season)).scalar_subquery()
+    year = func.generate_series(first_season, last_season).column_valued("year")
+    final_date = select(func.max(Game.date)).where(Game.season == year).scalar_subquery()
+    statement = select(year, final_date).where(final_date.is_not(None))
     last_dates = dict((await session.exec(statement)).all())
     unfinished_seasons = [season for season, last_date in last_dates.items() if last_date >= today]
     return SeasonList(

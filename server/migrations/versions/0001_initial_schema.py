@@ -495,7 +495,7 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_games_date"), "games", ["date"], unique=False)
     op.create_index(op.f("ix_games_next_read_at"), "games", ["next_read_at"], unique=False)
-    op.create_index(op.f("ix_games_season"), "games", ["season"], unique=False)
+    op.create_index("ix_games_season_date", "games", ["season", "date"], unique=False)
     op.create_index(op.f("ix_games_status"), "games", ["status"], unique=False)
     op.create_table(
         "messages",
@@ -1074,7 +1074,7 @@ def downgrade() -> None:
     )
     op.drop_table("messages")
     op.drop_index(op.f("ix_games_status"), table_name="games")
-    op.drop_index(op.f("ix_games_season"), table_name="games")
+    op.drop_index("ix_games_season_date", table_name="games")
     op.drop_index(op.f("ix_games_next_read_at"), table_name="games")
     op.drop_index(op.f("ix_games_date"), table_name="games")
     op.drop_table("games")
