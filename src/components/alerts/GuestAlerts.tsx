@@ -1,11 +1,11 @@
 import { BellIcon } from "@solar-icons/react-native/bold/bell";
+import { SmartphoneIcon } from "@solar-icons/react-native/linear/smartphone";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { NoticeStrip } from "@/components/ui/NoticeStrip";
-import { SmartphoneIcon } from "@solar-icons/react-native/linear/smartphone";
-import { Button } from "@/components/ui/Button";
 import { Tag } from "@/components/ui/Tag";
 import { spacing } from "@/constants/theme";
 import { CATEGORY_ICONS } from "./categoryIcons";
