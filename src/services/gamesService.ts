@@ -1,13 +1,5 @@
-import type {
-  GameBoxScore,
-  GameDetail,
-  GameLineups,
-  GameLog,
-  PlateAppearance,
-  TodayGames,
-} from "@/types/games";
+import type { GameBoxScore, GameDetail, GameLineups, GameLog, TodayGames } from "@/types/games";
 import { isSameHalfInning } from "@/utils/gameState";
-import { apiClient } from "./apiClient";
 import { fetchSnapshot, type Snapshot } from "./snapshotService";
 
 // `gameId` can come from a deep link.
@@ -38,26 +30,21 @@ export async function fetchGame(
   const snapshot = await fetchSnapshot(buildGamePath(gameId), previous);
   const game = snapshot.content;
   if (game === previous?.content) return snapshot;
+  if (game.log_version === null) return snapshot;
+  if (game.log_version === previous?.content.log_version) {
+    return { ...snapshot, content: prependEarlierHalfInnings(game, previous.content) };
+  }
 
-  const earlier = await fetchEarlierPlateAppearances(game, previous?.content);
-  return {
-    ...snapshot,
-    content: { ...game, plate_appearances: [...earlier, ...game.plate_appearances] },
-  };
+  const log = await fetchSnapshot<GameLog>(`${buildGamePath(gameId)}/log`);
+  const content = prependEarlierHalfInnings(game, log.content);
+  if (log.etag?.includes(game.log_version)) return { ...snapshot, content };
+  // The game changed between the two requests, so the next poll must fetch both again.
+  return { ...snapshot, etag: null, content: { ...content, log_version: null } };
 }
 
-async function fetchEarlierPlateAppearances(
-  game: GameDetail,
-  previousGame: GameDetail | undefined,
-): Promise<PlateAppearance[]> {
-  const [latestHalfInning] = game.plate_appearances;
-  if (game.log_version === null || !latestHalfInning) return [];
-
-  const log =
-    game.log_version === previousGame?.log_version
-      ? previousGame
-      : (await apiClient.get<GameLog>(`${buildGamePath(game.id)}/log`)).data;
-  return log.plate_appearances.filter(
-    (appearance) => !isSameHalfInning(appearance, latestHalfInning),
+function prependEarlierHalfInnings(game: GameDetail, log: GameLog): GameDetail {
+  const earlier = log.plate_appearances.filter(
+    (appearance) => !game.plate_appearances.some((latest) => isSameHalfInning(appearance, latest)),
   );
+  return { ...game, plate_appearances: [...earlier, ...game.plate_appearances] };
 }

@@ -4,7 +4,7 @@ import { ListGroup } from "@/components/ui/ListGroup";
 import { Row } from "@/components/ui/Row";
 import { spacing } from "@/constants/theme";
 
-export type BoxScoreRow = {
+type BoxScoreRow = {
   name: string;
   note?: string;
   isSubstitute?: boolean;

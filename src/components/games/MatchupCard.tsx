@@ -17,7 +17,7 @@ const COUNT_LIGHTS = [
 export function MatchupCard({ game }: { game: GameDetail }) {
   const { t } = useTranslation();
   const { situation, pitcher, batter } = game;
-  if (!situation || !pitcher) return null;
+  if (!situation) return null;
 
   // The league names the next batter only with the first pitch to him.
   const batterRole = t(
@@ -29,12 +29,14 @@ export function MatchupCard({ game }: { game: GameDetail }) {
   return (
     <Card style={styles.card}>
       <View accessible style={styles.player}>
-        <PlayerLines
-          role={t("games.matchup.pitcher")}
-          name={pitcher.name}
-          align="left"
-          statLine={`${t("plays.pitchCount", { count: pitcher.pitch_count })} · ${pitcher.strikeouts} K`}
-        />
+        {pitcher && (
+          <PlayerLines
+            role={t("games.matchup.pitcher")}
+            name={pitcher.name}
+            align="left"
+            statLine={`${t("plays.pitchCount", { count: pitcher.pitch_count })} · ${pitcher.strikeouts} K`}
+          />
+        )}
       </View>
       <View
         accessible

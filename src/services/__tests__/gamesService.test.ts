@@ -11,7 +11,12 @@ function mockGame(logVersion) {
 }
 
 function mockLog(appearances) {
-  return mockRoute("get", `/games/${GAME_ID}/log`, { plate_appearances: appearances });
+  return mockRoute(
+    "get",
+    `/games/${GAME_ID}/log`,
+    { plate_appearances: appearances },
+    { headers: { ETag: 'W/"v1"' } },
+  );
 }
 
 let previous;
@@ -57,4 +62,14 @@ test("a corrected log replaces the earlier half-innings", async () => {
   const { content } = await fetchGame(GAME_ID, previous);
 
   expect(content.plate_appearances).toEqual([corrected, latest]);
+});
+
+test("a log of another version than the game's is fetched again", async () => {
+  mockGame("v2");
+  const withOutdatedLog = await fetchGame(GAME_ID, previous);
+  const logRequests = mockLog([earlier]);
+
+  await fetchGame(GAME_ID, withOutdatedLog);
+
+  expect(logRequests).toHaveLength(1);
 });

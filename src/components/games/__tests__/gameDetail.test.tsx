@@ -50,6 +50,12 @@ describe("status", () => {
     expect(screen.getByText(/resumes .* on Tue, Sep 15 · 18:35/)).toBeOnTheScreen();
   });
 
+  test("the count stays visible while a pitching change names no pitcher", async () => {
+    await openGame({ pitcher: null });
+
+    expect(screen.getByRole("img", { name: /ball.*strike|count/i })).toBeOnTheScreen();
+  });
+
   test("a 0-0 final is a tie", async () => {
     await openGame({ status: "final", away_score: 0, home_score: 0 });
 

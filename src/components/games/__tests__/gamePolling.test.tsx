@@ -146,7 +146,7 @@ describe("rendering", () => {
 
   beforeEach(async () => {
     const earlier = buildPlateAppearance({ id: "7-top-1", half: "top" });
-    mockSnapshot(`${GAME_PATH}/log`, { plate_appearances: [earlier] });
+    mockSnapshot(`${GAME_PATH}/log`, { plate_appearances: [earlier] }, { ETag: 'W/"v1"' });
     await openGame(game);
     await advanceSeconds(1);
     mockRenderedRowIds.clear();
