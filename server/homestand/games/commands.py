@@ -1,7 +1,6 @@
 """Operator commands that import seasons and theme days."""
 
 import asyncio
-import io
 from contextlib import aclosing
 from functools import partial
 from pathlib import Path
@@ -47,10 +46,10 @@ def import_theme_days(
     The columns are date, team, title and, for a range of dates, end_date.
     """
     try:
-        lines = io.StringIO(path.read_text(encoding="utf-8-sig"))
+        text = path.read_text(encoding="utf-8-sig")
     except UnicodeDecodeError:
         raise SystemExit(f'{path} is not UTF-8. In Excel, save it as "CSV UTF-8".') from None
-    date_count = run_transaction(partial(import_theme_day_csv, lines=lines))
+    date_count = run_transaction(partial(import_theme_day_csv, text=text))
     typer.echo(f"Imported {date_count} theme days.")
 
 

@@ -1,9 +1,9 @@
 """Imports theme days from CSV with the columns `date`, `team`, `title` and optional `end_date`."""
 
 import csv
+import io
 import re
 import unicodedata
-from collections.abc import Iterable
 from datetime import date
 
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -32,9 +32,9 @@ DATE_PATTERN = re.compile(
 RANGE_SEPARATOR_PATTERN = re.compile(r"[~〜–—至]|to|-(?= ?\d{4})")
 
 
-async def import_theme_day_csv(session: AsyncSession, *, lines: Iterable[str]) -> int:
+async def import_theme_day_csv(session: AsyncSession, *, text: str) -> int:
     """Store all rows and return the number of dates, or raise one error that lists each bad row."""
-    rows = _read_rows(lines)
+    rows = _read_rows(text)
     header_number, columns = _find_header(rows)
     home_dates = await load_home_dates(session, first_date=date.min)
     theme_days: dict[tuple[date, str], ThemeDay] = {}
@@ -61,8 +61,10 @@ def _build_file_error(*causes: str) -> ApiError:
     return ApiError(ErrorCode.INVALID_REQUEST, "\n  ".join(["Nothing was imported:", *causes]))
 
 
-def _read_rows(lines: Iterable[str]) -> list[list[str]]:
-    reader = csv.reader(lines, skipinitialspace=True, strict=True)
+def _read_rows(text: str) -> list[list[str]]:
+    # Excel's delimiter depends on the computer's region.
+    delimiter = max(",;\t", key=text.count)
+    reader = csv.reader(io.StringIO(text), delimiter=delimiter, skipinitialspace=True, strict=True)
     try:
         return [[" ".join(cell.split()) for cell in cells] for cells in reader]
     except csv.Error as error:
@@ -77,9 +79,7 @@ def _find_header(rows: list[list[str]]) -> tuple[int, list[str]]:
             if repeated := [column for column in HEADINGS_BY_COLUMN if columns.count(column) > 1]:
                 raise _build_file_error(f"row {row_number}: more than one {repeated[0]} column")
             return row_number, columns
-    raise _build_file_error(
-        f"no header row has the comma-separated columns {', '.join(REQUIRED_COLUMNS)}"
-    )
+    raise _build_file_error(f"no header row has the columns {', '.join(REQUIRED_COLUMNS)}")
 
 
 def _find_column(heading: str) -> str:

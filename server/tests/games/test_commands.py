@@ -93,8 +93,9 @@ async def test_league_address_has_no_default(run_command, monkeypatch, tmp_path)
         '\n date , team , title \n２０２６／０９／１２, "Wei-Chuan Dragons",\u3000搖滾之夜 \n',
         "2026 主題日,,\n" + HEADER + "2026/9/12 00:00,味全,搖滾之夜\n",
         HEADER + "2026.9.12,Dragons,搖滾之夜\n" * 2,
+        "date;team;title\n2026-09-12;味全;搖滾之夜",
     ],
-    ids=["plain", "excel", "chinese", "spaces", "title_row", "repeated_row"],
+    ids=["plain", "excel", "chinese", "spaces", "title_row", "repeated_row", "semicolons"],
 )
 async def test_usual_spellings_give_the_same_theme_day(database, import_csv, text):
     await import_csv(text)
@@ -147,7 +148,7 @@ async def test_every_bad_row_is_named(import_csv):
 async def test_missing_header_names_the_columns(import_csv):
     result = await import_csv("2026-09-12,味全,搖滾之夜\n")
 
-    assert "no header row has the comma-separated columns date, team, title" in result.output
+    assert "no header row has the columns date, team, title" in result.output
 
 
 async def test_big5_file_is_refused_with_the_fix(import_csv):
