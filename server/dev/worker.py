@@ -15,6 +15,7 @@ from homestand.games.jobs import read_due_games, read_live_games
 from homestand.games.models import BattingTotal, Game
 from homestand.games.reader import open_league_reader
 from homestand.games.settings import LeagueSettings
+from homestand.league.codes import GameStatus
 from homestand.stats.jobs import StatsImporter
 
 # Keeps the backfill of two seasons from taking the CPU.
@@ -37,6 +38,7 @@ def build_dev_league_settings(
 async def run_first_import(runtime: Runtime, settings: LeagueSettings, league: League) -> None:
     """Import the site's seasons, which need not be the calendar's, today's games and the stats."""
     await delete_game_alerts(runtime)
+    await cancel_interrupted_replays(runtime, league)
     replayed_seasons = {game.scheduled.year for game in league.replayed_games}
     async with open_league_reader(settings, runtime.database, runtime.clock) as reader:
         for season in {league.year - 1, league.year, *replayed_seasons}:
@@ -45,6 +47,18 @@ async def run_first_import(runtime: Runtime, settings: LeagueSettings, league: L
         await read_due_games(reader)
         await read_live_games(reader)
         await StatsImporter(runtime.database, reader.main_site, runtime.clock).import_stats_if_due()
+
+
+async def cancel_interrupted_replays(runtime: Runtime, league: League) -> None:
+    """A replay that the last run left live would stay stale. Replaying it again undoes this."""
+    statement = update(Game).where(
+        col(Game.status) == GameStatus.LIVE, col(Game.id).not_in(league.current_games)
+    )
+    async with runtime.database.begin() as session:
+        now = runtime.clock.now()
+        await session.exec(
+            statement.values(status=GameStatus.CANCELLED, ended_at=now, next_read_at=None)
+        )
 
 
 async def store_batting_totals(runtime: Runtime, league: League) -> None:
