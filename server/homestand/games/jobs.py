@@ -77,10 +77,9 @@ async def _read_games(
     reader: LeagueReader, statement: SelectOfScalar[str], priority: Priority
 ) -> None:
     """Queue the games whose last read failed after the others, which their timeouts would delay."""
+    statement = statement.order_by(col(Game.has_read_failed), Game.id)
     async with reader.database.begin() as session:
-        game_ids = (
-            await session.exec(statement.order_by(col(Game.has_read_failed), Game.id))
-        ).all()
+        game_ids = (await session.exec(statement)).all()
     await asyncio.gather(*(reader.read_game(game_id, priority) for game_id in game_ids))
 
 

@@ -206,6 +206,12 @@ def test_unflagged_row_that_increments_the_pitch_count_is_a_pitch():
     assert [event.pitch_result for event in report.events] == ["ball", "ball"]
 
 
+def test_force_out_without_a_pitch_description_is_a_ball_in_play():
+    row = build_pitch_row("一壘跑者石家銘-游擊手 傳二壘手封殺出局 1人出局。", FirstBase="1")
+
+    assert parse_rows(row).events[0].pitch_result == "in_play"
+
+
 def test_result_row_that_follows_its_pitch_is_not_a_second_pitch():
     report = parse_rows(build_pitch_row(PitchCnt=4), build_event_row("四壞球上壘。", PitchCnt=4))
 

@@ -7,7 +7,6 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from functools import partial
 from http import HTTPStatus
-from typing import Self
 
 import httpx
 
@@ -44,7 +43,7 @@ class _Backoff:
 
 
 class SiteClient:
-    """One cookie jar and one request queue. Use it as an async context manager or `aclose` it."""
+    """One cookie jar and one request queue. The owner must call `aclose`."""
 
     def __init__(
         self,
@@ -69,12 +68,6 @@ class SiteClient:
             # httpx times each socket operation; `_read_response` limits the whole exchange.
             timeout=None,
         )
-
-    async def __aenter__(self) -> Self:
-        return self
-
-    async def __aexit__(self, *exception_info: object) -> None:
-        await self.aclose()
 
     async def aclose(self) -> None:
         await self._http.aclose()

@@ -34,6 +34,7 @@ _STRIKE_RESULTS = {
     "擦棒被捕球": PitchResult.FOUL_TIP,
     "觸擊落空": PitchResult.MISSED_BUNT,
     "擊出": PitchResult.IN_PLAY,
+    "封殺": PitchResult.IN_PLAY,
 }
 _RUNNER_PLAYS = {
     "盜壘刺": RunnerPlay.CAUGHT_STEALING,

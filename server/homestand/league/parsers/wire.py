@@ -20,11 +20,10 @@ from pydantic import (
 )
 
 from homestand.core.clock import TAIPEI
+from homestand.core.season import MAX_SEASON, MIN_SEASON
 from homestand.league.errors import LeagueParseError
 from homestand.league.types import PlayerRef
 
-MIN_SEASON = 1990
-MAX_SEASON = 2999
 REGISTRATION_MARKS = "*＊#＃◎✽▲"
 AWAY_SIDE = "1"
 HOME_SIDE = "2"
