@@ -1,7 +1,7 @@
 import { Fragment } from "react";
 import { useTranslation } from "react-i18next";
-import { OfflineNotice } from "@/components/account/OfflineNotice";
 import { ListGroup } from "@/components/ui/ListGroup";
+import { OfflineNotice } from "@/components/ui/OfflineNotice";
 import { QueryState } from "@/components/ui/QueryState";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { SwitchRow } from "@/components/ui/SwitchRow";

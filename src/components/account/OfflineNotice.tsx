@@ -1,1 +1,0 @@
-export { OfflineNotice } from "@/components/ui/OfflineNotice";
