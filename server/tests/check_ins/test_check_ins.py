@@ -7,6 +7,7 @@ from homestand.check_ins.models import CheckIn
 from homestand.league.codes import GameStatus
 from tests.support.database import select_rows
 from tests.support.games import GAME_ID, TODAY, build_earlier_date, create_game
+from tests.support.users import create_user
 
 
 @pytest.mark.parametrize(
@@ -128,3 +129,16 @@ async def test_check_ins_are_listed_by_season(
     response = await client.get(f"/seasons/{season}/check-ins")
 
     assert response.json() == {"game_ids": expected_game_ids}
+
+
+@pytest.mark.parametrize("path", ["/seasons/2026/check-ins", "/achievements"])
+async def test_check_in_does_not_count_for_another_user(
+    database, create_client, post_check_in, path
+):
+    await create_game(database)
+    other_client = create_client(await create_user(database))
+    initial_body = (await other_client.get(path)).raise_for_status().json()
+
+    (await post_check_in()).raise_for_status()
+
+    assert (await other_client.get(path)).json() == initial_body
