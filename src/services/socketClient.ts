@@ -37,10 +37,12 @@ export function connectSocket(): () => void {
   }
 
   socket.auth = async (sendCredentials) => {
+    const { engine } = socket.io;
     // An empty token is refused, which schedules the next attempt.
     const token = await getAccessToken().catch(() => "");
-    // A late token must not authenticate the connection of the next user.
-    if (isStopped) return;
+    // A late token must not reach a newer transport: it could be the next user's, and the server's
+    // refusal of a second handshake would leave the socket closed but marked as connected.
+    if (isStopped || engine !== socket.io.engine) return;
     connectionToken = token;
     sendCredentials({ token });
   };
