@@ -1,9 +1,11 @@
 """The object storage interface and its S3 implementation."""
 
 import asyncio
+import time
 from collections.abc import Callable, Sequence
 from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
+from functools import lru_cache
 from typing import Protocol, TypeVar
 
 import boto3
@@ -18,6 +20,9 @@ ResultT = TypeVar("ResultT")
 MAX_CONCURRENT_REQUESTS = 16
 # Includes the wait for a free thread, so that an outage builds no backlog.
 REQUEST_TIMEOUT_SECONDS = 15
+# A signature takes about 0.5 ms, and the first page of Swap has up to 160, the same for every fan.
+URL_REUSE_SECONDS = 60
+URL_CACHE_SIZE = 5000
 S3_CLIENT_CONFIG = Config(
     max_pool_connections=MAX_CONCURRENT_REQUESTS,
     signature_version="s3v4",
@@ -67,6 +72,7 @@ class S3Storage:
         # In the default executor, requests to a stalled bucket would delay `sign_urls`, whose
         # callers hold database connections.
         self._executor = ThreadPoolExecutor(MAX_CONCURRENT_REQUESTS, thread_name_prefix="storage")
+        self._get_cached_url = lru_cache(URL_CACHE_SIZE)(self._sign_url)
 
     async def put_jpeg(self, name: str, content: bytes) -> None:
         await self._send_request(
@@ -86,15 +92,16 @@ class S3Storage:
             raise StorageError(f"{len(errors)} objects were not deleted, first error: {errors[0]}")
 
     async def sign_urls(self, names: Sequence[str], *, lifetime: timedelta) -> dict[str, str]:
+        period_index = int(time.time() // URL_REUSE_SECONDS)
         return await asyncio.to_thread(
-            lambda: {
-                name: self._client.generate_presigned_url(
-                    "get_object",
-                    Params={"Bucket": self._bucket, "Key": name},
-                    ExpiresIn=int(lifetime.total_seconds()),
-                )
-                for name in names
-            }
+            lambda: {name: self._get_cached_url(name, lifetime, period_index) for name in names}
+        )
+
+    def _sign_url(self, name: str, lifetime: timedelta, _period_index: int) -> str:
+        return self._client.generate_presigned_url(
+            "get_object",
+            Params={"Bucket": self._bucket, "Key": name},
+            ExpiresIn=int(lifetime.total_seconds()) + URL_REUSE_SECONDS,
         )
 
     async def _send_request(self, operation: Callable[[], ResultT]) -> ResultT:

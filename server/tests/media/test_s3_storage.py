@@ -60,7 +60,18 @@ async def test_signed_url_serves_the_stored_jpeg(storage):
 async def test_url_has_an_expiring_version_4_signature(storage):
     params = (await sign_url(storage, "photo.jpg")).params
 
-    assert (params["X-Amz-Algorithm"], params["X-Amz-Expires"]) == ("AWS4-HMAC-SHA256", "3600")
+    assert (params["X-Amz-Algorithm"], params["X-Amz-Expires"]) == ("AWS4-HMAC-SHA256", "3660")
+
+
+@pytest.mark.parametrize(("later_time", "is_reused"), [(59, True), (60, False)])
+async def test_url_is_reused_only_within_its_minute(storage, monkeypatch, later_time, is_reused):
+    monkeypatch.setattr("time.time", lambda: 0)
+    first_urls = await storage.sign_urls(["photo.jpg"], lifetime=timedelta(hours=1))
+
+    monkeypatch.setattr("time.time", lambda: later_time)
+    later_urls = await storage.sign_urls(["photo.jpg"], lifetime=timedelta(hours=1))
+
+    assert (later_urls["photo.jpg"] is first_urls["photo.jpg"]) is is_reused
 
 
 async def test_delete_removes_objects_and_ignores_missing_ones(storage):
