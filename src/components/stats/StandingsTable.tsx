@@ -110,7 +110,7 @@ function StandingsRow({ entry }: { entry: StandingsEntry }) {
         </AppText>
         <TeamBadge teamId={entry.team_id} />
         <View style={styles.team}>
-          <AppText compact variant="bodyBold">
+          <AppText compact adjustsFontSizeToFit variant="bodyBold">
             {teamName}
           </AppText>
           <Row>
