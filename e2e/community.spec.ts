@@ -2,7 +2,7 @@ import type { Page } from "@playwright/test";
 import { signIn } from "./support/accounts";
 import { API_URL } from "./support/addresses";
 import { expect, openApp, test } from "./support/app";
-import { buildTexts, sendAsUser } from "./support/chat";
+import { buildTexts, refuseFirstSend, sendAsUser } from "./support/chat";
 import { controlLeague, getLeagueState } from "./support/league";
 import { createApiUser, longPress } from "./support/moderation";
 import { openSwap } from "./support/swap";

@@ -1,5 +1,5 @@
-import { DocumentTextIcon } from "@solar-icons/react-native/linear/document-text";
 import { MenuDotsIcon } from "@solar-icons/react-native/bold/menu-dots";
+import { DocumentTextIcon } from "@solar-icons/react-native/linear/document-text";
 import { ShieldCheckIcon } from "@solar-icons/react-native/linear/shield-check";
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";

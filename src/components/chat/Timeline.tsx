@@ -1,24 +1,19 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { FlashList } from "@shopify/flash-list";
 import { ArrowDownIcon } from "@solar-icons/react-native/linear/arrow-down";
-import { type ReactNode, useEffect, useRef, useState } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { ContentMenu } from "@/components/moderation/ContentMenu";
 import { Button } from "@/components/ui/Button";
 import { spacing } from "@/constants/theme";
 import { useHistoryTrim, useOlderMessages, useTimelineItems } from "@/hooks/useRoomTimeline";
-import { FOLLOW_THRESHOLD, useUnseenMessages } from "@/hooks/useUnseenMessages";
+import { useTimelineScroll } from "@/hooks/useTimelineScroll";
 import { selectOutbox, useOutboxStore } from "@/stores/outboxStore";
-import type { RoomHistory, TimelineItem, TimelinePlay } from "@/types/chat";
+import type { RoomHistory, TimelinePlay } from "@/types/chat";
 import type { ContentMenuRequest } from "@/types/moderation";
 import { TimelineRow } from "./TimelineRow";
 
-const SCROLL_ANCHORING = {
-  startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: FOLLOW_THRESHOLD,
-  // A busy room's next batch would arrive during the animation, which would end the following.
-  animateAutoScrollToBottom: false,
-};
+const SCROLL_ANCHORING = { startRenderingFromBottom: true };
 
 type Props = {
   roomId: string;
@@ -29,22 +24,17 @@ type Props = {
 
 export function Timeline({ roomId, history, plays, emptyState }: Props) {
   const { t } = useTranslation();
-  const list = useRef<FlashListRef<TimelineItem>>(null);
   const [menuRequest, setMenuRequest] = useState<ContentMenuRequest | null>(null);
   const items = useTimelineItems(roomId, history, plays);
   const olderMessages = useOlderMessages(roomId);
-  const { isAtEnd, unseenCount, handleScroll } = useUnseenMessages(items);
+  const { listRef, isAtEnd, unseenCount, scrollToEnd, handleResize, handleScroll } =
+    useTimelineScroll(items);
   useHistoryTrim(roomId, history, isAtEnd);
 
   const lastOutgoingId = useOutboxStore((state) => selectOutbox(state, roomId).messages.at(-1)?.id);
   useEffect(() => {
-    if (lastOutgoingId) list.current?.scrollToEnd({ animated: false });
-  }, [lastOutgoingId]);
-
-  /** The keyboard, a notice and a growing draft each take height from the list. */
-  function keepEndInView(): void {
-    if (isAtEnd) list.current?.scrollToEnd({ animated: false });
-  }
+    if (lastOutgoingId) scrollToEnd();
+  }, [lastOutgoingId, scrollToEnd]);
 
   function loadOlderMessages(): void {
     if (history.olderCursor && !olderMessages.isPending) olderMessages.mutate();
@@ -60,12 +50,12 @@ export function Timeline({ roomId, history, plays, emptyState }: Props) {
     />
   );
   return (
-    <View onLayout={keepEndInView} style={styles.container}>
+    <View onLayout={handleResize} style={styles.container}>
       {items.length === 0 && !history.olderCursor ? (
         emptyState
       ) : (
         <FlashList
-          ref={list}
+          ref={listRef}
           role="log"
           aria-label={t("chat.timeline.label")}
           data={items}
@@ -77,6 +67,7 @@ export function Timeline({ roomId, history, plays, emptyState }: Props) {
           ListHeaderComponent={history.olderCursor ? olderMessagesButton : null}
           maintainVisibleContentPosition={SCROLL_ANCHORING}
           onScroll={handleScroll}
+          onContentSizeChange={handleResize}
           onStartReached={loadOlderMessages}
           keyboardShouldPersistTaps="handled"
           onScrollBeginDrag={Keyboard.dismiss}
@@ -93,7 +84,7 @@ export function Timeline({ roomId, history, plays, emptyState }: Props) {
               ? t("chat.timeline.unseen", { count: unseenCount })
               : t("chat.timeline.latest")
           }
-          onPress={() => list.current?.scrollToEnd({ animated: false })}
+          onPress={scrollToEnd}
           style={styles.endButton}
         />
       )}
