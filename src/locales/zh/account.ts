@@ -71,7 +71,7 @@ export const account: Translation<typeof en> = {
   },
   removal: {
     action: "從這支手機移除",
-    title: "要從這支手機移除帳號嗎？",
+    title: "從這支手機移除帳號？",
     message: "這支手機上的日記和照片會被清除，雲端備份不受影響。",
     pendingEntries_other:
       "這支手機上的日記和照片會被清除。有 {{count}} 篇日記還沒備份，移除後就無法復原。",
@@ -80,7 +80,7 @@ export const account: Translation<typeof en> = {
     action: "刪除帳號",
     title: "刪除你的帳號",
     message: "你的帳號和以下資料都會永久刪除。",
-    diary: "日記和照片，包含每支已登入手機上的",
+    diary: "雲端和已登入手機上的日記、照片",
     checkIns: "打卡紀錄和成就",
     messages: "聊天訊息，會改顯示為「已刪除」",
     swap: "交換區的刊登、留言和封鎖名單",
