@@ -46,7 +46,7 @@ export type Diary = {
    * `keepPhotos` is set. Updates run one at a time, on the loaded diary.
    */
   update: (getChanges: ChangeSelector, options?: { keepPhotos: boolean }) => Promise<void>;
-  saveCursor: (cursor: number) => Promise<void>;
+  saveCursor: (cursor: string | null) => Promise<void>;
   enqueueSync: TaskQueue;
 };
 
@@ -55,7 +55,7 @@ const INITIAL_STATE: DiaryState = {
   records: new Map(),
   entries: [],
   unreadableIds: [],
-  cursor: 0,
+  cursor: null,
   editCount: 0,
   hasRefreshedAllGames: false,
   isSyncing: false,
@@ -92,7 +92,7 @@ export function createDiary(accountId: string | null, environment: DiaryEnvironm
     });
   }
 
-  async function saveCursor(cursor: number): Promise<void> {
+  async function saveCursor(cursor: string | null): Promise<void> {
     await persistence.writeCursor(cursor);
     store.setState({ cursor });
   }

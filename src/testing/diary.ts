@@ -20,14 +20,20 @@ export async function storeDiaryEntries(entries, diary = getCurrentDiary()) {
 }
 
 export function buildWriteResult(write, overrides = {}) {
-  const { write_id, removed_photo_keys, ...fields } = write;
+  const { write_id, ...fields } = write;
   const status = overrides.status ?? "applied";
   const entry = status === "applied" ? buildServerEntry(fields) : null;
   return { entry_id: write.id, write_id, status, missing_photo_keys: [], entry, ...overrides };
 }
 
 export function mockPull(changes = {}) {
-  const emptyPage = { entries: [], deleted_entry_ids: [], cursor: 0, has_more: false };
+  const emptyPage = {
+    entries: [],
+    deleted_entry_ids: [],
+    cursor: "epoch:1",
+    is_first_page: false,
+    has_more: false,
+  };
   return mockRoute("get", "/diary/changes", { ...emptyPage, ...changes });
 }
 

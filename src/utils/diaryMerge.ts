@@ -44,11 +44,28 @@ export function mergeWriteResult(
 export function mergePulledEntry(
   record: DiaryRecord | null,
   pulled: SyncedDiaryEntry,
+  generateId: () => string,
 ): DiaryRecord {
   const serverEntry = buildSyncedEntry(pulled);
-  if (!record || record.sync_state === "synced") return serverEntry;
+  if (!record) return serverEntry;
+  if (record.sync_state === "synced") {
+    // The server is behind a synced entry only after a database restore.
+    const isNewer = Date.parse(record.updated_at) > Date.parse(pulled.updated_at);
+    return isNewer || hasUnknownPhoto(record, pulled)
+      ? requeueEntry(record, generateId)
+      : serverEntry;
+  }
   if (!isEntry(record) || !record.refusal) return record;
+  if (record.refusal.reason === "photo_unreadable" && !hasUnknownPhoto(record, pulled)) {
+    return requeueEntry(record, generateId);
+  }
   return markRefused(record, { ...record.refusal, server_entry: serverEntry });
+}
+
+/** Keeps `updated_at`, so that the repeated write does not overwrite a newer edit. */
+export function requeueEntry(entry: DiaryEntry, generateId: () => string): DiaryEntry {
+  const unsynced_write = entry.unsynced_write ?? { write_id: generateId(), removed_photo_keys: [] };
+  return { ...entry, sync_state: "pending", refusal: null, unsynced_write };
 }
 
 /** An entry with changes that the server lacks is kept, for the fan to save as new or discard. */
@@ -58,7 +75,7 @@ export function mergeDeletion(record: DiaryRecord | null): DiaryRecord | null {
 }
 
 function buildSyncedEntry(synced: SyncedDiaryEntry): DiaryEntry {
-  const { game, game_id, attended_on, ...fields } = synced;
+  const { game, game_id, attended_on, removed_photo_keys, ...fields } = synced;
   return {
     ...fields,
     game: convertToDiaryGame(game, attended_on),
@@ -66,6 +83,12 @@ function buildSyncedEntry(synced: SyncedDiaryEntry): DiaryEntry {
     refusal: null,
     unsynced_write: null,
   };
+}
+
+/** Whether `entry` has a photo that the server's version neither holds nor has removed. */
+function hasUnknownPhoto(entry: DiaryEntry, pulled: SyncedDiaryEntry): boolean {
+  const knownKeys = [pulled.ticket_photo_key, ...pulled.photo_keys, ...pulled.removed_photo_keys];
+  return listPhotoKeys(entry).some((key) => !knownKeys.includes(key));
 }
 
 function markRefused(entry: DiaryEntry, refusal: DiaryRefusal): DiaryEntry {

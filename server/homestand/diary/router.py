@@ -52,7 +52,7 @@ async def migrate_guest_diary(
 
 @router.get("/changes")
 async def pull_diary_changes(
-    user: CurrentUser, session: Session, cursor: Annotated[int, Query(ge=0, lt=2**31)] = 0
+    user: CurrentUser, session: Session, cursor: Annotated[str | None, Query(max_length=64)] = None
 ) -> DiaryChanges:
     return await pull_changes(session, user_id=user.id, cursor=cursor)
 

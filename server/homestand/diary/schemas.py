@@ -50,6 +50,7 @@ class DiaryWrite(DiaryEntryFields, DiaryWriteIds):
 
 class SyncedDiaryEntry(DiaryEntryFields):
     game: GameSummary
+    removed_photo_keys: list[UUID]
 
 
 # A write with an invalid field is parsed as its ids, so that it is refused without its batch.
@@ -91,5 +92,8 @@ class DiaryWriteResult(Schema):
 class DiaryChanges(Schema):
     entries: list[SyncedDiaryEntry]
     deleted_entry_ids: list[UUID]
-    cursor: int
+    cursor: str
+    is_first_page: bool = Field(
+        description="The pull starts at the first revision, so its pages list the whole diary."
+    )
     has_more: bool

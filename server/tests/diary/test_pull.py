@@ -1,5 +1,8 @@
 import asyncio
 
+import pytest
+from sqlalchemy import text
+
 from homestand.league.codes import GameStatus
 from tests.support.database import record_statements
 from tests.support.diary import (
@@ -53,12 +56,32 @@ async def test_cursor_skips_no_concurrent_push(pro_client):
     assert sorted(pulled_ids) == sorted(write["id"] for write in writes)
 
 
-async def test_cursor_ahead_of_the_server_restarts_the_pull(client):
+async def test_pull_from_a_current_cursor_is_not_a_first_page(client):
     await create_entry(client)
 
-    page = await pull_page(client, cursor=500)
+    page = await pull_page(client, (await pull_page(client))["cursor"])
 
-    assert (len(page["entries"]), page["cursor"]) == (1, 1)
+    assert page["is_first_page"] is False
+
+
+async def test_cursor_from_before_a_restore_skips_no_reused_revision(client, database):
+    await create_entry(client)
+    cursor = (await pull_page(client))["cursor"]
+    async with database.begin() as session:
+        await session.exec(text("TRUNCATE diaries, diary_entries"))
+    await push_writes(client, [build_write(), build_write()])
+
+    page = await pull_page(client, cursor)
+
+    assert (len(page["entries"]), page["is_first_page"]) == (2, True)
+
+
+@pytest.mark.parametrize("suffix", ["9" * 20, "?"])
+async def test_damaged_cursor_restarts_the_pull(client, suffix):
+    await create_entry(client)
+    expected_page = await pull_page(client)
+
+    assert await pull_page(client, expected_page["cursor"] + suffix) == expected_page
 
 
 async def test_pull_omits_other_fans_entries(client, pro_client):

@@ -155,12 +155,12 @@ async def test_suspended_fan_keeps_the_diary(database, create_client):
 
 async def test_repeated_migration_adds_no_change(client):
     body = {"entries": [build_write(), build_write()]}
-    await client.post("/diary/migrate", json=body)
+    (await client.post("/diary/migrate", json=body)).raise_for_status()
+    expected_page = await pull_page(client)
 
     await client.post("/diary/migrate", json=body)
 
-    page = await pull_page(client)
-    assert (len(page["entries"]), page["cursor"]) == (2, 2)
+    assert await pull_page(client) == expected_page
 
 
 async def test_statement_count_does_not_depend_on_batch_size(pro_client):

@@ -56,7 +56,7 @@ async def delete_entry(client, entry_id):
     await push_writes(client, [], [entry_id])
 
 
-async def pull_page(client, cursor=0):
+async def pull_page(client, cursor=None):
     return (await client.get("/diary/changes", params={"cursor": cursor})).raise_for_status().json()
 
 

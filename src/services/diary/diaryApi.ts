@@ -27,7 +27,7 @@ export function createDiaryApi(client: AxiosInstance, userId: string) {
       return (await client.post<DiaryWriteResult[]>("/diary/changes", body, config)).data;
     },
 
-    async pullChanges(cursor: number): Promise<DiaryChanges> {
+    async pullChanges(cursor: string | null): Promise<DiaryChanges> {
       const params = { cursor };
       return (await client.get<DiaryChanges>("/diary/changes", { ...config, params })).data;
     },

@@ -76,7 +76,7 @@ export function eraseDiary(diary: Diary): Promise<void> {
     await diary.update(({ records, unreadableIds }) =>
       [...records.keys(), ...unreadableIds].map((id) => ({ id, record: null })),
     );
-    await diary.saveCursor(0);
+    await diary.saveCursor(null);
   });
 }
 

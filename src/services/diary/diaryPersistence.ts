@@ -17,8 +17,8 @@ export type StoredDiary = {
   records: ReadonlyMap<string, DiaryRecord>;
   /** Ids whose stored value is corrupt or has another format version. The values are kept. */
   unreadableIds: string[];
-  /** The last server revision that `records` includes. */
-  cursor: number;
+  /** Where the next pull resumes. Null pulls the whole diary. */
+  cursor: string | null;
 };
 
 /** Stores one owner's diary with a key per entry, so that a fault affects a single entry. */
@@ -34,7 +34,7 @@ export function createDiaryPersistence(storage: KeyValueStorage, ownerId: string
 
   async function readDiary(): Promise<StoredDiary> {
     const values = new Map(await storage.multiGet(await listKeys()).catch(throwStorageError));
-    const cursor = Number(values.get(cursorKey)) || 0;
+    const cursor = values.get(cursorKey) ?? null;
     values.delete(cursorKey);
 
     const records = new Map<string, DiaryRecord>();
@@ -46,7 +46,7 @@ export function createDiaryPersistence(storage: KeyValueStorage, ownerId: string
       else unreadableIds.push(id);
     }
     // Pulling from the start restores the unreadable entries that were backed up.
-    return { records, unreadableIds, cursor: unreadableIds.length > 0 ? 0 : cursor };
+    return { records, unreadableIds, cursor: unreadableIds.length > 0 ? null : cursor };
   }
 
   async function writeChanges(changes: readonly RecordChange[]): Promise<void> {
@@ -61,9 +61,9 @@ export function createDiaryPersistence(storage: KeyValueStorage, ownerId: string
     await removeKeys(removedKeys);
   }
 
-  async function writeCursor(cursor: number): Promise<void> {
-    if (cursor === 0) await removeKeys([cursorKey]);
-    else await storage.multiSet([[cursorKey, String(cursor)]]).catch(throwStorageError);
+  async function writeCursor(cursor: string | null): Promise<void> {
+    if (cursor === null) await removeKeys([cursorKey]);
+    else await storage.multiSet([[cursorKey, cursor]]).catch(throwStorageError);
   }
 
   async function removeKeys(keys: string[]): Promise<void> {

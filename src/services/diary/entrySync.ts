@@ -1,6 +1,12 @@
 import { hasErrorCode } from "@/services/apiError";
 import type { Diary } from "@/stores/diaryStore";
-import type { DiaryEntry, DiaryWrite, DiaryWriteResult } from "@/types/diary";
+import type {
+  DiaryChanges,
+  DiaryEntry,
+  DiaryWrite,
+  DiaryWriteResult,
+  SyncedDiaryEntry,
+} from "@/types/diary";
 import { splitIntoBatches } from "@/utils/batches";
 import { isEntry } from "@/utils/diaryEntries";
 import {
@@ -8,6 +14,7 @@ import {
   mergeDeletion,
   mergePulledEntry,
   mergeWriteResult,
+  requeueEntry,
   type WriteResult,
 } from "@/utils/diaryMerge";
 import { type DiaryApi, MAX_BATCH_SIZE } from "./diaryApi";
@@ -25,6 +32,12 @@ export async function syncEntries(diary: Diary, api: DiaryApi): Promise<void> {
     ...(await pushEntries(diary, api.migrateEntries, (entry) => entry.sync_state === "local")),
   ];
   await pullChanges(diary, api);
+
+  // The pull requeues the entries that the server has lost.
+  const sentIds = new Set(results.map(({ entry_id }) => entry_id));
+  const isUnsent = ({ id, sync_state }: DiaryEntry) => sync_state === "pending" && !sentIds.has(id);
+  results.push(...(await pushEntries(diary, api.pushChanges, isUnsent)));
+
   for (const result of results) {
     if (result.status === "photos_missing") await pushWithPhotos(diary, api, result);
   }
@@ -72,25 +85,44 @@ function storeResults(diary: Diary, results: WriteResult[]): Promise<void> {
   );
 }
 
-/** The cursor is stored after its page, so an interrupted pull repeats the page. */
+/** The cursor is stored last, so an interrupted pull is repeated as a whole. */
 async function pullChanges(diary: Diary, api: DiaryApi): Promise<void> {
-  let hasMore = true;
-  while (hasMore) {
-    const { cursor } = diary.store.getState();
-    const page = await api.pullChanges(cursor);
-    await diary.update(({ records }) => [
-      ...page.entries.map((entry) => ({
+  const { cursor } = diary.store.getState();
+  const pulledEntries: SyncedDiaryEntry[] = [];
+  let isFullPull = false;
+  let page: DiaryChanges | undefined;
+  do {
+    page = await api.pullChanges(page?.cursor ?? cursor);
+    await storePage(diary, page);
+    pulledEntries.push(...page.entries);
+    isFullPull ||= page.is_first_page;
+  } while (page.has_more);
+  if (isFullPull) await requeueMissingEntries(diary, pulledEntries);
+  if (page.cursor !== cursor) await diary.saveCursor(page.cursor);
+}
+
+function storePage(diary: Diary, page: DiaryChanges): Promise<void> {
+  const { generateId } = diary.environment;
+  return diary.update(({ records }) => [
+    ...page.entries.map((entry) => ({
+      id: entry.id,
+      record: mergePulledEntry(records.get(entry.id) ?? null, entry, generateId),
+    })),
+    ...page.deleted_entry_ids.map((id) => ({ id, record: mergeDeletion(records.get(id) ?? null) })),
+  ]);
+}
+
+/** A synced entry that a full pull neither lists nor deletes was lost in a database restore. */
+function requeueMissingEntries(diary: Diary, pulledEntries: SyncedDiaryEntry[]): Promise<void> {
+  const pulledIds = new Set(pulledEntries.map(({ id }) => id));
+  return diary.update(({ entries }) =>
+    entries
+      .filter(({ id, sync_state }) => sync_state === "synced" && !pulledIds.has(id))
+      .map((entry) => ({
         id: entry.id,
-        record: mergePulledEntry(records.get(entry.id) ?? null, entry),
+        record: requeueEntry(entry, diary.environment.generateId),
       })),
-      ...page.deleted_entry_ids.map((id) => ({
-        id,
-        record: mergeDeletion(records.get(id) ?? null),
-      })),
-    ]);
-    if (page.cursor !== cursor) await diary.saveCursor(page.cursor);
-    hasMore = page.has_more;
-  }
+  );
 }
 
 async function pushWithPhotos(
@@ -98,13 +130,14 @@ async function pushWithPhotos(
   api: DiaryApi,
   result: DiaryWriteResult,
 ): Promise<void> {
-  const hasSameWrite = (entry: DiaryEntry) => entry.unsynced_write?.write_id === result.write_id;
+  let hasUnreadablePhoto = false;
+  // The readable photos are uploaded regardless, because another phone may supply the others.
   for (const key of result.missing_photo_keys) {
-    if (!(await uploadStoredPhoto(diary, api, key))) {
-      await storeResults(diary, [{ ...result, status: "photo_unreadable" }]);
-      return;
-    }
+    if (!(await uploadStoredPhoto(diary, api, key))) hasUnreadablePhoto = true;
   }
+  if (hasUnreadablePhoto) return storeResults(diary, [{ ...result, status: "photo_unreadable" }]);
+
+  const hasSameWrite = (entry: DiaryEntry) => entry.unsynced_write?.write_id === result.write_id;
   await pushEntries(diary, api.pushChanges, hasSameWrite);
 }
 

@@ -46,7 +46,14 @@ export function buildDiaryEntries(count, overrides = {}) {
 /** An entry as the server returns it. */
 export function buildServerEntry(overrides = {}) {
   const game = buildGameSummary({ status: "final" });
-  return { ...buildEntryFields(), game, game_id: game.id, attended_on: game.date, ...overrides };
+  return {
+    ...buildEntryFields(),
+    game,
+    game_id: game.id,
+    attended_on: game.date,
+    removed_photo_keys: [],
+    ...overrides,
+  };
 }
 
 export function buildDiaryDraft(overrides = {}) {

@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { buildDiaryEntry, buildRefusedEntry, buildServerEntry } from "@/testing/builders/diary";
 import { buildWriteResult } from "@/testing/diary";
 import { buildWrite, mergeDeletion, mergePulledEntry, mergeWriteResult } from "../diaryMerge";
@@ -52,21 +53,44 @@ describe("mergeWriteResult", () => {
 });
 
 describe("mergePulledEntry", () => {
+  const mergeServerEntry = (record, overrides) =>
+    mergePulledEntry(record, { ...serverEntry, ...overrides }, randomUUID);
+
   it("replaces a synced entry", () => {
-    expect(mergePulledEntry(buildDiaryEntry(), serverEntry).note).toBe("remote");
+    expect(mergeServerEntry(buildDiaryEntry()).note).toBe("remote");
+  });
+
+  it("drops a photo that another device removed", () => {
+    const record = buildDiaryEntry({ photo_keys: ["removed"] });
+
+    const merged = mergeServerEntry(record, { removed_photo_keys: ["removed"] });
+
+    expect(merged).toMatchObject({ sync_state: "synced", photo_keys: ["remote-photo"] });
+  });
+
+  it.each([
+    ["an edit", { note: "local", updated_at: "2026-09-13T00:00:00Z" }],
+    ["a photo", { photo_keys: ["local-photo"] }],
+  ])("requeues a synced entry with %s that the server has lost", (_name, changes) => {
+    const merged = mergeServerEntry(buildDiaryEntry(changes));
+
+    expect(merged).toMatchObject({ ...changes, sync_state: "pending" });
   });
 
   it.each([pendingEntry, pendingDeletion])("keeps a $sync_state record", (record) => {
-    expect(mergePulledEntry(record, serverEntry)).toBe(record);
+    expect(mergeServerEntry(record)).toBe(record);
   });
 
   it("updates only the server's version of a refused entry", () => {
-    const merged = mergePulledEntry(
-      buildRefusedEntry("photo_limit", { note: "local" }),
-      serverEntry,
-    );
+    const merged = mergeServerEntry(buildRefusedEntry("photo_limit", { note: "local" }));
 
     expect(merged).toMatchObject({ note: "local", refusal: { server_entry: { note: "remote" } } });
+  });
+
+  it("requeues an entry whose unreadable photo another device has uploaded", () => {
+    const record = buildRefusedEntry("photo_unreadable", { photo_keys: ["remote-photo"] });
+
+    expect(mergeServerEntry(record)).toMatchObject({ sync_state: "pending", refusal: null });
   });
 });
 

@@ -185,13 +185,13 @@ describe("loading", () => {
   });
 
   it("pulls from the start after an unreadable entry was discarded", async () => {
-    await getCurrentDiary().saveCursor(7);
+    await getCurrentDiary().saveCursor("epoch:7");
     await AsyncStorage.setItem(getStorageKey(damagedEntry.id), "{");
     await discardUnreadableEntries(await reloadDiary());
 
     const { store } = await reloadDiary();
 
-    expect(store.getState()).toMatchObject({ cursor: 0, unreadableIds: [] });
+    expect(store.getState()).toMatchObject({ cursor: null, unreadableIds: [] });
   });
 
   it("reports a storage failure", async () => {
@@ -208,7 +208,7 @@ describe("loading", () => {
 test("erasing a diary removes its entries, photos and cursor from the phone", async () => {
   const expectedKeys = await AsyncStorage.getAllKeys();
   await createEntry({ photos: [buildPickedPhoto()] });
-  await getCurrentDiary().saveCursor(7);
+  await getCurrentDiary().saveCursor("epoch:7");
 
   await eraseDiary(getCurrentDiary());
 
