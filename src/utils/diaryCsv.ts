@@ -9,6 +9,8 @@ import { hasScore } from "./gameState";
 const COLUMNS = ["date", "teams", "score", "seat", "spend", "companions", "outcome"] as const;
 // Papa Parse's own pattern misses multi-line cells, leading spaces and full-width signs.
 const FORMULA_PATTERN = /^\s*[=+\-@＝＋－＠]/;
+// Excel rewrites a seat such as `3-12`, `007` or `1E5` as a date or another number.
+const NUMERIC_TEXT_PATTERN = /^(?:0\d+|\d+(?:\s*[-/:.E]\s*\d+)+)$/i;
 
 /** Returns the diary as CSV. Without the byte order mark, Excel does not decode it as UTF-8. */
 export function buildDiaryCsv(
@@ -34,9 +36,13 @@ function buildCells(t: TFunction, entry: DiaryEntry, language: Language) {
     teams: describeMatchup(t, game, language),
     // The score names the teams, because Excel reads `3-5` as a date and `3:5` as a time.
     score: hasScore(game) ? describeScore(t, game, language) : "",
-    seat: entry.seat,
+    seat: escapeNumericText(entry.seat),
     spend: entry.spend_twd,
-    companions: entry.companions.join(t("diary.nameSeparator")),
+    companions: escapeNumericText(entry.companions.join(t("diary.nameSeparator"))),
     outcome: outcome === "none" ? "" : t(`diary.results.${outcome}`),
   };
+}
+
+function escapeNumericText(text: string): string {
+  return NUMERIC_TEXT_PATTERN.test(text.normalize("NFKC")) ? `'${text}` : text;
 }

@@ -42,9 +42,19 @@ test("leaves the score and outcome of a postponed game empty", () => {
   expect(parseRow(exportEntry({ game }))).toMatchObject({ Score: "", Outcome: "" });
 });
 
-test("keeps commas and quotes inside their cell", () => {
-  expect(parseRow(exportEntry({ seat: 'Row 8, "aisle"' })).Seat).toBe('Row 8, "aisle"');
-});
+test.each(['Row 8, "aisle"', "C8\nrow 2", "內野 ⚾️ 👨‍👩‍👧", "12"])(
+  "keeps the seat %j unchanged",
+  (seat) => {
+    expect(parseRow(exportEntry({ seat })).Seat).toBe(seat);
+  },
+);
+
+test.each(["3-12", "8/12", "12-5-8", "３－１２", "8:12", "007", "1E5", "3.10"])(
+  "keeps the seat %j from being read as a date or number",
+  (seat) => {
+    expect(parseRow(exportEntry({ seat })).Seat).toBe(`'${seat}`);
+  },
+);
 
 test.each(["=1+1", "+886", "-2+3", "@SUM(A1)", " =1+1", "＝1+1", "=1+1\nrow 8"])(
   "prefixes the formula %j with an apostrophe",
