@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, screen } from "@testing-library/react-native";
 import { DiaryError } from "@/services/diary/diaryError";
+import { signInTestUser } from "@/testing/accounts";
 import {
   buildDiaryEntries,
   buildDiaryEntry,
@@ -47,6 +48,14 @@ test("the last five free entries are counted down", async () => {
   expect(await screen.findByText("5 free entries left")).toBeOnTheScreen();
 });
 
+test("a guest is not told that a backup is paused when scores fail to refresh", async () => {
+  await renderDiaryScreens("/diary");
+
+  act(() => getCurrentDiary().store.setState({ syncError: new Error("request timed out") }));
+
+  expect(screen.queryByText(/^Backup is paused/)).toBeNull();
+});
+
 describe("storage faults", () => {
   test("a diary that failed to load opens on Retry", async () => {
     AsyncStorage.getAllKeys.mockRejectedValueOnce(new Error("database is locked"));
@@ -58,6 +67,7 @@ describe("storage faults", () => {
   });
 
   test("a sync that cannot write to the phone gives the reason", async () => {
+    await signInTestUser();
     await renderDiaryScreens("/diary");
 
     act(() =>

@@ -27,7 +27,7 @@ export function DiaryNotices() {
   return (
     <>
       {unreadableCount > 0 && <UnreadableEntriesNotice count={unreadableCount} />}
-      {syncError !== null && (
+      {isSignedIn && syncError !== null && (
         <NoticeStrip
           tone="danger"
           icon={CloudCrossIcon}
