@@ -6,7 +6,7 @@ import {
   MAX_SPEND_TWD,
 } from "@/constants/diary";
 import type { DiaryDraft, DiaryGame } from "@/types/diary";
-import { parseCompanions, parseSpending } from "./diaryInput";
+import { countCharacters, parseCompanions, parseSpending } from "./diaryInput";
 import { formatInteger, formatTwd } from "./numberFormat";
 
 const MAX_SUGGESTION_COUNT = 4;
@@ -72,17 +72,28 @@ export function suggestCompanions(
 
 export function getSpendingError(t: TFunction, text: string): string | undefined {
   const amount = parseSpending(text);
-  if (amount === null) return t("diary.editor.errors.spendingFormat");
+  if (amount === null) return getSpendingFormatError(t, text.normalize("NFKC").trim());
   if (amount > MAX_SPEND_TWD) {
     return t("diary.editor.errors.spendingLimit", { limit: formatTwd(MAX_SPEND_TWD) });
   }
+}
+
+function getSpendingFormatError(t: TFunction, text: string): string {
+  if (text.startsWith("-")) return t("diary.editor.errors.spendingNegative");
+  if (text.includes(".")) return t("diary.editor.errors.spendingDecimal");
+  return t("diary.editor.errors.spendingFormat");
+}
+
+export function getLengthError(t: TFunction, text: string, limit: number): string | undefined {
+  const excess = countCharacters(text) - limit;
+  if (excess > 0) return t("diary.editor.errors.textLength", { limit, excess });
 }
 
 export function getCompanionsError(t: TFunction, names: readonly string[]): string | undefined {
   if (names.length > MAX_COMPANION_COUNT) {
     return t("diary.editor.errors.companionCount", { limit: MAX_COMPANION_COUNT });
   }
-  if (names.some((name) => [...name].length > MAX_COMPANION_LENGTH)) {
+  if (names.some((name) => countCharacters(name) > MAX_COMPANION_LENGTH)) {
     return t("diary.editor.errors.companionLength", { limit: MAX_COMPANION_LENGTH });
   }
 }

@@ -143,7 +143,10 @@ export const diary = {
         "The entry and its photos will be deleted from all your phones. This can't be undone.",
     },
     errors: {
-      spendingFormat: "Enter a whole amount, such as 1,280.",
+      textLength: "Up to {{limit}} characters fit here. Remove {{excess}}.",
+      spendingFormat: "Enter one amount in digits only, such as 1280.",
+      spendingNegative: "Spending can't be negative.",
+      spendingDecimal: "Enter a whole amount without a decimal point, such as 1280.",
       spendingLimit: "Enter {{limit}} or less.",
       companionCount: "An entry can have up to {{limit}} companions.",
       companionLength: "A name can have up to {{limit}} characters. Separate names with commas.",

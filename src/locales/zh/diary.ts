@@ -134,7 +134,10 @@ export const diary: Translation<typeof en> = {
       message: "日記和照片會從你所有的手機上刪除，無法復原。",
     },
     errors: {
-      spendingFormat: "請輸入整數金額，例如 1,280。",
+      textLength: "最多 {{limit}} 個字，請刪掉 {{excess}} 個字。",
+      spendingFormat: "請只用阿拉伯數字輸入一筆金額，例如 1280。",
+      spendingNegative: "花費不能是負數。",
+      spendingDecimal: "請輸入整數金額，不要加小數點，例如 1280。",
       spendingLimit: "金額最多 {{limit}}。",
       companionCount: "同行最多 {{limit}} 位。",
       companionLength: "每個名字最多 {{limit}} 個字，多位請用頓號或逗號分開。",

@@ -4,6 +4,7 @@ import {
   convertToDraft,
   convertToFormValues,
   getCompanionsError,
+  getLengthError,
   getSpendingError,
   suggestCompanions,
 } from "../diaryForm";
@@ -17,8 +18,24 @@ test.each([0, 1280, 9_999_999])("an unedited form keeps a draft with spend_twd=%
   expect(convertToDraft(convertToFormValues(draft))).toEqual(draft);
 });
 
-test("spending above the limit is refused with the limit", () => {
-  expect(getSpendingError(t, "10000000")).toBe("Enter NT$9,999,999 or less.");
+test.each([
+  ["10000000", "NT$9,999,999 or less"],
+  ["-5", "negative"],
+  ["－５", "negative"],
+  ["12.5", "decimal point"],
+  ["1.280", "decimal point"],
+  ["12,80", "digits only"],
+  ["1千", "digits only"],
+  ["1e3", "digits only"],
+  ["NT$", "digits only"],
+  ["300+200", "one amount"],
+  ["300 200", "one amount"],
+])("the spending %j is refused with its cause", (text, expectedCause) => {
+  expect(getSpendingError(t, text)).toMatch(expectedCause);
+});
+
+test("an emoji counts as one character, as on the server", () => {
+  expect(getLengthError(t, "🎉".repeat(40), 40)).toBeUndefined();
 });
 
 test("ten companions are accepted", () => {

@@ -6,24 +6,33 @@ import { StyleSheet } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { SectionHeader } from "@/components/ui/SectionHeader";
-import { BareInput } from "@/components/ui/TextField";
+import { BareInput, FieldError } from "@/components/ui/TextField";
 import { MAX_NOTE_LENGTH, MAX_SEAT_LENGTH } from "@/constants/diary";
 import { spacing, typography } from "@/constants/theme";
-import { getSpendingError } from "@/utils/diaryForm";
+import { getLengthError, getSpendingError } from "@/utils/diaryForm";
+import { countCharacters } from "@/utils/diaryInput";
 import { type FieldProps, FieldRow, fieldStyles } from "./FieldRow";
+
+/** Reports excess text while the fan types. `maxLength` would silently truncate pasted text. */
+function useLimitedText(control: FieldProps["control"], name: "seat" | "note", limit: number) {
+  const { t } = useTranslation();
+  const validate = (text: string) => getLengthError(t, text, limit);
+  const { ref, value, onChange } = useController({ control, name, rules: { validate } }).field;
+  return { ref, value, onChange, error: validate(value) };
+}
 
 export function SeatField({ control }: FieldProps) {
   const { t } = useTranslation();
-  const { field } = useController({ control, name: "seat" });
+  const { ref, value, onChange, error } = useLimitedText(control, "seat", MAX_SEAT_LENGTH);
   return (
-    <FieldRow icon={ArmchairIcon} label={t("diary.fields.seat")}>
+    <FieldRow icon={ArmchairIcon} label={t("diary.fields.seat")} error={error}>
       <BareInput
+        ref={ref}
         label={t("diary.fields.seat")}
         placeholder={t("diary.editor.seatPlaceholder")}
-        value={field.value}
-        maxLength={MAX_SEAT_LENGTH}
+        value={value}
         enterKeyHint="done"
-        onChangeText={field.onChange}
+        onChangeText={onChange}
         style={fieldStyles.input}
       />
     </FieldRow>
@@ -64,24 +73,25 @@ export function SpendingField({ control }: FieldProps) {
 
 export function NoteField({ control }: FieldProps) {
   const { t } = useTranslation();
-  const { field } = useController({ control, name: "note" });
+  const { ref, value, onChange, error } = useLimitedText(control, "note", MAX_NOTE_LENGTH);
   return (
     <>
       <SectionHeader
         title={t("diary.fields.note")}
-        detail={`${field.value.length} / ${MAX_NOTE_LENGTH}`}
+        detail={`${countCharacters(value)} / ${MAX_NOTE_LENGTH}`}
       />
       <Card padded={false}>
         <BareInput
+          ref={ref}
           multiline
           label={t("diary.fields.note")}
           placeholder={t("diary.editor.notePlaceholder")}
-          value={field.value}
-          maxLength={MAX_NOTE_LENGTH}
-          onChangeText={field.onChange}
+          value={value}
+          onChangeText={onChange}
           style={styles.note}
         />
       </Card>
+      <FieldError message={error} />
     </>
   );
 }
