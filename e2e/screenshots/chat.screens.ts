@@ -12,7 +12,7 @@ const HISTORY_URL = "**/chat/rooms/*/messages*";
 
 async function sendMessage(page: Page, t: TFunction, text: string) {
   await page.getByRole("textbox", { name: t("chat.composer.label") }).fill(text);
-  await page.getByRole("button", { name: t("moderation.send"), exact: true }).click();
+  await page.getByRole("button", { name: t("community.send"), exact: true }).click();
 }
 
 test("lounge", async ({ page, context, t }) => {
@@ -77,7 +77,7 @@ test("game room", async ({ page, t }) => {
   await openApp(page, `/rooms/${(await getLeagueState()).live_game_id}`);
   await sendMessage(page, t, "今天這場值回票價");
   await sendMessage(page, t, HELD_TEXT);
-  await page.getByText(t("moderation.state.held")).waitFor();
+  await page.getByText(t("community.state.held")).waitFor();
   await captureScreen(page, "game-room");
 
   await page.getByRole("button", { name: "# 牛棚調度" }).click();

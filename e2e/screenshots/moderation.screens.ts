@@ -15,20 +15,20 @@ test("reporting and blocking", async ({ page, t }) => {
 
   await longPress(getListingCard(page, "主場球衣"));
   await captureScreen(page, "content-menu");
-  await pressButton(t("moderation.menu.report"));
-  await page.getByRole("radio", { name: t("moderation.reasons.tickets_or_sales") }).click();
+  await pressButton(t("community.menu.report"));
+  await page.getByRole("radio", { name: t("community.reasons.tickets_or_sales") }).click();
   await captureScreen(page, "content-report");
   await page.keyboard.press("Escape");
 
   await longPress(getListingCard(page, "主場球衣"));
-  await pressButton(t("moderation.menu.block"));
+  await pressButton(t("community.menu.block"));
   await captureScreen(page, "content-block");
-  await pressButton(t("moderation.menu.block"));
+  await pressButton(t("community.menu.block"));
   await pressButton(t("common.account"));
-  await page.getByRole("button", { name: t("moderation.blockedUsers.title") }).click();
+  await page.getByRole("button", { name: t("community.blockedUsers.title") }).click();
   await captureScreen(page, "blocked-users");
-  await page.getByRole("button", { name: t("moderation.blockedUsers.unblock") }).click();
-  await page.getByText(t("moderation.blockedUsers.emptyTitle")).waitFor();
+  await page.getByRole("button", { name: t("community.blockedUsers.unblock") }).click();
+  await page.getByText(t("community.blockedUsers.emptyTitle")).waitFor();
   await captureScreen(page, "blocked-users-empty");
 });
 

@@ -84,7 +84,7 @@ test("commenting", async ({ page, t }) => {
   const deleteButton = page.getByRole("button", { name: t("swap.comments.delete") });
   for (const text of ["加賴領明牌，穩贏", "500 元賣我好嗎"]) {
     await page.getByRole("textbox", { name: t("swap.comments.placeholder") }).fill(text);
-    await page.getByRole("button", { name: t("moderation.send"), exact: true }).click();
+    await page.getByRole("button", { name: t("community.send"), exact: true }).click();
     await deleteButton.waitFor();
   }
   await page.getByText(t("errors.swap_rule_violation")).waitFor();

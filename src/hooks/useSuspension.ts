@@ -16,7 +16,7 @@ export function useSuspendedActionProps(): { disabled?: boolean; subtitle?: stri
   const { t } = useTranslation();
   const isSuspended = useSuspendedUntil() !== null;
   return isSuspended
-    ? { disabled: true, subtitle: t("moderation.menu.unavailableWhileSuspended") }
+    ? { disabled: true, subtitle: t("community.menu.unavailableWhileSuspended") }
     : {};
 }
 

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { BlockedUserList } from "@/components/moderation/BlockedUserList";
+import { BlockedUserList } from "@/components/community/BlockedUserList";
 import { Screen } from "@/components/ui/Screen";
 import { StackHeader } from "@/components/ui/StackHeader";
 
@@ -7,7 +7,7 @@ export default function BlockedUsersScreen() {
   const { t } = useTranslation();
   return (
     <Screen>
-      <StackHeader title={t("moderation.blockedUsers.title")} />
+      <StackHeader title={t("community.blockedUsers.title")} />
       <BlockedUserList />
     </Screen>
   );

@@ -8,7 +8,7 @@ import { FavoriteTeamRow } from "@/components/account/FavoriteTeamRow";
 import { LanguageRow } from "@/components/account/LanguageRow";
 import { AlertsRow } from "@/components/alerts/AlertsRow";
 import { ExportDiaryRow } from "@/components/diary/ExportDiaryRow";
-import { BlockedUsersRow } from "@/components/moderation/BlockedUsersRow";
+import { BlockedUsersRow } from "@/components/community/BlockedUsersRow";
 import { ModerationRow } from "@/components/moderator/ModerationRow";
 import { RestorePurchasesRow } from "@/components/pro/RestorePurchasesRow";
 import { SubscriptionRow } from "@/components/pro/SubscriptionRow";

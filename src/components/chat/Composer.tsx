@@ -2,7 +2,7 @@ import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { ComposerBar } from "@/components/community/ComposerBar";
 import { ComposerInput } from "@/components/community/ComposerInput";
-import { RulesSheet } from "@/components/moderation/RulesSheet";
+import { RulesSheet } from "@/components/community/RulesSheet";
 import { AppText } from "@/components/ui/AppText";
 import { FieldError } from "@/components/ui/TextField";
 import { MAX_MESSAGE_LENGTH } from "@/constants/chat";

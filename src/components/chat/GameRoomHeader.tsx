@@ -7,7 +7,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CompactScore } from "@/components/games/CompactScore";
-import { RulesSheet } from "@/components/moderation/RulesSheet";
+import { RulesSheet } from "@/components/community/RulesSheet";
 import { ActionSheet } from "@/components/ui/ActionSheet";
 import { IconButton } from "@/components/ui/IconButton";
 import { StackHeader } from "@/components/ui/StackHeader";
@@ -47,7 +47,7 @@ function RoomMenu({ gameId }: { gameId: string }) {
             onPress: () => router.push(`/games/${gameId}`),
           },
           {
-            label: t("moderation.rules.title"),
+            label: t("community.rules.title"),
             icon: ShieldCheckIcon,
             onPress: () => setOpenSheet("rules"),
           },

@@ -1,8 +1,8 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
-import { AuthorAvatar } from "@/components/moderation/AuthorAvatar";
-import { AuthorName } from "@/components/moderation/AuthorName";
-import { ContentTouchable } from "@/components/moderation/ContentTouchable";
+import { AuthorAvatar } from "@/components/community/AuthorAvatar";
+import { AuthorName } from "@/components/community/AuthorName";
+import { ContentTouchable } from "@/components/community/ContentTouchable";
 import { AppText } from "@/components/ui/AppText";
 import { Row } from "@/components/ui/Row";
 import { spacing } from "@/constants/theme";

@@ -3,7 +3,7 @@ import { randomUUID } from "expo-crypto";
 import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { RulesSheet } from "@/components/moderation/RulesSheet";
+import { RulesSheet } from "@/components/community/RulesSheet";
 import { Button } from "@/components/ui/Button";
 import { Chip } from "@/components/ui/Chip";
 import { OfflineNotice } from "@/components/ui/OfflineNotice";

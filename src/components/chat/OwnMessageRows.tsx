@@ -2,7 +2,7 @@ import { DangerCircleIcon } from "@solar-icons/react-native/linear/danger-circle
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { ContentStateLabel } from "@/components/moderation/ContentStateLabel";
+import { ContentStateLabel } from "@/components/community/ContentStateLabel";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Icon } from "@/components/ui/Icon";

@@ -5,7 +5,7 @@ import { CloudCrossIcon } from "@solar-icons/react-native/linear/cloud-cross";
 import { LockKeyholeIcon } from "@solar-icons/react-native/linear/lock-keyhole";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { SuspendedNotice } from "@/components/moderation/SuspendedNotice";
+import { SuspendedNotice } from "@/components/community/SuspendedNotice";
 import { AppText } from "@/components/ui/AppText";
 import { NoticeStrip } from "@/components/ui/NoticeStrip";
 import { useLanguage } from "@/hooks/useLanguage";

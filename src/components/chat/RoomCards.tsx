@@ -6,7 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { CompactScore } from "@/components/games/CompactScore";
 import { GameCard } from "@/components/games/GameCard";
 import { LiveTag } from "@/components/games/LiveTag";
-import { AuthorAvatar } from "@/components/moderation/AuthorAvatar";
+import { AuthorAvatar } from "@/components/community/AuthorAvatar";
 import { AppText } from "@/components/ui/AppText";
 import { Divider } from "@/components/ui/Divider";
 import { GradientCard } from "@/components/ui/GradientCard";
@@ -70,7 +70,7 @@ function ActivityPreview({ activity }: Pick<GameRoomPreview, "activity">) {
       <AuthorAvatar author={message.author} size={28} />
       <View style={styles.text}>
         <AppText variant="caption" color="textOnGradient" numberOfLines={1}>
-          {message.author?.display_name ?? t("moderation.deletedAccount")}
+          {message.author?.display_name ?? t("community.deletedAccount")}
         </AppText>
         <AppText variant="secondaryBold" numberOfLines={1}>
           {message.text ?? t("chat.deleted")}

@@ -3,7 +3,7 @@ import { ArrowDownIcon } from "@solar-icons/react-native/linear/arrow-down";
 import { type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
-import { ContentMenu } from "@/components/moderation/ContentMenu";
+import { ContentMenu } from "@/components/community/ContentMenu";
 import { Button } from "@/components/ui/Button";
 import { spacing } from "@/constants/theme";
 import { useHistoryTrim, useOlderMessages, useTimelineItems } from "@/hooks/useRoomTimeline";

@@ -53,7 +53,7 @@ export function ComposerInput({
         <IconButton
           variant="accent"
           icon={ArrowUpIcon}
-          label={t("moderation.send")}
+          label={t("community.send")}
           disabled={disabled || inputProps.value.trim() === ""}
           onPress={() => onSend()}
         />

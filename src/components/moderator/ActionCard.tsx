@@ -43,7 +43,7 @@ export function ActionCard({ action, onUndo }: Props) {
   const getTeamName = useTeamName();
   const { icon, tone } = ICONS[action.kind];
   const isUndone = action.undone_at !== null;
-  const getName = (user: Author | null) => user?.display_name ?? t("moderation.deletedAccount");
+  const getName = (user: Author | null) => user?.display_name ?? t("community.deletedAccount");
 
   function getCaption(): string | undefined {
     if (action.target_type) return getName(action.author);

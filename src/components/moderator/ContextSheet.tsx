@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { AuthorAvatar } from "@/components/moderation/AuthorAvatar";
-import { AuthorName } from "@/components/moderation/AuthorName";
+import { AuthorAvatar } from "@/components/community/AuthorAvatar";
+import { AuthorName } from "@/components/community/AuthorName";
 import { AppText } from "@/components/ui/AppText";
 import { QueryState } from "@/components/ui/QueryState";
 import { Row } from "@/components/ui/Row";

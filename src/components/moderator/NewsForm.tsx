@@ -41,7 +41,7 @@ export function NewsForm() {
 
   const footer = (
     <>
-      <OfflineNotice message={t("moderation.form.offline")} />
+      <OfflineNotice message={t("community.form.offline")} />
       <Button
         label={t("moderator.publish")}
         disabled={!isOnline}
@@ -109,8 +109,8 @@ export function NewsForm() {
       )}
       <DiscardChangesGuard
         enabled={formState.isDirty && (publication.isIdle || publication.isError)}
-        title={t("moderation.form.discardTitle")}
-        message={t("moderation.form.discardMessage")}
+        title={t("community.form.discardTitle")}
+        message={t("community.form.discardMessage")}
       />
     </FormScreen>
   );

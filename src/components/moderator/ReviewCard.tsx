@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { AuthorAvatar } from "@/components/moderation/AuthorAvatar";
-import { AuthorName } from "@/components/moderation/AuthorName";
+import { AuthorAvatar } from "@/components/community/AuthorAvatar";
+import { AuthorName } from "@/components/community/AuthorName";
 import { PhotoGrid } from "@/components/photos/PhotoGrid";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
@@ -25,7 +25,7 @@ export function ReviewCard({ item, queueName, age }: Props) {
   const [isContextOpen, setIsContextOpen] = useState(false);
   const hasContext = item.text !== null && ["message", "comment"].includes(item.target_type);
   const reasons = item.reasons.map(
-    ({ reason, count }) => `${t(`moderation.reasons.${reason}`)} ×${count}`,
+    ({ reason, count }) => `${t(`community.reasons.${reason}`)} ×${count}`,
   );
   return (
     <Card role="article" style={styles.card}>

@@ -56,7 +56,7 @@ export function ThemeDayForm() {
 
   const footer = (
     <>
-      <OfflineNotice message={t("moderation.form.offline")} />
+      <OfflineNotice message={t("community.form.offline")} />
       {publication.isError && <FieldError message={getErrorMessage(publication.error)} />}
       <Button
         label={t("moderator.publish")}
@@ -100,8 +100,8 @@ export function ThemeDayForm() {
       )}
       <DiscardChangesGuard
         enabled={formState.isDirty && (publication.isIdle || publication.isError)}
-        title={t("moderation.form.discardTitle")}
-        message={t("moderation.form.discardMessage")}
+        title={t("community.form.discardTitle")}
+        message={t("community.form.discardMessage")}
       />
     </FormScreen>
   );

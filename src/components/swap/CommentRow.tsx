@@ -1,10 +1,10 @@
 import { TrashBinMinimalisticIcon } from "@solar-icons/react-native/linear/trash-bin-minimalistic";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { AuthorAvatar } from "@/components/moderation/AuthorAvatar";
-import { AuthorName } from "@/components/moderation/AuthorName";
-import { ContentStateLabel } from "@/components/moderation/ContentStateLabel";
-import { ContentTouchable } from "@/components/moderation/ContentTouchable";
+import { AuthorAvatar } from "@/components/community/AuthorAvatar";
+import { AuthorName } from "@/components/community/AuthorName";
+import { ContentStateLabel } from "@/components/community/ContentStateLabel";
+import { ContentTouchable } from "@/components/community/ContentTouchable";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/Row";

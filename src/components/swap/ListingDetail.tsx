@@ -50,7 +50,7 @@ export function ListingDetail({ listing, query }: { listing: Listing; query: Use
           <NoticeStrip
             tone="accent"
             icon={EyeClosedIcon}
-            message={t(`moderation.state.${listing.state}`)}
+            message={t(`community.state.${listing.state}`)}
           />
         )}
         {listing.photos.length > 0 && <ListingGallery photos={listing.photos} />}

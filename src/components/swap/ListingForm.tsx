@@ -1,8 +1,8 @@
 import { notificationAsync } from "expo-haptics";
 import { Controller, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { RulesSheet } from "@/components/moderation/RulesSheet";
-import { SuspendedNotice } from "@/components/moderation/SuspendedNotice";
+import { RulesSheet } from "@/components/community/RulesSheet";
+import { SuspendedNotice } from "@/components/community/SuspendedNotice";
 import { Button } from "@/components/ui/Button";
 import { DiscardChangesGuard } from "@/components/ui/DiscardChangesGuard";
 import { FormScreen } from "@/components/ui/FormScreen";
@@ -63,7 +63,7 @@ export function ListingForm({ listing, onSaved }: Props) {
   const footer = (
     <>
       {suspendedUntil && <SuspendedNotice suspendedUntil={suspendedUntil} />}
-      <OfflineNotice message={t("moderation.form.offline")} />
+      <OfflineNotice message={t("community.form.offline")} />
       <FieldError message={formState.errors.root?.message} />
       <Button
         label={t(`swap.form.${mode}.submit`)}
@@ -104,8 +104,8 @@ export function ListingForm({ listing, onSaved }: Props) {
       <RulesSheet {...rulesSheetProps} />
       <DiscardChangesGuard
         enabled={formState.isDirty && (saving.isIdle || saving.isError)}
-        title={t("moderation.form.discardTitle")}
-        message={t("moderation.form.discardMessage")}
+        title={t("community.form.discardTitle")}
+        message={t("community.form.discardMessage")}
       />
     </FormScreen>
   );

@@ -1,7 +1,7 @@
 import type { UseInfiniteQueryResult } from "@tanstack/react-query";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { ContentMenu } from "@/components/moderation/ContentMenu";
+import { ContentMenu } from "@/components/community/ContentMenu";
 import { Card } from "@/components/ui/Card";
 import { PagedList } from "@/components/ui/PagedList";
 import { Skeleton, SkeletonBlock } from "@/components/ui/Skeleton";

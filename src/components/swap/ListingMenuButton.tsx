@@ -4,7 +4,7 @@ import { TrashBinTrashIcon } from "@solar-icons/react-native/linear/trash-bin-tr
 import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ContentMenu } from "@/components/moderation/ContentMenu";
+import { ContentMenu } from "@/components/community/ContentMenu";
 import { ActionSheet } from "@/components/ui/ActionSheet";
 import { IconButton } from "@/components/ui/IconButton";
 import { MutationDialog } from "@/components/ui/MutationDialog";

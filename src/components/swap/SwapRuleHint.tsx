@@ -2,7 +2,7 @@ import { InfoCircleIcon } from "@solar-icons/react-native/linear/info-circle";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { RulesSheet } from "@/components/moderation/RulesSheet";
+import { RulesSheet } from "@/components/community/RulesSheet";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { Touchable } from "@/components/ui/Touchable";

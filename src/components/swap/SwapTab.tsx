@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { SuspendedNotice } from "@/components/moderation/SuspendedNotice";
+import { SuspendedNotice } from "@/components/community/SuspendedNotice";
 import { FloatingButton } from "@/components/ui/FloatingButton";
 import { LastUpdatedStrip } from "@/components/ui/LastUpdatedStrip";
 import { QueryState } from "@/components/ui/QueryState";

@@ -9,7 +9,6 @@ export { common } from "./common";
 export { diary } from "./diary";
 export { errors } from "./errors";
 export { games } from "./games";
-export { moderation } from "./moderation";
 export { moderator } from "./moderator";
 export { news } from "./news";
 export { onboarding } from "./onboarding";

@@ -1,7 +1,7 @@
-import type { moderation as en } from "@/locales/en/moderation";
+import type { community as en } from "@/locales/en/community";
 import type { Translation } from "@/locales/translation";
 
-export const moderation: Translation<typeof en> = {
+export const community: Translation<typeof en> = {
   moderator: "管理員",
   send: "送出",
   deletedAccount: "已刪除的帳號",

@@ -19,8 +19,8 @@ export function ContentTouchable({ target, onOpenMenu, ...props }: Props) {
   }
 
   const actions = [
-    { name: "report", label: t("moderation.menu.report") },
-    { name: "block", label: t("moderation.menu.block") },
+    { name: "report", label: t("community.menu.report") },
+    { name: "block", label: t("community.menu.block") },
   ] as const;
   return (
     <Touchable

@@ -35,14 +35,14 @@ export function RulesSheet({ visible, onClose, onAccept, isAccepting, error }: P
   const getErrorMessage = useErrorMessage();
   const openLegalPage = useOpenLegalPage();
   return (
-    <Sheet visible={visible} onClose={onClose} title={t("moderation.rules.title")}>
+    <Sheet visible={visible} onClose={onClose} title={t("community.rules.title")}>
       {RULES.map(({ name, icon }) => (
         <Row key={name} gap={spacing.md} align="flex-start" style={styles.rule}>
           <IconCircle icon={icon} size={40} />
           <View style={styles.ruleText}>
-            <AppText variant="bodyBold">{t(`moderation.rules.${name}.title`)}</AppText>
+            <AppText variant="bodyBold">{t(`community.rules.${name}.title`)}</AppText>
             <AppText variant="secondary" color="textSecondary">
-              {t(`moderation.rules.${name}.detail`)}
+              {t(`community.rules.${name}.detail`)}
             </AppText>
           </View>
         </Row>
@@ -50,14 +50,14 @@ export function RulesSheet({ visible, onClose, onAccept, isAccepting, error }: P
       {error && <FieldError message={getErrorMessage(error)} />}
       <View>
         {onAccept ? (
-          <Button label={t("moderation.rules.accept")} loading={isAccepting} onPress={onAccept} />
+          <Button label={t("community.rules.accept")} loading={isAccepting} onPress={onAccept} />
         ) : (
           <Button label={t("common.done")} variant="secondary" onPress={onClose} />
         )}
         <Button
           small
           variant="text"
-          label={t("moderation.rules.terms")}
+          label={t("community.rules.terms")}
           onPress={() => openLegalPage("terms")}
         />
       </View>

@@ -10,7 +10,7 @@ type Props = { suspendedUntil: string; style?: StyleProp<ViewStyle> };
 export function SuspendedNotice({ suspendedUntil, style }: Props) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const message = t("moderation.suspendedUntil", {
+  const message = t("community.suspendedUntil", {
     date: formatShortDate(suspendedUntil, language),
     time: formatTime(suspendedUntil),
   });

@@ -45,19 +45,19 @@ function ActionList({ target, onChange }: { target: ContentTarget; onChange: Pro
       onClose={() => onChange(null)}
       actions={[
         {
-          label: t("moderation.menu.report"),
+          label: t("community.menu.report"),
           icon: FlagIcon,
           onPress: () => onChange({ target, step: "report" }),
           ...suspendedActionProps,
         },
         {
-          label: t("moderation.menu.reportUser"),
+          label: t("community.menu.reportUser"),
           icon: ShieldUserIcon,
           onPress: () => onChange({ target, step: "reportUser" }),
           ...suspendedActionProps,
         },
         {
-          label: t("moderation.menu.block"),
+          label: t("community.menu.block"),
           icon: UserBlockIcon,
           danger: true,
           onPress: () => onChange({ target, step: "block" }),
@@ -72,8 +72,8 @@ function SignInDialog({ onClose }: { onClose: () => void }) {
   return (
     <ConfirmDialog
       visible
-      title={t("moderation.menu.signInTitle")}
-      message={t("moderation.menu.signInMessage")}
+      title={t("community.menu.signInTitle")}
+      message={t("community.menu.signInMessage")}
       confirmLabel={t("common.signIn")}
       cancelLabel={t("common.notNow")}
       onCancel={onClose}

@@ -25,8 +25,8 @@ export function BlockedUserList() {
     return (
       <EmptyState
         icon={UserBlockIcon}
-        title={t("moderation.menu.signInTitle")}
-        message={t("moderation.menu.signInMessage")}
+        title={t("community.menu.signInTitle")}
+        message={t("community.menu.signInMessage")}
         action={{ label: t("common.signIn"), onPress: () => router.push("/sign-in") }}
       />
     );
@@ -46,15 +46,15 @@ function UserRows({ users }: { users: Author[] }) {
       <EmptyState
         icon={UserBlockIcon}
         tone="neutral"
-        title={t("moderation.blockedUsers.emptyTitle")}
-        message={t("moderation.blockedUsers.emptyMessage")}
+        title={t("community.blockedUsers.emptyTitle")}
+        message={t("community.blockedUsers.emptyMessage")}
       />
     );
   }
   return (
     <>
       <AppText variant="secondary" color="textSecondary">
-        {t("moderation.blockedUsers.hint")}
+        {t("community.blockedUsers.hint")}
       </AppText>
       <ListGroup>
         {users.map((user) => (
@@ -81,7 +81,7 @@ function UnblockButton({ user }: { user: Author }) {
   async function unblockUser(): Promise<void> {
     try {
       await setBlocked({ user, isBlocked: false });
-      showSnackbar(t("moderation.blockedUsers.unblocked", { name }));
+      showSnackbar(t("community.blockedUsers.unblocked", { name }));
     } catch (error) {
       showSnackbar(getErrorMessage(error), { tone: "error" });
     }
@@ -91,8 +91,8 @@ function UnblockButton({ user }: { user: Author }) {
     <Button
       small
       variant="secondary"
-      label={t("moderation.blockedUsers.unblock")}
-      aria-label={t("moderation.blockedUsers.unblockUser", { name })}
+      label={t("community.blockedUsers.unblock")}
+      aria-label={t("community.blockedUsers.unblockUser", { name })}
       loading={isPending}
       disabled={!isOnline}
       onPress={unblockUser}

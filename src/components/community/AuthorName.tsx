@@ -21,10 +21,10 @@ export function AuthorName({ author, bold = false }: Props) {
         numberOfLines={1}
         style={styles.shrink}
       >
-        {author?.display_name ?? t("moderation.deletedAccount")}
+        {author?.display_name ?? t("community.deletedAccount")}
       </AppText>
       {author?.is_pro && <Icon icon={CrownIcon} color="accent" size={12} />}
-      {author?.is_moderator && <Tag tone="success" label={t("moderation.moderator")} />}
+      {author?.is_moderator && <Tag tone="success" label={t("community.moderator")} />}
     </Row>
   );
 }

@@ -1,4 +1,4 @@
-export const moderation = {
+export const community = {
   moderator: "Moderator",
   send: "Send",
   deletedAccount: "Deleted account",

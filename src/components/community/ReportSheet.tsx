@@ -36,7 +36,7 @@ export function ReportSheet({ targetType, targetId, onClose }: Props) {
 
   function handleSuccess(): void {
     onClose();
-    showSnackbar(t("moderation.report.done"));
+    showSnackbar(t("community.report.done"));
   }
 
   function submitReport(): void {
@@ -49,7 +49,7 @@ export function ReportSheet({ targetType, targetId, onClose }: Props) {
     <Sheet
       visible
       padded={false}
-      title={t(`moderation.report.title.${targetType}`)}
+      title={t(`community.report.title.${targetType}`)}
       onClose={onClose}
     >
       <ListGroup role="radiogroup">
@@ -58,7 +58,7 @@ export function ReportSheet({ targetType, targetId, onClose }: Props) {
             key={option}
             role="radio"
             aria-checked={option === reason}
-            title={t(`moderation.reasons.${option}`)}
+            title={t(`community.reasons.${option}`)}
             chevron={false}
             trailing={
               <Icon
@@ -74,13 +74,13 @@ export function ReportSheet({ targetType, targetId, onClose }: Props) {
       <View style={styles.footer}>
         {isError && <FieldError message={getErrorMessage(error)} />}
         <Button
-          label={t("moderation.report.submit")}
+          label={t("community.report.submit")}
           disabled={!reason}
           loading={isPending}
           onPress={submitReport}
         />
         <AppText variant="caption" color="textMuted" align="center">
-          {t("moderation.report.privacy")}
+          {t("community.report.privacy")}
         </AppText>
       </View>
     </Sheet>

@@ -11,12 +11,12 @@ export function BlockDialog({ user, onClose }: { user: Author; onClose: () => vo
   return (
     <MutationDialog
       danger
-      title={t("moderation.block.title", { name })}
-      message={t("moderation.block.message")}
-      confirmLabel={t("moderation.menu.block")}
+      title={t("community.block.title", { name })}
+      message={t("community.block.message")}
+      confirmLabel={t("community.menu.block")}
       mutation={mutation}
       variables={{ user, isBlocked: true }}
-      onSuccess={() => showSnackbar(t("moderation.block.done", { name }))}
+      onSuccess={() => showSnackbar(t("community.block.done", { name }))}
       onClose={onClose}
     />
   );

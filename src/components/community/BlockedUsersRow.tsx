@@ -10,7 +10,7 @@ export function BlockedUsersRow() {
   return (
     <ListRow
       icon={UserBlockIcon}
-      title={t("moderation.blockedUsers.title")}
+      title={t("community.blockedUsers.title")}
       value={blockedCount > 0 ? String(blockedCount) : undefined}
       onPress={() => router.push("/account/blocked-users")}
     />

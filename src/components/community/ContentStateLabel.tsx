@@ -15,7 +15,7 @@ export function ContentStateLabel({ state }: { state: ContentState }) {
     <Row gap={spacing.xs}>
       <Icon icon={EyeClosedIcon} color="textSecondary" size={14} />
       <AppText variant="caption" color="textSecondary" style={styles.text}>
-        {t(`moderation.state.${state}`)}
+        {t(`community.state.${state}`)}
       </AppText>
     </Row>
   );
