@@ -4,6 +4,10 @@ from uuid import uuid4
 
 import pytest
 
+from homestand.diary.models import DiaryEntry
+from homestand.diary.push import push_changes
+from homestand.diary.schemas import DiaryWrite
+from tests.support.database import select_rows
 from tests.support.diary import (
     build_edit,
     build_write,
@@ -13,6 +17,7 @@ from tests.support.diary import (
     push_writes,
 )
 from tests.support.media import upload_photo
+from tests.support.users import create_user
 
 
 def count_statuses(results):
@@ -30,6 +35,19 @@ async def test_40_concurrent_saves_store_exactly_20(client):
 
     assert count_statuses(results) == {"applied": 20, "entry_limit": 20}
     assert len(await pull_entries(client)) == 20
+
+
+async def test_limit_holds_without_the_routes_rate_limit_lock(database, clock):
+    user = await create_user(database)
+
+    async def push_batch():
+        writes = [DiaryWrite(**build_write()) for _ in range(10)]
+        async with database.begin() as session:
+            await push_changes(session, user=user, writes=writes, now=clock.now())
+
+    await asyncio.gather(*(push_batch() for _ in range(4)))
+
+    assert len(await select_rows(database, DiaryEntry)) == 20
 
 
 async def test_concurrent_saves_put_photos_on_exactly_3_entries(client):

@@ -1,12 +1,13 @@
+from datetime import timedelta
 from uuid import UUID, uuid4
 
 import pytest
 
 from homestand.core.errors import ApiError
-from homestand.media.models import Photo
+from homestand.media.models import Photo, PhotoState
 from homestand.media.service import attach_photos
 from homestand.media.uploads import MAX_UNATTACHED_PHOTOS
-from tests.support.database import select_rows
+from tests.support.database import insert_rows, select_rows
 from tests.support.media import encode_image, post_photo, run_photo_cleanup, upload_photo
 from tests.support.users import create_user
 
@@ -79,15 +80,23 @@ async def test_unattached_upload_lasts_24_hours(
     assert len(adapters.storage.list_names()) == expected_object_count
 
 
-async def test_upload_beyond_the_cap_releases_the_oldest(client, database, adapters, clock):
-    keys = []
-    for _ in range(MAX_UNATTACHED_PHOTOS + 1):
-        keys.append(await upload_photo(client))
-        clock.advance(seconds=1)
+async def test_upload_beyond_the_cap_releases_the_oldest(client, user, database, adapters, clock):
+    photos = [
+        Photo(
+            key=uuid4(),
+            user_id=user.id,
+            state=PhotoState.UNATTACHED,
+            expires_at=clock.now() + timedelta(minutes=index + 1),
+        )
+        for index in range(MAX_UNATTACHED_PHOTOS)
+    ]
+    await insert_rows(database, *photos)
 
+    await upload_photo(client)
     await run_photo_cleanup(database, adapters)
 
-    assert {str(photo.key) for photo in await select_rows(database, Photo)} == set(keys[1:])
+    remaining_keys = {photo.key for photo in await select_rows(database, Photo)}
+    assert {photo.key for photo in photos} - remaining_keys == {photos[0].key}
 
 
 class TestAccountDeletedDuringStorageOutage:

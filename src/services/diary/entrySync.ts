@@ -22,8 +22,8 @@ import { type DiaryApi, MAX_BATCH_SIZE } from "./diaryApi";
 /**
  * Pushes the loaded diary's changes and pulls those of other devices.
  *
- * Photos go last, and only those that the server asks for: a slow or failing upload delays no
- * other entry, and an entry over a limit uploads nothing.
+ * Photos go last, and only those that the server asks for: a failing upload blocks no entry
+ * without new photos, and an entry over a limit uploads nothing.
  */
 export async function syncEntries(diary: Diary, api: DiaryApi): Promise<void> {
   await pushDeletions(diary, api);
