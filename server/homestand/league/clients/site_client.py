@@ -25,6 +25,8 @@ from homestand.league.types import GameId, GameReport
 REQUEST_SPACING_SECONDS = 1.0
 # With the spacing, three live games fit in one 15 s cycle even if two of them time out.
 REQUEST_TIMEOUT_SECONDS = 5.0
+# Many servers close an idle connection after 5 s, httpx's default, and a request sent then fails.
+KEEPALIVE_SECONDS = 3.0
 BLOCKED_BACKOFF = timedelta(minutes=20)
 MAX_COOKIE_CHECK_RETRIES = 3
 
@@ -63,6 +65,7 @@ class SiteClient:
             base_url=base_url,
             headers={"User-Agent": user_agent},
             transport=transport,
+            limits=httpx.Limits(keepalive_expiry=KEEPALIVE_SECONDS),
             # Following a 302 would turn a POST into a GET.
             follow_redirects=False,
             # httpx times each socket operation; `_read_response` limits the whole exchange.
