@@ -5,6 +5,7 @@ import logging
 from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager, suppress
 from datetime import UTC, datetime, timedelta
+from functools import partial, wraps
 from typing import Protocol
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
@@ -35,6 +36,7 @@ class JobScheduler:
             self._run_job,
             "interval",
             args=[job],
+            name=_get_job_name(job),
             seconds=interval.total_seconds(),
             next_run_time=datetime.now(UTC),
         )
@@ -55,6 +57,7 @@ class JobScheduler:
     def add_transaction_job(self, job: TransactionJob, *, interval: timedelta) -> None:
         """Schedule a service function, each run in its own transaction."""
 
+        @wraps(job)
         async def run_in_transaction() -> None:
             async with self.database.begin() as session:
                 await job(session, now=self.clock.now())
@@ -78,3 +81,8 @@ class JobScheduler:
         # APScheduler would log the cancellation at shutdown as a failure.
         with suppress(asyncio.CancelledError):
             await task
+
+
+def _get_job_name(job: Callable[..., object]) -> str:
+    """APScheduler logs this name when a run fails or is skipped."""
+    return job.func.__name__ if isinstance(job, partial) else job.__name__
