@@ -6,6 +6,7 @@ export { app } from "./app";
 export { chat } from "./chat";
 export { checkIns } from "./checkIns";
 export { common } from "./common";
+export { community } from "./community";
 export { diary } from "./diary";
 export { errors } from "./errors";
 export { games } from "./games";
