@@ -31,9 +31,9 @@ class GameSnapshots:
     def subscribe(self, listener: NotificationListener) -> None:
         listener.add_handler(channels.GAME_UPDATED_CHANNEL, self._publish_game_update)
         listener.add_handler(channels.GAME_BACKFILLED_CHANNEL, self._invalidate_after_backfill)
-        listener.add_handler(channels.SCHEDULE_CHANGED_CHANNEL, self._invalidate_all)
+        listener.add_handler(channels.SCHEDULE_CHANGED_CHANNEL, self.invalidate_all)
         listener.add_handler(channels.SOURCE_CHANGED_CHANNEL, self._invalidate_source_reads)
-        listener.add_reconnect_handler(self._invalidate_all)
+        listener.add_reconnect_handler(self.invalidate_all)
 
     async def get_source_reads(self) -> SourceReads:
         return await self._source_reads.get(None)
@@ -55,7 +55,7 @@ class GameSnapshots:
     async def _invalidate_source_reads(self, _payload: str) -> None:
         self._source_reads.clear()
 
-    async def _invalidate_all(self, _payload: str = "") -> None:
+    async def invalidate_all(self, _payload: str = "") -> None:
         self.today.clear()
         self.seasons.clear()
         self.schedules.clear()

@@ -24,8 +24,14 @@ async def reader(league_settings, database, clock, league):
 
 
 @pytest.fixture
-def fetch_json(guest_client):
+def fetch_json(app, guest_client):
+    fetched_paths = []
+
     async def fetch(path):
+        # The notifications of the test's setup may be only partly handled by now.
+        if not fetched_paths:
+            await app.state.game_snapshots.invalidate_all()
+        fetched_paths.append(path)
         return (await guest_client.get(path)).raise_for_status().json()
 
     return fetch
