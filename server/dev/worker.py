@@ -20,6 +20,8 @@ from homestand.stats.jobs import StatsImporter
 
 # Keeps the backfill of two seasons from taking the CPU.
 BACKFILL_INTERVAL_SECONDS = 2
+# The site simulates a whole season for its first response, which is slow on a busy machine.
+FIRST_IMPORT_TIMEOUT_SECONDS = 120
 
 
 def build_dev_league_settings(
@@ -40,6 +42,9 @@ async def run_first_import(runtime: Runtime, settings: LeagueSettings, league: L
     await delete_game_alerts(runtime)
     await cancel_interrupted_replays(runtime, league)
     replayed_seasons = {game.scheduled.year for game in league.replayed_games}
+    settings = settings.model_copy(
+        update={"league_request_timeout_seconds": FIRST_IMPORT_TIMEOUT_SECONDS}
+    )
     async with open_league_reader(settings, runtime.database, runtime.clock) as reader:
         for season in {league.year - 1, league.year, *replayed_seasons}:
             await reader.import_season(season)

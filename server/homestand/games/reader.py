@@ -171,6 +171,7 @@ async def open_league_reader(
                 user_agent=settings.league_user_agent,
                 clock=clock,
                 request_spacing_seconds=settings.league_request_spacing_seconds,
+                timeout_seconds=settings.league_request_timeout_seconds,
                 transport=transport,
             )
             exit_stack.push_async_callback(client.aclose)

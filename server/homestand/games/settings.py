@@ -1,7 +1,7 @@
 from pydantic import Field, HttpUrl
 
 from homestand.core.settings import DatabaseSettings
-from homestand.league.clients.site_client import REQUEST_SPACING_SECONDS
+from homestand.league.clients.site_client import REQUEST_SPACING_SECONDS, REQUEST_TIMEOUT_SECONDS
 
 
 class LeagueSettings(DatabaseSettings):
@@ -11,5 +11,6 @@ class LeagueSettings(DatabaseSettings):
     league_stats_site_url: HttpUrl | None = None
     league_user_agent: str = "Homestand/1.0 (unofficial fan app)"
     league_request_spacing_seconds: float = Field(default=REQUEST_SPACING_SECONDS, ge=0)
+    league_request_timeout_seconds: float = Field(default=REQUEST_TIMEOUT_SECONDS, gt=0)
     live_read_interval_seconds: float = Field(default=15, gt=0, le=30)
     backfill_interval_seconds: float = Field(default=10, gt=0)

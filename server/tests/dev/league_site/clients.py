@@ -4,6 +4,7 @@ import httpx
 
 from dev.league_site.schedule import get_opening_day
 from dev.league_site.site import create_league_site
+from dev.worker import FIRST_IMPORT_TIMEOUT_SECONDS
 from homestand.core.clock import get_taipei_date
 from homestand.league.clients.main_site import MainSiteClient
 from homestand.league.clients.stats_site import StatsSiteClient
@@ -26,7 +27,12 @@ class SiteClients:
             replay_paths=replay_paths,
         )
         connection = {"base_url": BASE_URL, "transport": httpx.ASGITransport(self.app)}
-        options = {"user_agent": "test", "clock": clock, "request_spacing_seconds": 0}
+        options = {
+            "user_agent": "test",
+            "clock": clock,
+            "request_spacing_seconds": 0,
+            "timeout_seconds": FIRST_IMPORT_TIMEOUT_SECONDS,
+        }
         self.http = httpx.AsyncClient(**connection)
         self.main = MainSiteClient(**connection, **options)
         self.stats = StatsSiteClient(**connection, **options)
