@@ -99,8 +99,6 @@ class GameSummary(Schema):
 
 
 class TeamRecord(Schema):
-    """A team's results in the game's half season or series, up to and including the game."""
-
     wins: int
     losses: int
     ties: int
@@ -110,6 +108,7 @@ class GameOverview(GameSummary):
     """`rescheduled_date` is set if the other fields describe an earlier date of the game."""
 
     rescheduled_date: dt.date | None
+    # The results in the game's half season or series, up to and including the game.
     away_record: TeamRecord
     home_record: TeamRecord
     away_starter: PlayerSummary | None

@@ -48,7 +48,7 @@ def describe_half_season_title(
         category=NewsCategory.CHAMPION,
         title=NewsText(
             en=f"{team.short_name_en} clinch the {half_name.en} title",
-            zh=f"{team.name_zh}奪下{half_name.zh}冠軍",
+            zh=f"{team.name_zh}勇奪{half_name.zh}冠軍",
         ),
         body=NewsText(
             en=(

@@ -1,6 +1,7 @@
 from datetime import datetime
 
 from homestand.core.schemas import Schema
+from homestand.games.schemas import TeamRecord
 from homestand.league.codes import SeasonPeriod
 from homestand.league.stats_types import StatCode, StatGroup, StreakKind
 
@@ -17,12 +18,6 @@ class TeamEntry(Schema):
 
     team_id: str
     team_name: str
-
-
-class TeamRecord(Schema):
-    wins: int
-    losses: int
-    ties: int
 
 
 class TeamStreak(Schema):

@@ -32,7 +32,7 @@ async def test_half_season_winner_is_announced_in_both_languages(database, run_j
     [item] = await run_job()
 
     assert item.title_en == "Dragons clinch the first-half title"
-    assert item.title_zh == "味全龍奪下上半季冠軍"
+    assert item.title_zh == "味全龍勇奪上半季冠軍"
 
 
 @pytest.mark.usefixtures("regular_season")

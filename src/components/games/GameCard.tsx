@@ -21,6 +21,7 @@ import { ScoreNumeral } from "./ScoreNumeral";
 
 /** A longer theme day does not fit beside the teams on a small phone, and gets its own line. */
 const MAX_INLINE_THEME_DAY_LENGTH = 4;
+const NO_BREAK_SPACE = "\u00a0";
 
 type Props = {
   game: GameListing;
@@ -50,7 +51,12 @@ export const GameCard = memo(function GameCard({
           <GameStatus game={game} />
           <AppText variant="secondary" color="textSecondary" align="center">
             {game.rescheduled_date
-              ? t("games.movedTo", { date: formatMonthDay(game.rescheduled_date, language) })
+              ? t("games.movedTo", {
+                  date: formatMonthDay(game.rescheduled_date, language).replace(
+                    " ",
+                    NO_BREAK_SPACE,
+                  ),
+                })
               : game.venue.short_name[language]}
           </AppText>
           {isThemeInline && themeTag}
