@@ -24,10 +24,15 @@ async def link_device(
     await session.exec(
         delete(Device).where(col(Device.token) == address.token, col(Device.user_id) != user_id)
     )
-    values = address.model_dump() | {"user_id": user_id, "registered_at": now, "available_at": now}
-    await session.exec(
-        insert(Device).values(values).on_conflict_do_update(index_elements=["token"], set_=values)
-    )
+    # Assigning `token` in the update would take a row lock that makes a fan-out skip the device.
+    changes = {
+        "platform": address.platform,
+        "user_id": user_id,
+        "registered_at": now,
+        "available_at": now,
+    }
+    statement = insert(Device).values(token=address.token, **changes)
+    await session.exec(statement.on_conflict_do_update(index_elements=["token"], set_=changes))
     excess_ids = (
         select(Device.id)
         .where(Device.user_id == user_id)

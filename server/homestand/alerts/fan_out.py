@@ -39,8 +39,8 @@ def _build_deliveries_insert(alert: Alert, now: datetime) -> Insert:
         .join_from(Device, User)
         .outerjoin(AlertPreferences)
         .where(or_(*conditions), col(Device.available_at) <= now)
-        # Skips a device that is unlinked concurrently, which would violate the foreign key.
-        .with_for_update(of=Device, read=True, key_share=True)
+        # A device that is being deleted would violate the foreign key, or cause a deadlock.
+        .with_for_update(of=Device, read=True, key_share=True, skip_locked=True)
     )
     return insert(AlertDelivery).from_select([column.name for column in columns], deliveries)
 

@@ -59,7 +59,7 @@ def build_game_alert(event: GameEvent, game: Game, matchup: Matchup, now: dateti
             favorite_team_id=team.id,
             texts={
                 language: AlertText(
-                    _build_title(event, subject_team, team, language),
+                    _build_title(event, category, subject_team, team, language),
                     _build_body(event, game, matchup, language),
                 )
                 for language in Language
@@ -96,9 +96,15 @@ def _list_categories(event: GameEvent, *, is_own_team: bool) -> list[AlertCatego
 
 
 def _build_title(
-    event: GameEvent, subject_team: Team | None, favorite_team: Team, language: Language
+    event: GameEvent,
+    category: AlertCategory,
+    subject_team: Team | None,
+    favorite_team: Team,
+    language: Language,
 ) -> str:
-    template = TITLES[event.kind]
+    # For a fan who has lead changes off, one is an ordinary run.
+    is_run = category in (AlertCategory.TEAM_SCORE, AlertCategory.OPPONENT_SCORE)
+    template = TITLES[GameEventKind.RUN if is_run else event.kind]
     if subject_team is None:
         return (TIED_GAME_TITLE if event.kind is GameEventKind.END else template).format(language)
     if event.play and event.play.away_score == event.play.home_score:

@@ -64,6 +64,14 @@ async def test_text_names_the_play_and_the_score_after_it(database, receive_text
     ]
 
 
+async def test_disabled_lead_change_is_worded_as_a_run(database, receive_texts):
+    await create_fan(database, lead_change=False, opponent_score=False)
+
+    [(title, _)] = await receive_texts(LEAD_CHANGE_REPORT)
+
+    assert title == "Dragons score!"
+
+
 async def test_text_is_in_the_language_of_the_account(database, receive_texts):
     await create_fan(database, language=Language.TRADITIONAL_CHINESE, opponent_score=False)
 

@@ -1,10 +1,14 @@
 import { Fragment } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { ListGroup } from "@/components/ui/ListGroup";
 import { OfflineNotice } from "@/components/ui/OfflineNotice";
 import { QueryState } from "@/components/ui/QueryState";
+import { Row } from "@/components/ui/Row";
 import { SectionHeader } from "@/components/ui/SectionHeader";
+import { Skeleton, SkeletonBlock } from "@/components/ui/Skeleton";
 import { SwitchRow } from "@/components/ui/SwitchRow";
+import { radii, sizes, spacing } from "@/constants/theme";
 import { useAlertPreferences, useSaveAlertPreference } from "@/hooks/useAlertPreferences";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { CATEGORY_ICONS } from "./categoryIcons";
@@ -23,7 +27,7 @@ export function AlertSwitches() {
   const query = useAlertPreferences();
   const savePreference = useSaveAlertPreference();
   return (
-    <QueryState query={query}>
+    <QueryState query={query} skeleton={<SwitchesSkeleton />}>
       {(preferences) => (
         <>
           <OfflineNotice message={t("alerts.offline")} />
@@ -49,3 +53,28 @@ export function AlertSwitches() {
     </QueryState>
   );
 }
+
+function SwitchesSkeleton() {
+  const { t } = useTranslation();
+  return (
+    <Skeleton>
+      {GROUPS.map(({ id, categories }) => (
+        <Fragment key={id}>
+          <SectionHeader title={t(`alerts.groups.${id}`)} />
+          <ListGroup>
+            {categories.map((category) => (
+              <Row key={category} justify="space-between" style={styles.skeletonRow}>
+                <SkeletonBlock width="45%" />
+                <SkeletonBlock width={46} height={28} radius={radii.pill} />
+              </Row>
+            ))}
+          </ListGroup>
+        </Fragment>
+      ))}
+    </Skeleton>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeletonRow: { height: sizes.button, paddingHorizontal: spacing.lg },
+});

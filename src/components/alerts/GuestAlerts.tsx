@@ -44,6 +44,7 @@ export function GuestAlerts() {
 
 const styles = StyleSheet.create({
   categories: {
+    maxWidth: 230,
     flexDirection: "row",
     flexWrap: "wrap",
     justifyContent: "center",

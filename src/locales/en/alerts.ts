@@ -20,8 +20,7 @@ export const alerts = {
   guest: {
     title: "Never miss a run",
     message: "Sign in for alerts about your team's games and the league's biggest news.",
-    liveActivityHint:
-      "The score on your lock screen needs no account. Open a game and tap Start live activity.",
+    liveActivityHint: "No account is needed for the lock screen score: start it from any game.",
   },
   permission: {
     title: "Notifications are off",

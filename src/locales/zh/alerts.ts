@@ -23,7 +23,7 @@ export const alerts: Translation<typeof en> = {
   guest: {
     title: "每一分都不錯過",
     message: "登入後，支持球隊的戰況和聯盟重大消息都會第一時間通知你。",
-    liveActivityHint: "不登入也能在鎖定畫面看比分：打開比賽，點「即時動態」。",
+    liveActivityHint: "免登入也能用「即時動態」在鎖定畫面看比分。",
   },
   permission: {
     title: "尚未開啟通知",
