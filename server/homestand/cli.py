@@ -47,6 +47,8 @@ def run_api(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> None
         ws_max_size=MAX_FRAME_BYTES,
         # A compression context would quadruple the memory of each socket.
         ws_per_message_deflate=False,
+        # Socket.IO has its own heartbeat.
+        ws_ping_interval=None,
     )
 
 

@@ -3,6 +3,7 @@ import socketio
 
 from homestand.core.errors import ApiError, ErrorCode
 from homestand.core.schemas import Schema
+from homestand.core.sockets import EMIT_CHUNK_SIZE
 from tests.support.sockets import RecordingSocket
 
 
@@ -39,3 +40,12 @@ async def test_acknowledgement_holds_the_error_code(socket, value, expected_code
     acknowledgement = await socket.emit_event("number:invert", {"value": value})
 
     assert acknowledgement["error"]["code"] == expected_code
+
+
+async def test_event_reaches_the_sockets_of_every_chunk(app, connect_socket):
+    sockets = [await connect_socket(None) for _ in range(EMIT_CHUNK_SIZE + 1)]
+
+    await app.state.socket_server.emit_event("number:new", Number(value=1))
+
+    payloads = [await socket.receive_event("number:new") for socket in sockets]
+    assert payloads == [{"value": 1}] * len(sockets)
