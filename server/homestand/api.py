@@ -61,6 +61,7 @@ EVENT_SCHEMAS: list[type[Schema]] = [
     chat_schemas.SendReceipt,
     chat_schemas.NewMessagesEvent,
     chat_schemas.MessageStateEvent,
+    chat_schemas.ThreadStateEvent,
 ]
 
 

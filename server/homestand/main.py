@@ -11,6 +11,7 @@ from homestand.accounts.mail import MailSender, SmtpMailSender, SmtpSettings
 from homestand.api import create_api
 from homestand.billing.app_store import AppStoreSettings, AppStoreVerifier
 from homestand.billing.verifier import PurchaseVerifier
+from homestand.chat.cache import ChatCache
 from homestand.chat.gateway import ChatGateway
 from homestand.core.clock import Clock, SystemClock
 from homestand.core.database import Database
@@ -62,6 +63,7 @@ def create_app(settings: ApiSettings, adapters: ApiAdapters) -> FastAPI:
     app.state.adapters = adapters
     app.state.socket_server = socket_server
     app.state.game_snapshots = game_snapshots
+    app.state.chat_cache = ChatCache(runtime.database, game_snapshots)
     app.state.chat_gateway = chat_gateway
     app.mount("/socket.io", socket_server.asgi_app)
     return app

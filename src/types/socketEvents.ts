@@ -6,6 +6,7 @@ export type ServerEvents = {
   "message:new": Schemas["NewMessagesEvent"];
   "message:state": Schemas["MessageStateEvent"];
   "room:closed": Schemas["RoomReference"];
+  "thread:state": Schemas["ThreadStateEvent"];
 };
 
 /** The payload and the acknowledged result of each event that the app emits. */

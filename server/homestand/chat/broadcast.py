@@ -1,6 +1,6 @@
-"""Emits batches of messages to the sockets of one API process.
+"""Emits batches of messages and threads to the sockets of one API process.
 
-A batch costs three queries, and one serialization for each distinct list of visible messages.
+A batch costs three queries, and one serialization for each distinct list of visible rows.
 Neither depends on the number of sockets.
 """
 
@@ -8,6 +8,7 @@ from collections import defaultdict
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from datetime import datetime
+from itertools import product
 from uuid import UUID
 
 from sqlmodel import col, select
@@ -15,19 +16,35 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from homestand.chat.members import RoomMembers
 from homestand.chat.messages import load_message_responses
-from homestand.chat.models import Message
-from homestand.chat.schemas import MessageResponse, MessageStateEvent, NewMessagesEvent
+from homestand.chat.models import Message, Thread
+from homestand.chat.schemas import (
+    MessageResponse,
+    MessageStateEvent,
+    NewMessagesEvent,
+    ThreadResponse,
+    ThreadStateEvent,
+)
+from homestand.chat.threads import load_thread_responses
 from homestand.core.sockets import SocketServer
+from homestand.moderation.content import ModeratedContent
 from homestand.moderation.visibility import is_visible_to, load_blocker_ids
 
 NEW_MESSAGES_EVENT = "message:new"
 MESSAGE_STATE_EVENT = "message:state"
+THREAD_STATE_EVENT = "thread:state"
 
 
 @dataclass(frozen=True)
 class MessageBatch:
     messages: Sequence[Message]
     responses: dict[UUID, MessageResponse]
+    blocker_ids: Mapping[UUID | None, set[UUID]]
+
+
+@dataclass(frozen=True)
+class ThreadBatch:
+    threads: Sequence[Thread]
+    responses: dict[UUID, ThreadResponse]
     blocker_ids: Mapping[UUID | None, set[UUID]]
 
 
@@ -41,7 +58,7 @@ class RecipientGroup:
     invisible_ids: list[UUID]
 
 
-async def load_batch(
+async def load_message_batch(
     session: AsyncSession, *, message_ids: Sequence[UUID], now: datetime
 ) -> MessageBatch:
     statement = select(Message).where(col(Message.id).in_(message_ids))
@@ -50,6 +67,19 @@ async def load_batch(
         messages=messages,
         responses=await load_message_responses(session, messages=messages, now=now),
         blocker_ids=await load_blocker_ids(session, author_ids={row.user_id for row in messages}),
+    )
+
+
+async def load_thread_batch(
+    session: AsyncSession, *, thread_ids: Sequence[UUID], now: datetime
+) -> ThreadBatch:
+    statement = select(Thread).where(col(Thread.id).in_(thread_ids))
+    threads = (await session.exec(statement.order_by(col(Thread.created_at)))).all()
+    responses = await load_thread_responses(session, threads=threads, now=now)
+    return ThreadBatch(
+        threads=threads,
+        responses={response.id: response for response in responses},
+        blocker_ids=await load_blocker_ids(session, author_ids={row.user_id for row in threads}),
     )
 
 
@@ -75,6 +105,24 @@ class Broadcaster:
                 deleted_author_ids=[],
             )
             await self._socket_server.emit_to_sockets(group.socket_ids, MESSAGE_STATE_EVENT, event)
+
+    async def emit_thread_states(self, batch: ThreadBatch) -> None:
+        """Also remove each socket from the threads that its viewer may no longer see."""
+        for game_id in {row.game_id for row in batch.threads}:
+            threads = [row for row in batch.threads if row.game_id == game_id]
+            viewer_ids = self._members.get_game_viewer_ids(game_id)
+            partitions = _partition_sockets(viewer_ids, threads, batch.blocker_ids)
+            for invisible_ids, socket_ids in partitions.items():
+                for room_id, socket_id in product(map(str, invisible_ids), socket_ids):
+                    self._members.remove_member(room_id, socket_id)
+                event = ThreadStateEvent(
+                    game_id=game_id,
+                    threads=[
+                        batch.responses[row.id] for row in threads if row.id not in invisible_ids
+                    ],
+                    removed_ids=list(invisible_ids),
+                )
+                await self._socket_server.emit_to_sockets(socket_ids, THREAD_STATE_EVENT, event)
 
     async def emit_deleted_authors(self, author_ids: list[UUID]) -> None:
         """Name the authors and not their messages, of which there can be thousands."""
@@ -109,11 +157,11 @@ class Broadcaster:
 
 def _partition_sockets(
     viewer_ids: Mapping[str, UUID],
-    messages: Sequence[Message],
+    rows: Sequence[ModeratedContent],
     blocker_ids: Mapping[UUID | None, set[UUID]],
 ) -> dict[frozenset[UUID], list[str]]:
-    """Group the socket ids of `viewer_ids` by the ids of the messages that they may not see."""
-    author_ids = {message.user_id for message in messages}
+    """Group the socket ids of `viewer_ids` by the ids of the `rows` that they may not see."""
+    author_ids = {row.user_id for row in rows}
     involved_user_ids = author_ids.union(*(blocker_ids[author_id] for author_id in author_ids))
     invisible_ids_by_viewer: dict[UUID | None, frozenset[UUID]] = {}
     partitions = defaultdict(list)
@@ -123,7 +171,7 @@ def _partition_sockets(
         if cache_key not in invisible_ids_by_viewer:
             invisible_ids_by_viewer[cache_key] = frozenset(
                 row.id
-                for row in messages
+                for row in rows
                 if not is_visible_to(row, viewer_id=viewer_id, blocker_ids=blocker_ids[row.user_id])
             )
         partitions[invisible_ids_by_viewer[cache_key]].append(socket_id)

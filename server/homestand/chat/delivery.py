@@ -13,10 +13,19 @@ from uuid import UUID
 
 from sqlmodel import col, select
 
-from homestand.chat.broadcast import Broadcaster, MessageBatch, load_batch
-from homestand.chat.channels import AUTHOR_DELETED_CHANNEL, MESSAGE_CREATED_CHANNEL
+from homestand.chat.broadcast import (
+    Broadcaster,
+    MessageBatch,
+    load_message_batch,
+    load_thread_batch,
+)
+from homestand.chat.channels import (
+    AUTHOR_DELETED_CHANNEL,
+    MESSAGE_CREATED_CHANNEL,
+    THREAD_CREATED_CHANNEL,
+)
 from homestand.chat.members import RoomMembers
-from homestand.chat.models import Message
+from homestand.chat.models import Message, Thread
 from homestand.core.notifications import NotificationListener
 from homestand.core.runtime import Runtime
 from homestand.moderation.content import CONTENT_STATE_CHANNEL, Target, TargetType
@@ -37,6 +46,7 @@ class DeliveryQueue:
         self._broadcaster = broadcaster
         self._new_message_ids: list[UUID] = []
         self._changed_message_ids: list[UUID] = []
+        self._thread_ids: list[UUID] = []
         self._deleted_author_ids: list[UUID] = []
         self._has_work = asyncio.Event()
         # Both are compared with `Message.updated_at`, which uses the system clock.
@@ -45,6 +55,7 @@ class DeliveryQueue:
 
     def subscribe(self, listener: NotificationListener) -> None:
         listener.add_handler(MESSAGE_CREATED_CHANNEL, self.enqueue_new_message)
+        listener.add_handler(THREAD_CREATED_CHANNEL, self._enqueue_thread)
         listener.add_handler(CONTENT_STATE_CHANNEL, self._enqueue_state_change)
         listener.add_handler(AUTHOR_DELETED_CHANNEL, self._enqueue_deleted_author)
         listener.add_reconnect_handler(self._request_replay)
@@ -72,6 +83,12 @@ class DeliveryQueue:
         if target.target_type is TargetType.MESSAGE:
             self._changed_message_ids.append(target.target_id)
             self._has_work.set()
+        elif target.target_type is TargetType.THREAD:
+            await self._enqueue_thread(str(target.target_id))
+
+    async def _enqueue_thread(self, thread_id: str) -> None:
+        self._thread_ids.append(UUID(thread_id))
+        self._has_work.set()
 
     async def _enqueue_deleted_author(self, user_id: str) -> None:
         self._deleted_author_ids.append(UUID(user_id))
@@ -82,35 +99,54 @@ class DeliveryQueue:
         self._has_work.set()
 
     async def _deliver_pending(self) -> None:
+        """Emit one batch of each queue. Its ids leave the queue only when that has succeeded."""
         if self._replay_start:
-            self._changed_message_ids += await self._load_changed_ids(self._replay_start)
+            await self._enqueue_missed_changes(self._replay_start)
             self._replay_start = None
-        await self._deliver_batch(self._new_message_ids, self._broadcaster.emit_new_messages)
-        await self._deliver_batch(self._changed_message_ids, self._broadcaster.emit_message_states)
+        broadcaster = self._broadcaster
+        # Threads come first, so that a hidden thread has lost its members before its next message.
+        await self._deliver_threads()
+        await self._deliver_messages(self._new_message_ids, broadcaster.emit_new_messages)
+        await self._deliver_messages(self._changed_message_ids, broadcaster.emit_message_states)
         if self._deleted_author_ids:
             author_ids, self._deleted_author_ids = self._deleted_author_ids, []
-            await self._broadcaster.emit_deleted_authors(author_ids)
+            await broadcaster.emit_deleted_authors(author_ids)
+        if self._thread_ids or self._new_message_ids or self._changed_message_ids:
+            self._has_work.set()
 
-    async def _deliver_batch(
+    async def _deliver_threads(self) -> None:
+        thread_ids = self._thread_ids[:MAX_BATCH_SIZE]
+        if not thread_ids:
+            return
+        now = self._runtime.clock.now()
+        async with self._runtime.database.begin() as session:
+            batch = await load_thread_batch(session, thread_ids=thread_ids, now=now)
+        await self._broadcaster.emit_thread_states(batch)
+        del self._thread_ids[: len(thread_ids)]
+
+    async def _deliver_messages(
         self, queued_ids: list[UUID], emit_batch: Callable[[MessageBatch], Awaitable[None]]
     ) -> None:
-        """Emit the first ids of `queued_ids`, and remove them only when that has succeeded."""
         message_ids = queued_ids[:MAX_BATCH_SIZE]
         if not message_ids:
             return
         now = self._runtime.clock.now()
         async with self._runtime.database.begin() as session:
-            batch = await load_batch(session, message_ids=message_ids, now=now)
+            batch = await load_message_batch(session, message_ids=message_ids, now=now)
         await emit_batch(batch)
         del queued_ids[: len(message_ids)]
         for message in batch.messages:
             self._delivered_until = max(self._delivered_until, message.updated_at)
-        if queued_ids:
-            self._has_work.set()
 
-    async def _load_changed_ids(self, start_time: datetime) -> list[UUID]:
-        statement = select(Message.id).where(
-            Message.updated_at >= start_time, col(Message.room_id).in_(self._members.get_room_ids())
-        )
+    async def _enqueue_missed_changes(self, start_time: datetime) -> None:
+        """Queue the messages changed since `start_time`, and all threads of the joined games."""
+        room_ids, game_ids = self._members.get_room_ids(), self._members.get_game_ids()
         async with self._runtime.database.begin() as session:
-            return list(await session.exec(statement.order_by(col(Message.updated_at))))
+            self._changed_message_ids += await session.exec(
+                select(Message.id)
+                .where(Message.updated_at >= start_time, col(Message.room_id).in_(room_ids))
+                .order_by(col(Message.updated_at))
+            )
+            self._thread_ids += await session.exec(
+                select(Thread.id).where(col(Thread.game_id).in_(game_ids))
+            )

@@ -57,7 +57,7 @@ class ChatGateway:
         # A socket that disconnected during the query would never be removed.
         if connection.socket_id not in self._socket_server.connections:
             return
-        self.members.add_member(room.room_id, connection)
+        self.members.add_member(room.room_id, connection, game_id=game.id if game else None)
         if game:
             self.closing_monitor.add_room(room.room_id, game)
 

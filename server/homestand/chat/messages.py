@@ -42,7 +42,7 @@ async def load_message_responses(
 ) -> dict[UUID, MessageResponse]:
     """Return the responses by message id, in the order of `messages`."""
     authors = await load_authors(session, user_ids={row.user_id for row in messages}, now=now)
-    return {row.id: _build_response(row, authors.get(row.user_id)) for row in messages}
+    return {row.id: build_message_response(row, authors.get(row.user_id)) for row in messages}
 
 
 async def send_message(
@@ -69,10 +69,11 @@ async def send_message(
         quota = await load_quota(session, user=user, now=now)
     else:
         raise ApiError(ErrorCode.INVALID_REQUEST, f"id={draft.id} is in use", field="id")
-    return SendReceipt(message=_build_response(message, build_author(user, now=now)), quota=quota)
+    response = build_message_response(message, build_author(user, now=now))
+    return SendReceipt(message=response, quota=quota)
 
 
-def _build_response(message: Message, author: Author | None) -> MessageResponse:
+def build_message_response(message: Message, author: Author | None) -> MessageResponse:
     return MessageResponse(
         id=message.id,
         author=author,

@@ -2,10 +2,12 @@
 
 from typing import Annotated
 
-from fastapi import APIRouter, Path
+from fastapi import APIRouter, Depends, Path, Request
 
 from homestand.accounts.dependencies import CurrentUser
-from homestand.chat import messages, plays, previews, quota, threads
+from homestand.chat import messages, quota, threads
+from homestand.chat.cache import ChatCache
+from homestand.chat.previews import build_previews
 from homestand.chat.rooms import build_room_schedule
 from homestand.chat.schemas import (
     ROOM_ID_PATTERN,
@@ -21,8 +23,14 @@ from homestand.core.dependencies import Claims, CurrentTime, Session
 from homestand.core.pagination import CursorParameter
 from homestand.core.schemas import Page
 from homestand.games.router import GameIdParameter
-from homestand.games.service import get_game
 
+
+async def get_chat_cache(request: Request) -> ChatCache:
+    cache: ChatCache = request.app.state.chat_cache
+    return cache
+
+
+Cache = Annotated[ChatCache, Depends(get_chat_cache)]
 RoomIdParameter = Annotated[str, Path(pattern=ROOM_ID_PATTERN)]
 
 router = APIRouter(prefix="/chat", tags=["chat"])
@@ -48,24 +56,22 @@ async def get_message_quota(user: CurrentUser, session: Session, now: CurrentTim
 
 
 @router.get("/games")
-async def list_game_rooms(
-    claims: Claims, session: Session, now: CurrentTime
-) -> list[GameRoomPreview]:
-    return await previews.list_game_rooms(session, viewer_id=claims.subject, now=now)
+async def list_game_rooms(claims: Claims, cache: Cache, now: CurrentTime) -> list[GameRoomPreview]:
+    return build_previews(await cache.get_game_rooms(now), viewer_id=claims.subject)
 
 
 @router.get("/games/{game_id}/schedule")
 async def get_room_schedule(
-    game_id: GameIdParameter, _claims: Claims, session: Session, now: CurrentTime
+    game_id: GameIdParameter, _claims: Claims, cache: Cache, now: CurrentTime
 ) -> RoomSchedule:
-    return build_room_schedule(await get_game(session, game_id=game_id), now=now)
+    return build_room_schedule((await cache.get_game_with_plays(game_id)).game, now=now)
 
 
 @router.get("/games/{game_id}/plays")
 async def list_timeline_plays(
-    game_id: GameIdParameter, _claims: Claims, session: Session
+    game_id: GameIdParameter, _claims: Claims, cache: Cache
 ) -> list[TimelinePlayResponse]:
-    return await plays.list_timeline_plays(session, game_id=game_id)
+    return (await cache.get_game_with_plays(game_id)).plays
 
 
 @router.get("/games/{game_id}/threads")

@@ -117,6 +117,17 @@ class ThreadResponse(Schema):
     state: ContentState
 
 
+class ThreadStateEvent(Schema):
+    """The payload of `thread:state`, which the members of a game's room and threads receive.
+
+    The client adds or replaces `threads`, and drops `removed_ids`.
+    """
+
+    game_id: str
+    threads: list[ThreadResponse]
+    removed_ids: list[UUID]
+
+
 class TimelinePlayResponse(Schema):
     """The score is that after the play."""
 

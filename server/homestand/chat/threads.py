@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
@@ -5,10 +6,12 @@ from sqlmodel import String, cast, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from homestand.accounts.models import User
+from homestand.chat.channels import THREAD_CREATED_CHANNEL
 from homestand.chat.models import Message, Thread
 from homestand.chat.rooms import require_open_room
 from homestand.chat.schemas import NewThread, ThreadResponse
 from homestand.core.errors import ApiError, ErrorCode
+from homestand.core.notifications import send_notification
 from homestand.games.service import get_game
 from homestand.moderation.authors import Author, build_author, load_authors
 from homestand.moderation.content import classify_text
@@ -36,6 +39,12 @@ async def list_threads(
         .limit(MAX_LISTED_THREADS)
     )
     threads = sorted(await session.exec(statement), key=lambda row: (row.created_at, row.id))
+    return await load_thread_responses(session, threads=threads, now=now)
+
+
+async def load_thread_responses(
+    session: AsyncSession, *, threads: Sequence[Thread], now: datetime
+) -> list[ThreadResponse]:
     authors = await load_authors(session, user_ids={row.user_id for row in threads}, now=now)
     return [_build_response(thread, authors.get(thread.user_id)) for thread in threads]
 
@@ -59,6 +68,7 @@ async def create_thread(
             created_at=now,
         )
         session.add(thread)
+        await send_notification(session, channel=THREAD_CREATED_CHANNEL, payload=str(thread.id))
     elif (thread.user_id, thread.game_id) != (user.id, game_id):
         raise ApiError(ErrorCode.INVALID_REQUEST, f"id={draft.id} is in use", field="body.id")
     return _build_response(thread, build_author(user, now=now))

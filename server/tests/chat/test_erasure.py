@@ -45,3 +45,15 @@ async def test_replies_outlive_the_author_of_their_thread(
     await create_client(author).delete("/me")
 
     assert get_texts((await fetch_history(guest_client, thread.id))["items"]) == ["reply"]
+
+
+async def test_deletion_of_an_author_with_only_a_thread_reaches_open_sockets(
+    database, create_client, author, reader_socket
+):
+    await create_game(database)
+    await create_thread(database, author)
+
+    await create_client(author).delete("/me")
+
+    event = await reader_socket.receive_event("message:state")
+    assert event["deleted_author_ids"] == [str(author.id)]

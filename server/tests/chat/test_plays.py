@@ -2,6 +2,7 @@ from datetime import datetime, timedelta
 
 from homestand.league.codes import GameStatus, Half
 from tests.support.clock import DEFAULT_TIME
+from tests.support.database import record_statements
 from tests.support.game_reports import (
     apply_reports,
     apply_schedule,
@@ -68,3 +69,26 @@ async def test_backfill_adds_no_play(database, guest_client):
     await apply_reports(database, build_report(build_home_run(), status=GameStatus.FINAL))
 
     assert await fetch_plays(guest_client) == []
+
+
+async def test_repeated_request_runs_no_query(database, guest_client):
+    await create_game(database)
+    await fetch_plays(guest_client)
+
+    with record_statements() as statements:
+        await fetch_plays(guest_client)
+
+    assert statements == []
+
+
+async def test_new_play_is_served_once_its_update_is_announced(
+    database, guest_client, connect_socket
+):
+    await create_game(database)
+    socket = await connect_socket(None)
+    await fetch_plays(guest_client)
+
+    await apply_reports(database, build_report(build_home_run()))
+    await socket.receive_event("game:updated")
+
+    assert await fetch_plays(guest_client) == [(1, 0, DEFAULT_TIME)]

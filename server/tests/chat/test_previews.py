@@ -1,5 +1,6 @@
 from datetime import timedelta
 
+from homestand.chat.previews import MAX_MESSAGE_COUNT
 from homestand.league.codes import GameStatus
 from homestand.moderation.content import ContentState
 from tests.support.chat import build_message, create_block, create_message
@@ -77,14 +78,54 @@ async def test_preview_and_count_follow_the_visibility_rule(
     assert room["activity"]["last_message"]["text"] == "last visible"
 
 
-async def test_query_count_does_not_depend_on_the_number_of_rooms(database, guest_client, author):
+async def test_query_count_does_not_depend_on_the_number_of_rooms(
+    database, clock, guest_client, author
+):
     statement_counts = []
     for game_id in ("2026-A-1", "2026-A-2"):
         await create_game(database, game_id)
         await create_message(database, author, room_id=game_id)
+        clock.advance(seconds=1)
         with record_statements() as statements:
             rooms = await fetch_rooms(guest_client)
         statement_counts.append(len(statements))
 
     assert [room["activity"]["message_count"] for room in rooms] == [1, 1]
     assert statement_counts[0] == statement_counts[1]
+
+
+async def test_count_of_a_busy_room_stops_at_the_maximum(database, guest_client, author):
+    await create_game(database)
+    messages = [build_message(author, room_id=GAME_ID) for _ in range(MAX_MESSAGE_COUNT + 1)]
+    await insert_rows(database, *messages)
+    later_time = DEFAULT_TIME + timedelta(seconds=1)
+    await create_message(
+        database, author, room_id=GAME_ID, state=ContentState.HELD, created_at=later_time
+    )
+
+    [room] = await fetch_rooms(guest_client)
+
+    assert room["activity"]["message_count"] == MAX_MESSAGE_COUNT
+
+
+async def test_second_viewer_in_the_same_second_runs_no_query(
+    database, create_client, guest_client, reader
+):
+    await create_game(database)
+    await fetch_rooms(guest_client)
+
+    with record_statements() as statements:
+        await fetch_rooms(create_client(reader))
+
+    assert statements == []
+
+
+async def test_shared_load_shows_a_held_message_only_to_its_author(
+    database, create_client, guest_client, author
+):
+    await create_game(database)
+    await create_message(database, author, room_id=GAME_ID, state=ContentState.HELD)
+
+    rooms = [*await fetch_rooms(create_client(author)), *await fetch_rooms(guest_client)]
+
+    assert [room["activity"]["message_count"] for room in rooms] == [1, 0]
