@@ -3,6 +3,7 @@ import NetInfo from "@react-native-community/netinfo";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
 import { focusManager, onlineManager, type Query, QueryClient } from "@tanstack/react-query";
 import {
+  type PersistedClient,
   type PersistQueryClientOptions,
   removeOldestQuery,
 } from "@tanstack/react-query-persist-client";
@@ -22,6 +23,8 @@ declare module "@tanstack/react-query" {
 const MAX_RETRY_COUNT = 1;
 const DEFAULT_STALE_TIME_MS = 10_000;
 const PERSIST_THROTTLE_MS = 2_000;
+/** The whole cache is one AsyncStorage value. Above 2 MB, Android writes it but cannot read it. */
+const MAX_PERSISTED_BYTES = 1_800_000;
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -39,12 +42,22 @@ function shouldPersistQuery({ meta, state }: Query): boolean {
   return Date.now() - state.dataUpdatedAt < meta.persistMs;
 }
 
-/** The whole cache is one AsyncStorage value, which Android cannot read back above about 2 MB. */
+/** Throws above the size limit, which makes the persister retry without the oldest query. */
+function serializeCache(client: PersistedClient): string {
+  const json = JSON.stringify(client);
+  const byteCount = new TextEncoder().encode(json).length;
+  if (byteCount > MAX_PERSISTED_BYTES) {
+    throw new RangeError(`byteCount=${byteCount} exceeds limit ${MAX_PERSISTED_BYTES}`);
+  }
+  return json;
+}
+
 export const persistOptions: Omit<PersistQueryClientOptions, "queryClient"> = {
   persister: createAsyncStoragePersister({
     storage: AsyncStorage,
     key: "query-cache",
     throttleTime: PERSIST_THROTTLE_MS,
+    serialize: serializeCache,
     retry: removeOldestQuery,
   }),
   // Another app version may expect other response shapes.
