@@ -2,7 +2,9 @@ import type { TFunction } from "i18next";
 import {
   MAX_COMPANION_COUNT,
   MAX_COMPANION_LENGTH,
+  MAX_NOTE_LENGTH,
   MAX_PHOTO_COUNT,
+  MAX_SEAT_LENGTH,
   MAX_SPEND_TWD,
 } from "@/constants/diary";
 import type { DiaryDraft, DiaryGame } from "@/types/diary";
@@ -84,9 +86,15 @@ function getSpendingFormatError(t: TFunction, text: string): string {
   return t("diary.editor.errors.spendingFormat");
 }
 
-export function getLengthError(t: TFunction, text: string, limit: number): string | undefined {
+export function getLengthError(
+  t: TFunction,
+  field: "seat" | "note",
+  text: string,
+): string | undefined {
+  const limit = field === "seat" ? MAX_SEAT_LENGTH : MAX_NOTE_LENGTH;
+  const label = t(`diary.fields.${field}`);
   const excess = countCharacters(text) - limit;
-  if (excess > 0) return t("diary.editor.errors.textLength", { limit, excess });
+  if (excess > 0) return t("diary.editor.errors.textLength", { label, limit, excess });
 }
 
 export function getCompanionsError(t: TFunction, names: readonly string[]): string | undefined {

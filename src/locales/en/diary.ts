@@ -143,7 +143,7 @@ export const diary = {
         "The entry and its photos will be deleted from all your phones. This can't be undone.",
     },
     errors: {
-      textLength: "Up to {{limit}} characters fit here. Remove {{excess}}.",
+      textLength: "{{label}} can have up to {{limit}} characters. Remove {{excess}}.",
       spendingFormat: "Enter one amount in digits only, such as 1280.",
       spendingNegative: "Spending can't be negative.",
       spendingDecimal: "Enter a whole amount without a decimal point, such as 1280.",

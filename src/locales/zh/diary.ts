@@ -134,7 +134,7 @@ export const diary: Translation<typeof en> = {
       message: "日記和照片會從你所有的手機上刪除，無法復原。",
     },
     errors: {
-      textLength: "最多 {{limit}} 個字，請刪掉 {{excess}} 個字。",
+      textLength: "{{label}}最多 {{limit}} 個字，請刪掉 {{excess}} 個字。",
       spendingFormat: "請只用阿拉伯數字輸入一筆金額，例如 1280。",
       spendingNegative: "花費不能是負數。",
       spendingDecimal: "請輸入整數金額，不要加小數點，例如 1280。",

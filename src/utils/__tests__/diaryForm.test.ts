@@ -35,7 +35,7 @@ test.each([
 });
 
 test("an emoji counts as one character, as on the server", () => {
-  expect(getLengthError(t, "🎉".repeat(40), 40)).toBeUndefined();
+  expect(getLengthError(t, "seat", "🎉".repeat(40))).toBeUndefined();
 });
 
 test("ten companions are accepted", () => {

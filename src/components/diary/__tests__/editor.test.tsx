@@ -61,7 +61,7 @@ describe("input", () => {
     await typeText(label, "好".repeat(length));
 
     expect(await saveForm()).toBeUndefined();
-    expect(screen.getByRole("alert")).toHaveTextContent(/Remove 3\./);
+    expect(screen.getByText(/Remove 3\./)).toBeOnTheScreen();
   });
 
   test("names left in the companion field are saved", async () => {

@@ -1,6 +1,7 @@
 import { DangerTriangleIcon } from "@solar-icons/react-native/linear/danger-triangle";
 import { TrashBinTrashIcon } from "@solar-icons/react-native/linear/trash-bin-trash";
 import { useState } from "react";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
 import { ConfirmDialog } from "@/components/ui/ConfirmDialog";
@@ -13,6 +14,7 @@ import { StackHeader } from "@/components/ui/StackHeader";
 import { useDiaryEditor } from "@/hooks/useDiaryEditor";
 import { useDiaryErrorMessage } from "@/hooks/useDiaryErrorMessage";
 import type { DiaryDraft, DiaryEntry } from "@/types/diary";
+import { getLengthError } from "@/utils/diaryForm";
 import { CompanionsField } from "./CompanionsField";
 import { GameField } from "./GameField";
 import { PhotoFields } from "./PhotoFields";
@@ -34,10 +36,15 @@ export function DiaryEditor({ initialDraft, original }: Props) {
   );
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const { control } = form;
-  // Validation focuses an invalid input, which scrolls it into view. The photos have no input.
+  const noteError = useWatch({
+    control,
+    name: "note",
+    compute: (note) => getLengthError(t, "note", note) ?? null,
+  });
+  // Focusing a field scrolls its error into view, but photos take no focus and a note is too tall.
   const footerError = saveError
     ? getErrorMessage(saveError)
-    : form.formState.errors.photos?.message;
+    : (noteError ?? form.formState.errors.photos?.message);
 
   return (
     <FormScreen

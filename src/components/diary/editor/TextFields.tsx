@@ -6,24 +6,24 @@ import { StyleSheet } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { SectionHeader } from "@/components/ui/SectionHeader";
-import { BareInput, FieldError } from "@/components/ui/TextField";
-import { MAX_NOTE_LENGTH, MAX_SEAT_LENGTH } from "@/constants/diary";
+import { BareInput } from "@/components/ui/TextField";
+import { MAX_NOTE_LENGTH } from "@/constants/diary";
 import { spacing, typography } from "@/constants/theme";
 import { getLengthError, getSpendingError } from "@/utils/diaryForm";
 import { countCharacters } from "@/utils/diaryInput";
 import { type FieldProps, FieldRow, fieldStyles } from "./FieldRow";
 
 /** Reports excess text while the fan types. `maxLength` would silently truncate pasted text. */
-function useLimitedText(control: FieldProps["control"], name: "seat" | "note", limit: number) {
+function useLimitedText(control: FieldProps["control"], name: "seat" | "note") {
   const { t } = useTranslation();
-  const validate = (text: string) => getLengthError(t, text, limit);
+  const validate = (text: string) => getLengthError(t, name, text);
   const { ref, value, onChange } = useController({ control, name, rules: { validate } }).field;
   return { ref, value, onChange, error: validate(value) };
 }
 
 export function SeatField({ control }: FieldProps) {
   const { t } = useTranslation();
-  const { ref, value, onChange, error } = useLimitedText(control, "seat", MAX_SEAT_LENGTH);
+  const { ref, value, onChange, error } = useLimitedText(control, "seat");
   return (
     <FieldRow icon={ArmchairIcon} label={t("diary.fields.seat")} error={error}>
       <BareInput
@@ -73,7 +73,7 @@ export function SpendingField({ control }: FieldProps) {
 
 export function NoteField({ control }: FieldProps) {
   const { t } = useTranslation();
-  const { ref, value, onChange, error } = useLimitedText(control, "note", MAX_NOTE_LENGTH);
+  const { ref, value, onChange } = useLimitedText(control, "note");
   return (
     <>
       <SectionHeader
@@ -91,7 +91,6 @@ export function NoteField({ control }: FieldProps) {
           style={styles.note}
         />
       </Card>
-      <FieldError message={error} />
     </>
   );
 }
