@@ -21,7 +21,7 @@ SUSPENSION_DURATION = timedelta(days=7)
 async def apply_decision(
     session: AsyncSession, *, moderator: User, request: DecisionRequest, now: datetime
 ) -> ModeratorAction:
-    """Apply and log a decision, and close the item's reports. Suspending also hides the item."""
+    """Apply and log a decision. Suspending also hides the item."""
     row = await lock_target(session, request)
     reports = await lock_open_reports(session, request)
     _validate_decision(request, row=row, is_reported=bool(reports))
@@ -41,11 +41,9 @@ async def apply_decision(
         await _suspend_author(session, action)
     session.add(action)
     await session.flush()
-
-    is_dismissal = action.kind is ActionKind.DISMISS
-    for report in reports:
-        report.state = ReportState.DISMISSED if is_dismissal else ReportState.ACTIONED
-        report.action_id = action.id
+    # The held queue shows no reports, so an approval is not a decision about them.
+    if action.kind is not ActionKind.APPROVE:
+        _close_reports(reports, action)
     return action
 
 
@@ -121,6 +119,13 @@ async def _revert_suspension(session: AsyncSession, action: ModeratorAction) -> 
             ErrorCode.UNDO_UNAVAILABLE, "the author's account is deleted or has a later suspension"
         )
     author.suspended_until = action.previous_suspended_until
+
+
+def _close_reports(reports: list[Report], action: ModeratorAction) -> None:
+    state = ReportState.DISMISSED if action.kind is ActionKind.DISMISS else ReportState.ACTIONED
+    for report in reports:
+        report.state = state
+        report.action_id = action.id
 
 
 async def _reopen_reports(session: AsyncSession, *, target: Target, action_id: UUID) -> None:

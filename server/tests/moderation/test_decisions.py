@@ -86,6 +86,17 @@ async def test_dismissal_does_not_publish_a_held_edit(
     assert (await reload_row(database, listing)).state == "held"
 
 
+async def test_approval_of_a_held_edit_leaves_the_reports_open(
+    listing, add_reports, author_client, moderator_client
+):
+    await add_reports(listing)
+    await put_listing(author_client, listing.id, description=HELD_TEXT)
+
+    await decide_first_item(moderator_client, "approve", "held")
+
+    assert len(await fetch_queue(moderator_client)) == 1
+
+
 async def test_approval_of_an_earlier_revision_is_refused(
     held_listing, author_client, moderator_client
 ):
