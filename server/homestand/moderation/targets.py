@@ -27,8 +27,14 @@ TARGET_TABLES: dict[TargetType, type[TargetRow]] = {
 
 async def lock_target(session: AsyncSession, target: Target) -> TargetRow | None:
     """Load the row with a lock, which serializes the reports and decisions about it."""
+    table = TARGET_TABLES[target.target_type]
+    if issubclass(table, ModeratedContent):
+        # Account deletion locks a user and then their content. The reverse order would deadlock.
+        author_id = select(table.user_id).where(table.id == target.target_id).scalar_subquery()
+        statement = select(User.id).where(User.id == author_id)
+        await session.exec(statement.with_for_update(read=True, key_share=True))
     return await session.get(
-        TARGET_TABLES[target.target_type],
+        table,
         target.target_id,
         # FOR NO KEY UPDATE does not block inserts that refer to the row.
         with_for_update={"key_share": True},

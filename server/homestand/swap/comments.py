@@ -12,7 +12,7 @@ from homestand.moderation.authors import Author, build_author, load_authors
 from homestand.moderation.content import classify_text
 from homestand.moderation.visibility import build_visibility_condition
 from homestand.moderation.write_guard import authorize_community_write, reject_suspended_user
-from homestand.swap.models import ListingStatus, SwapComment
+from homestand.swap.models import ListingStatus, SwapComment, SwapListing
 from homestand.swap.queries import get_visible_listing
 from homestand.swap.rules import enforce_swap_rules
 from homestand.swap.schemas import CommentResponse, NewComment
@@ -66,6 +66,8 @@ async def delete_comment(
 async def _insert_comment(
     session: AsyncSession, *, user: User, listing_id: UUID, draft: NewComment, now: datetime
 ) -> SwapComment:
+    # The lock orders this comment with the listing's removal and its author's account deletion.
+    await session.get(SwapListing, listing_id, with_for_update={"read": True, "key_share": True})
     listing = await get_visible_listing(session, listing_id=listing_id, viewer_id=user.id)
     if listing.status is not ListingStatus.OPEN:
         raise ApiError(

@@ -3,6 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
+from sqlmodel import col, delete
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from homestand.accounts.models import User
@@ -10,7 +11,7 @@ from homestand.core.errors import ApiError, ErrorCode
 from homestand.media.service import attach_photos, release_photos
 from homestand.moderation.content import ContentState, classify_text
 from homestand.moderation.write_guard import authorize_community_write, reject_suspended_user
-from homestand.swap.models import ListingStatus, SwapListing
+from homestand.swap.models import ListingStatus, SwapComment, SwapListing
 from homestand.swap.rules import enforce_swap_rules
 from homestand.swap.schemas import ListingDraft, NewListing
 from homestand.swap.search import normalize_search_text
@@ -68,6 +69,7 @@ async def remove_listing(
     )
     await release_photos(session, keys=listing.photo_keys, now=now)
     listing.photo_keys = []
+    await session.exec(delete(SwapComment).where(col(SwapComment.listing_id) == listing_id))
     if listing.state is ContentState.HELD:
         # Nothing is left for a moderator to approve.
         listing.state = ContentState.HIDDEN

@@ -1,16 +1,11 @@
 import asyncio
 
 import pytest
-from sqlmodel import text
 
 from homestand.account_deletion import delete_account
 from homestand.accounts.models import User
 from tests.support.users import create_user
-from tests.support.waiting import wait_until
-
-SELECT_BLOCKED_SESSIONS = text(
-    "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'"
-)
+from tests.support.waiting import wait_for_blocked_session
 
 
 @pytest.mark.parametrize(
@@ -26,16 +21,12 @@ async def test_write_during_the_deletion_of_its_account_is_no_server_error(
 ):
     user = await create_user(database)
 
-    async def is_request_blocked():
-        async with database.engine.connect() as connection:
-            return (await connection.execute(SELECT_BLOCKED_SESSIONS)).rowcount > 0
-
     async with database.begin() as session:
         stored_user = await session.get_one(User, user.id)
         await delete_account(
             session, user=stored_user, secret_key=settings.secret_key, now=clock.now()
         )
         request = asyncio.create_task(create_client(user).request(method, path, json=body))
-        await wait_until(is_request_blocked)
+        await wait_for_blocked_session(database)
 
     assert (await request).status_code == expected_status

@@ -15,6 +15,7 @@ from tests.support.swap import (
     post_comment,
 )
 from tests.support.users import DISTANT_FUTURE, create_user
+from tests.support.waiting import wait_for_blocked_session
 
 
 async def test_guest_reads_comments_newest_first(listing, other_client, guest_client, clock):
@@ -107,3 +108,15 @@ async def test_user_deletes_only_their_own_comment(database, listing, author, ot
     assert [item["id"] for item in await fetch_comments(client, listing.id)] == [
         str(comments[1].id)
     ]
+
+
+async def test_comment_during_the_deletion_of_its_listing_is_refused(
+    database, listing, other_client
+):
+    async with database.begin() as session:
+        await session.delete(listing)
+        await session.flush()
+        request = asyncio.create_task(post_comment(other_client, listing.id))
+        await wait_for_blocked_session(database)
+
+    assert (await request).json()["code"] == "not_found"

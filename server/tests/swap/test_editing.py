@@ -114,6 +114,18 @@ async def test_removal_deletes_the_photos(database, adapters, client):
     assert await select_rows(database, Photo) == []
 
 
+async def test_removal_deletes_the_comments_of_that_listing_only(
+    database, listing, other_user, client
+):
+    other_listing = await create_listing(database, other_user)
+    other_comment = await create_comment(database, other_listing, other_user)
+    await create_comment(database, listing, other_user)
+
+    await client.delete(f"{LISTINGS_PATH}/{listing.id}")
+
+    assert [row.id for row in await select_rows(database, SwapComment)] == [other_comment.id]
+
+
 @pytest.mark.parametrize(("method", "suffix", "body"), CHANGES)
 async def test_only_the_author_changes_a_listing(listing, other_client, method, suffix, body):
     response = await other_client.request(
