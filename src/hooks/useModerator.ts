@@ -1,9 +1,11 @@
 import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import { randomUUID } from "expo-crypto";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { COMMUNITY_QUERY_KEY } from "@/constants/community";
 import * as moderatorService from "@/services/moderatorService";
 import { showSnackbar } from "@/stores/snackbarStore";
-import type { ActionKind, ReviewItem, ReviewQueueName } from "@/types/moderation";
+import type { ActionKind, NewsDraft, ReviewItem, ReviewQueueName } from "@/types/moderation";
 import { createPaginationOptions } from "@/utils/pagination";
 import { useCurrentUser } from "./useCurrentUser";
 import { useErrorMessage } from "./useErrorMessage";
@@ -84,9 +86,12 @@ export function useUndoAction() {
   });
 }
 
+/** Every attempt from one form has the same id, because a failed one may have been published. */
 export function usePublishNews() {
+  const [actionId] = useState(() => randomUUID());
   return useMutation({
-    mutationFn: moderatorService.publishNews,
+    mutationFn: (draft: NewsDraft) =>
+      moderatorService.publishNews({ ...draft, action_id: actionId }),
     onSettled: useActionSettledHandler(),
   });
 }

@@ -3,7 +3,7 @@ import type {
   ContextEntry,
   DecisionRequest,
   ModeratorActionPage,
-  NewsDraft,
+  NewsPublication,
   ReviewCounts,
   ReviewItem,
   ReviewQueueName,
@@ -37,8 +37,8 @@ export async function applyDecision(request: DecisionRequest): Promise<ActionRec
   return data;
 }
 
-export async function publishNews(draft: NewsDraft): Promise<void> {
-  await apiClient.post("/moderation/news", draft);
+export async function publishNews(publication: NewsPublication): Promise<void> {
+  await apiClient.post("/moderation/news", publication);
 }
 
 export async function publishThemeDays(draft: ThemeDayDraft): Promise<void> {

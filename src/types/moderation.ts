@@ -25,5 +25,6 @@ export type ActionKind = Schemas["ActionKind"];
 export type ActionReceipt = Schemas["ActionReceipt"];
 export type ModeratorAction = Schemas["ActionResponse"];
 export type ModeratorActionPage = Schemas["Page_ActionResponse_"];
-export type NewsDraft = Schemas["NewsDraft"];
+export type NewsPublication = Schemas["NewsPublication"];
+export type NewsDraft = Omit<NewsPublication, "action_id">;
 export type ThemeDayDraft = Schemas["ThemeDayDraft"];

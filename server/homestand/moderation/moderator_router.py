@@ -19,12 +19,12 @@ from homestand.moderation.schemas import (
     ActionResponse,
     ContextEntry,
     DecisionRequest,
+    NewsPublication,
     ReviewCounts,
     ReviewItem,
     ThemeDayDraft,
 )
 from homestand.moderation.write_guard import reject_suspended_user
-from homestand.news.schemas import NewsDraft
 
 
 async def require_active_moderator(moderator: Moderator, now: CurrentTime) -> None:
@@ -69,7 +69,7 @@ async def apply_decision(
 
 @router.post("/news")
 async def publish_news(
-    draft: NewsDraft, moderator: Moderator, session: Session, now: CurrentTime
+    draft: NewsPublication, moderator: Moderator, session: Session, now: CurrentTime
 ) -> ActionReceipt:
     action = await publishing.publish_news(session, moderator=moderator, draft=draft, now=now)
     return ActionReceipt(action_id=action.id)

@@ -16,16 +16,19 @@ from homestand.games.theme_days import (
     store_theme_days,
 )
 from homestand.moderation.models import ActionKind, ModeratorAction, ThemeDayChange
-from homestand.moderation.schemas import ThemeDayDraft
-from homestand.news.schemas import NewsDraft
+from homestand.moderation.schemas import NewsPublication, ThemeDayDraft
 from homestand.news.service import publish_news_item
 
 
 async def publish_news(
-    session: AsyncSession, *, moderator: User, draft: NewsDraft, now: datetime
+    session: AsyncSession, *, moderator: User, draft: NewsPublication, now: datetime
 ) -> ModeratorAction:
+    """A repeated `draft.action_id` returns the first action, so that fans get one alert."""
+    if logged_action := await session.get(ModeratorAction, draft.action_id):
+        return logged_action
     item = await publish_news_item(session, draft=draft, now=now)
     action = ModeratorAction(
+        id=draft.action_id,
         kind=ActionKind.PUBLISH_NEWS,
         moderator_id=moderator.id,
         title=item.title_zh,

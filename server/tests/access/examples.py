@@ -90,7 +90,7 @@ class Examples:
             case "POST /moderation/decisions":
                 return target | {"decision": "hide", "revision": self.reported_item["revision"]}
             case "POST /moderation/news":
-                return NEWS_ITEM
+                return NEWS_ITEM | {"action_id": str(uuid4())}
             case "POST /moderation/theme-days":
                 return THEME_DAY
         return None
@@ -107,7 +107,8 @@ async def create_examples(database, create_client, mail_sender, *, owner):
     await post_report(moderator_client, reported_comment)
     [reported_item] = await fetch_queue(moderator_client)
     await moderator_client.post("/moderation/theme-days", json=THEME_DAY)
-    publication = (await moderator_client.post("/moderation/news", json=NEWS_ITEM)).json()
+    news_draft = NEWS_ITEM | {"action_id": str(uuid4())}
+    publication = (await moderator_client.post("/moderation/news", json=news_draft)).json()
     [news_item] = (await moderator_client.get("/news")).json()["items"]
     photo_key = await upload_photo(create_client(owner))
     await create_entry(create_client(owner), photo_keys=[photo_key])

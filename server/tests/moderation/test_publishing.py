@@ -1,4 +1,5 @@
 from datetime import timedelta
+from uuid import uuid4
 
 import pytest
 
@@ -7,7 +8,7 @@ from tests.support.database import select_rows
 from tests.support.games import DRAGONS, TODAY, create_game
 from tests.support.moderation import fetch_actions, post_undo
 
-NEWS_DRAFT = {"category": "trade", "title_zh": "兩隊完成一換一交易"}
+NEWS_DRAFT = {"action_id": str(uuid4()), "category": "trade", "title_zh": "兩隊完成一換一交易"}
 LATER_DATE = TODAY + timedelta(days=7)
 
 
@@ -32,6 +33,13 @@ async def test_published_news_reaches_guests(moderator_client, guest_client):
     [item] = (await guest_client.get("/news")).json()["items"]
 
     assert item["title"]["zh"] == NEWS_DRAFT["title_zh"]
+
+
+async def test_retried_news_is_published_once(moderator_client, guest_client):
+    for _ in range(2):
+        (await moderator_client.post("/moderation/news", json=NEWS_DRAFT)).raise_for_status()
+
+    assert len((await guest_client.get("/news")).json()["items"]) == 1
 
 
 async def test_undo_removes_published_news(moderator_client, guest_client):

@@ -3,7 +3,7 @@ import { renderRouter } from "expo-router/testing-library";
 import ModerationLayout from "@/app/moderation/_layout";
 import { signInTestUser } from "@/testing/accounts";
 import { buildModeratorAction } from "@/testing/builders/moderation";
-import { mockRoute } from "@/testing/mockServer";
+import { mockRefusal, mockRoute } from "@/testing/mockServer";
 import { createWrapper, renderComponent } from "@/testing/render";
 import { ActionCard } from "../ActionCard";
 import { NewsForm } from "../NewsForm";
@@ -19,6 +19,16 @@ async function openNewsForm(role) {
   return renderRouter(ROUTES, { initialUrl: "/moderation/news", wrapper: createWrapper() });
 }
 
+function submitHeadline(headline) {
+  fireEvent.changeText(screen.getByLabelText("Headline in Chinese"), headline);
+  fireEvent.press(screen.getByRole("button", { name: "Publish" }));
+}
+
+async function confirmPublication() {
+  const dialog = await screen.findByLabelText("Publish and alert fans?");
+  fireEvent.press(within(dialog).getByRole("button", { name: "Publish" }));
+}
+
 test("shows a fan an explanation instead of a moderator's screen", async () => {
   await openNewsForm("fan");
 
@@ -31,10 +41,8 @@ test("publishes news with its category and club after confirmation", async () =>
 
   fireEvent.press(screen.getByRole("button", { name: "Injury" }));
   fireEvent.press(screen.getByRole("button", { name: "Lions" }));
-  fireEvent.changeText(screen.getByLabelText("Headline in Chinese"), "先發投手休養兩週");
-  fireEvent.press(screen.getByRole("button", { name: "Publish" }));
-  const dialog = await screen.findByLabelText("Publish and alert fans?");
-  fireEvent.press(within(dialog).getByRole("button", { name: "Publish" }));
+  submitHeadline("先發投手休養兩週");
+  await confirmPublication();
 
   await waitFor(() => expect(app.getPathname()).toBe("/"));
   expect(await requests[0].json()).toMatchObject({
@@ -42,6 +50,20 @@ test("publishes news with its category and club after confirmation", async () =>
     team_id: "ADD011",
     title_zh: "先發投手休養兩週",
   });
+});
+
+test("retries failed news with the same id", async () => {
+  const failedRequests = mockRefusal("post", "/moderation/news", "service_unavailable");
+  const app = await openNewsForm("moderator");
+  submitHeadline("先發投手休養兩週");
+  await confirmPublication();
+  await screen.findByRole("alert");
+  const retriedRequests = mockRoute("post", "/moderation/news", { action_id: "action-1" });
+
+  await confirmPublication();
+
+  await waitFor(() => expect(app.getPathname()).toBe("/"));
+  expect(await retriedRequests[0].json()).toEqual(await failedRequests[0].json());
 });
 
 test.each([{ kind: "reset_name" }, { undone_at: "2026-09-12T12:00:00Z" }])(
