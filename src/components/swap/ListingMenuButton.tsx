@@ -18,11 +18,12 @@ import type { Listing } from "@/types/swap";
 import { goBack } from "@/utils/navigation";
 
 /** Edit and Remove for the listing's author; Report and Block for anyone else. */
-export function ListingMenuButton({ listing: { id, author } }: { listing: Listing }) {
+export function ListingMenuButton({ listing }: { listing: Listing }) {
   const { t } = useTranslation();
+  const { id, author } = listing;
   const isOwn = useCurrentUserId() === author.id;
   const [menuRequest, setMenuRequest] = useState<ContentMenuRequest | null>(null);
-  if (isOwn) return <OwnListingMenuButton listingId={id} />;
+  if (isOwn) return <OwnListingMenuButton listing={listing} />;
   return (
     <>
       <IconButton
@@ -35,12 +36,13 @@ export function ListingMenuButton({ listing: { id, author } }: { listing: Listin
   );
 }
 
-function OwnListingMenuButton({ listingId }: { listingId: string }) {
+function OwnListingMenuButton({ listing }: { listing: Listing }) {
   const { t } = useTranslation();
   const runIfPro = useSwapGate();
   const suspendedActionProps = useSuspendedActionProps();
   const removal = useRemoveListing();
   const [step, setStep] = useState<"actions" | "remove" | null>(null);
+  const isHidden = listing.state === "hidden";
   return (
     <>
       <IconButton icon={MenuDotsIcon} label={t("common.more")} onPress={() => setStep("actions")} />
@@ -51,7 +53,9 @@ function OwnListingMenuButton({ listingId }: { listingId: string }) {
           {
             label: t("common.edit"),
             icon: PenIcon,
-            onPress: () => runIfPro(() => router.push(`/swap/${listingId}/edit`)),
+            onPress: () => runIfPro(() => router.push(`/swap/${listing.id}/edit`)),
+            disabled: isHidden,
+            subtitle: isHidden ? t("errors.content_hidden") : undefined,
             ...suspendedActionProps,
           },
           {
@@ -70,7 +74,7 @@ function OwnListingMenuButton({ listingId }: { listingId: string }) {
           message={t("swap.detail.removeMessage")}
           confirmLabel={t("common.remove")}
           mutation={removal}
-          variables={listingId}
+          variables={listing.id}
           onSuccess={() => {
             goBack();
             showSnackbar(t("swap.detail.removed"));

@@ -111,3 +111,12 @@ test("replaces an open listing once its author is blocked", async () => {
 
   expect(await screen.findByText("This listing is no longer available")).toBeVisible();
 });
+
+test("disables Edit for a hidden listing", async () => {
+  mockRoute("get", LISTING_PATH, buildListing({ state: "hidden" }));
+  await openScreen("/swap/listing-1", { id: "author-1", is_pro: true });
+
+  fireEvent.press(await screen.findByRole("button", { name: "More" }));
+
+  expect(screen.getByRole("button", { name: /^Edit/ })).toBeDisabled();
+});
