@@ -13,6 +13,7 @@ import { useState } from "react";
 import { COMMUNITY_QUERY_KEY } from "@/constants/community";
 import { hasErrorCode } from "@/services/apiError";
 import * as swapService from "@/services/swapService";
+import { clearSentCommentDraft } from "@/stores/commentDraftStore";
 import type {
   Listing,
   ListingFormValues,
@@ -119,7 +120,10 @@ export function useComments(listingId: string) {
 }
 
 export function useCreateComment(listingId: string) {
-  return useCommentMutation((comment: NewComment) => swapService.createComment(listingId, comment));
+  return useCommentMutation(async (comment: NewComment) => {
+    await swapService.createComment(listingId, comment);
+    clearSentCommentDraft(listingId, comment.id);
+  });
 }
 
 export function useDeleteComment() {

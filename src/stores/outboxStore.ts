@@ -1,6 +1,5 @@
-import { create } from "zustand";
 import type { OutgoingMessage } from "@/types/chat";
-import { selectAccountId, useAuthStore } from "./authStore";
+import { createAccountScopedStore } from "./accountScopedStore";
 
 /** What the user has written in one room and the server does not have. */
 export type Outbox = {
@@ -15,11 +14,7 @@ type OutboxState = Record<string, Outbox>;
 const EMPTY_OUTBOX: Outbox = { draft: "", messages: [], refusal: null };
 
 /** The outboxes by room id. They outlive a room's screen, but not the account. */
-export const useOutboxStore = create<OutboxState>(() => ({}));
-
-useAuthStore.subscribe((state, previousState) => {
-  if (selectAccountId(state) !== selectAccountId(previousState)) useOutboxStore.setState({}, true);
-});
+export const useOutboxStore = createAccountScopedStore<Outbox>();
 
 export function selectOutbox(state: OutboxState, roomId: string): Outbox {
   return state[roomId] ?? EMPTY_OUTBOX;

@@ -1,7 +1,6 @@
 import { CrownIcon } from "@solar-icons/react-native/bold/crown";
 import { CheckCircleIcon } from "@solar-icons/react-native/linear/check-circle";
-import { randomUUID } from "expo-crypto";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ComposerBar } from "@/components/community/ComposerBar";
 import { ComposerInput } from "@/components/community/ComposerInput";
@@ -18,6 +17,7 @@ import { useOpenPaywall } from "@/hooks/useOpenPaywall";
 import { useRulesGate } from "@/hooks/useRulesGate";
 import { useSuspendedUntil } from "@/hooks/useSuspension";
 import { useCreateComment } from "@/hooks/useSwap";
+import { setCommentDraft, useCommentDraftStore } from "@/stores/commentDraftStore";
 import type { Listing } from "@/types/swap";
 
 /** The comment composer, or the reason why the current user cannot comment. */
@@ -28,34 +28,30 @@ export function CommentBar({ listing, onSent }: { listing: Listing; onSent: () =
   const restrictionNotice = useRestrictionNotice(listing);
   const { runAfterAcceptance, rulesSheetProps } = useRulesGate();
   const creation = useCreateComment(listing.id);
-  const [text, setText] = useState("");
+  const draft = useCommentDraftStore((drafts) => drafts[listing.id]);
+  const hasDraftFailed = creation.isError && creation.variables === draft;
 
-  function handleSuccess(): void {
-    // Text typed during the request is kept.
-    setText((currentText) => (currentText === text ? "" : currentText));
-    onSent();
+  function sendDraft(): void {
+    if (draft) creation.mutate(draft, { onSuccess: onSent });
   }
 
-  function sendComment(): void {
-    // The failed request may have reached the server, so a retry of the same text reuses its id.
-    const id =
-      creation.isError && creation.variables.text === text ? creation.variables.id : randomUUID();
-    creation.mutate({ id, text }, { onSuccess: handleSuccess });
-  }
-
-  if (restrictionNotice) return <ComposerBar>{restrictionNotice}</ComposerBar>;
+  if (restrictionNotice && !draft) return <ComposerBar>{restrictionNotice}</ComposerBar>;
   return (
     <ComposerBar>
-      <OfflineNotice message={t("swap.comments.offline")} />
-      {creation.isError && <FieldError message={getErrorMessage(creation.error)} />}
+      {restrictionNotice ?? (
+        <>
+          <OfflineNotice message={t("swap.comments.offline")} />
+          {hasDraftFailed && <FieldError message={getErrorMessage(creation.error)} />}
+        </>
+      )}
       <ComposerInput
         label={t("swap.comments.placeholder")}
-        value={text}
+        value={draft?.text ?? ""}
         maxLength={MAX_SWAP_TEXT_LENGTH}
-        disabled={!isOnline}
+        disabled={!isOnline || restrictionNotice !== null}
         sending={creation.isPending}
-        onChangeText={setText}
-        onSend={() => runAfterAcceptance(sendComment)}
+        onChangeText={(text) => setCommentDraft(listing.id, text)}
+        onSend={() => runAfterAcceptance(sendDraft)}
       />
       <RulesSheet {...rulesSheetProps} />
     </ComposerBar>

@@ -31,7 +31,7 @@ export function ListingDetail({ listing, query }: { listing: Listing; query: Use
   }
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.container}>
+    <KeyboardAvoidingView automaticOffset behavior="padding" style={styles.container}>
       <ScrollView
         ref={scrollView}
         keyboardShouldPersistTaps="handled"

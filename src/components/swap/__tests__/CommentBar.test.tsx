@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { buildUserProfile, signInTestUser } from "@/testing/accounts";
 import { buildListing } from "@/testing/builders/swap";
 import { mockRefusal, mockRoute } from "@/testing/mockServer";
@@ -10,11 +10,17 @@ const TEXT = "I have a cap";
 
 async function renderBar(profile = {}, listing = buildListing()) {
   await signInTestUser({ is_pro: true, ...profile });
-  renderComponent(<CommentBar listing={listing} onSent={jest.fn()} />);
+  const onSent = jest.fn();
+  renderComponent(<CommentBar listing={listing} onSent={onSent} />);
+  return onSent;
+}
+
+function typeComment(text = TEXT) {
+  fireEvent.changeText(screen.getByLabelText("Add a comment…"), text);
 }
 
 function sendComment() {
-  fireEvent.changeText(screen.getByLabelText("Add a comment…"), TEXT);
+  typeComment();
   fireEvent.press(screen.getByRole("button", { name: "Send" }));
 }
 
@@ -31,9 +37,60 @@ test("says that a traded listing is closed", async () => {
   expect(screen.getByText(/comments are closed/)).toBeVisible();
 });
 
+test("restores the draft when the listing is opened again", async () => {
+  await renderBar();
+  typeComment();
+  screen.unmount();
+
+  await renderBar();
+
+  expect(screen.getByDisplayValue(TEXT)).toBeVisible();
+});
+
+test("does not show the draft to another account", async () => {
+  await renderBar();
+  typeComment();
+  screen.unmount();
+
+  await renderBar({ id: "other-user" });
+
+  expect(screen.queryByDisplayValue(TEXT)).toBeNull();
+});
+
+test("keeps the draft on screen once the listing is traded", async () => {
+  await renderBar();
+  typeComment();
+
+  screen.rerender(<CommentBar listing={buildListing({ status: "traded" })} onSent={jest.fn()} />);
+
+  expect(screen.getByDisplayValue(TEXT)).toBeDisabled();
+});
+
+test("keeps text that is typed while a comment is being sent", async () => {
+  mockRoute("post", COMMENTS_PATH, {});
+  const onSent = await renderBar();
+  sendComment();
+
+  typeComment("And a towel");
+
+  await waitFor(() => expect(onSent).toHaveBeenCalled());
+  expect(screen.getByDisplayValue("And a towel")).toBeVisible();
+});
+
+test("removes a refusal once the text is edited", async () => {
+  mockRefusal("post", COMMENTS_PATH, "swap_rule_violation");
+  await renderBar();
+  sendComment();
+  await screen.findByRole("alert");
+
+  typeComment("And a towel");
+
+  expect(screen.queryByRole("alert")).toBeNull();
+});
+
 test("disables sending while offline", async () => {
   await renderBar();
-  fireEvent.changeText(screen.getByLabelText("Add a comment…"), TEXT);
+  typeComment();
 
   setOnline(false);
 
