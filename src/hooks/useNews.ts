@@ -1,16 +1,36 @@
-import { skipToken, useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import {
+  queryOptions,
+  skipToken,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+} from "@tanstack/react-query";
 import { fetchNews, fetchNewsItem } from "@/services/newsService";
+import type { NewsItem } from "@/types/news";
 import { createPaginationOptions } from "@/utils/pagination";
 
 const PERSIST_MS = 30 * 24 * 60 * 60 * 1000;
 
-/** Newest first. */
+/** Only the first page is kept: a kept list would grow, and each refetch requests all its pages. */
+const firstPageQuery = queryOptions({
+  queryKey: ["news", "first-page"],
+  queryFn: () => fetchNews(null),
+  gcTime: Infinity,
+  meta: { persistMs: PERSIST_MS },
+});
+
+export function useLatestNews(): NewsItem[] {
+  return useQuery(firstPageQuery).data?.items ?? [];
+}
+
+/** Newest first. Starts from the stored first page, so it opens offline too. */
 export function useNews() {
+  const firstPage = useQueryClient().getQueryState(firstPageQuery.queryKey);
   return useInfiniteQuery({
     queryKey: ["news", "list"],
     ...createPaginationOptions(fetchNews),
-    gcTime: Infinity,
-    meta: { persistMs: PERSIST_MS },
+    initialData: firstPage?.data && { pages: [firstPage.data], pageParams: [null] },
+    initialDataUpdatedAt: firstPage?.dataUpdatedAt,
   });
 }
 

@@ -5,7 +5,7 @@ import { ListGroup } from "@/components/ui/ListGroup";
 import { ListRow } from "@/components/ui/ListRow";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { useLanguage } from "@/hooks/useLanguage";
-import { useNews } from "@/hooks/useNews";
+import { useLatestNews } from "@/hooks/useNews";
 import { formatMonthDay } from "@/utils/dateTime";
 import { CATEGORY_ICONS } from "./categoryIcons";
 
@@ -15,8 +15,8 @@ const LATEST_ITEM_COUNT = 3;
 export function LatestNews() {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { data: items } = useNews();
-  if (!items?.length) return null;
+  const items = useLatestNews();
+  if (items.length === 0) return null;
 
   return (
     <>

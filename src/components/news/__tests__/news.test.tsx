@@ -3,7 +3,7 @@ import { renderRouter } from "expo-router/testing-library";
 import NewsScreen from "@/app/news";
 import { i18n } from "@/locales/i18n";
 import { mockRefusal, mockRoute } from "@/testing/mockServer";
-import { createWrapper } from "@/testing/render";
+import { createWrapper, setOnline } from "@/testing/render";
 import { LatestNews } from "../LatestNews";
 
 function buildNewsItem(id, overrides = {}) {
@@ -42,6 +42,16 @@ test("an item pressed on Today is listed first, once", async () => {
 
   await screen.findByText("Story D");
   expect(await findTitles()).toEqual(["Story C", "Story A", "Story B", "Story D"]);
+});
+
+test("offline, the list opens with the page that Today loaded", async () => {
+  renderNews("/");
+  await findTitles();
+  setOnline(false);
+
+  fireEvent.press(screen.getByText("See all"));
+
+  expect(await screen.findByText("Story D")).toBeOnTheScreen();
 });
 
 test("a linked item that is not on the first page is fetched", async () => {
