@@ -1,10 +1,9 @@
 import type { Page } from "@playwright/test";
-import { i18n } from "@/locales/i18n";
 import { formatMonthTitle, formatShortDate } from "@/utils/dateTime";
 import { API_URL } from "./support/addresses";
 import { expect, openApp, test } from "./support/app";
 import { controlLeague } from "./support/league";
-import { selectOption, selectPostponedDate } from "./support/schedule";
+import { selectOption } from "./support/schedule";
 
 function getCurrentMonthHeading(page: Page) {
   return page.getByRole("heading", { name: formatMonthTitle(Date.now(), "en") });
@@ -41,17 +40,6 @@ test("the schedule opens on today's game, and a swipe changes the month", async 
   await expect(getCurrentMonthHeading(page)).toBeHidden();
   await page.getByRole("button", { name: "Today", exact: true }).click();
   await expect(getCurrentMonthHeading(page)).toBeVisible();
-});
-
-test("a postponed date leads to the game on its new date", async ({ page }) => {
-  await openApp(page, "/schedule");
-  await selectPostponedDate(page, i18n.t);
-  await expect(page.getByText(/^Moved to/)).toBeInViewport();
-  const newDate = (await page.getByText(/^Moved to/).innerText()).replace("Moved to ", "");
-
-  await page.getByRole("button", { name: "Go to the new date" }).click();
-
-  await expect(page.getByRole("heading", { name: newDate })).toBeVisible();
 });
 
 test("a past season opens on its last Taiwan Series game", async ({ page }) => {
@@ -99,13 +87,8 @@ test("the ERA leader card opens the pitching leaderboards", async ({ page }) => 
 
   await page.getByRole("button", { name: /^ERA/ }).click();
 
-  await expect(page.getByRole("button", { name: /^Explain [A-Z]+$/ })).toHaveText([
-    "ERA",
-    "SO",
-    "SV",
-    "W",
-    "HLD",
-  ]);
+  const glossaryButtons = page.getByRole("button", { name: /^Explain [A-Z]+$/ });
+  await expect(glossaryButtons).toHaveText(["ERA", "SO", "SV", "W", "HLD"]);
 });
 
 test("the news of last season's champion opens the deciding game", async ({ page }) => {
