@@ -1,21 +1,13 @@
-import { keepPreviousData, useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
-import { ROOM_SCHEDULE_QUERY_KEY, THREADS_QUERY_KEY } from "@/constants/chat";
+import { ROOM_SCHEDULE_QUERY_KEY } from "@/constants/chat";
 import { COMMUNITY_QUERY_KEY } from "@/constants/community";
-import {
-  createThread,
-  fetchGameRooms,
-  fetchRoomSchedule,
-  fetchThreads,
-  fetchTimelinePlays,
-} from "@/services/chat/chatApi";
-import type { NewThread, RoomSchedule, Thread } from "@/types/chat";
-import type { GameListing } from "@/types/games";
-import { getRefetchDelay } from "@/utils/refetchDelay";
-import { refreshProfileAfterRefusal } from "./useSuspension";
+import { fetchGameRooms, fetchRoomSchedule, fetchTimelinePlays } from "@/services/chat/chatApi";
+import type { RoomSchedule } from "@/types/chat";
+import type { GameDetail, GameListing } from "@/types/games";
+import { getErrorRefetchDelay, getRefetchDelay } from "@/utils/refetchDelay";
 
 const GAME_ROOMS_POLL_INTERVAL_MS = 15_000;
-const THREADS_POLL_INTERVAL_MS = 30_000;
 
 export function useGameRooms(isActive: boolean) {
   return useQuery({
@@ -43,36 +35,15 @@ function getNextChangeTime(schedule: RoomSchedule | undefined): string | null {
   return schedule?.status === "open" ? schedule.closes_at : null;
 }
 
-/** The score is in the key, so each run fetches the plays again. */
-export function useTimelinePlays(game: GameListing) {
+/** Refetches when the log's scoring plays change, which can be later than the score does. */
+export function useTimelinePlays(game: GameDetail) {
+  const scoringAppearances = game.plate_appearances
+    .filter(({ runs_scored }) => runs_scored > 0)
+    .map(({ id, result, runs_scored }) => ({ id, result, runs_scored }));
   return useQuery({
-    queryKey: ["timeline-plays", game.id, game.away_score, game.home_score],
+    queryKey: ["timeline-plays", game.id, scoringAppearances],
     queryFn: () => fetchTimelinePlays(game.id),
     placeholderData: keepPreviousData,
-  });
-}
-
-export function useThreads(gameId: string) {
-  return useQuery({
-    queryKey: [...THREADS_QUERY_KEY, gameId],
-    queryFn: () => fetchThreads(gameId),
-    enabled: useIsFocused(),
-    refetchInterval: THREADS_POLL_INTERVAL_MS,
-  });
-}
-
-export function useCreateThread(gameId: string) {
-  const queryClient = useQueryClient();
-  const queryKey = [...THREADS_QUERY_KEY, gameId];
-  return useMutation({
-    mutationFn: (draft: NewThread) => createThread(gameId, draft),
-    onSuccess: (thread) => {
-      queryClient.setQueryData<Thread[]>(queryKey, (threads = []) => [
-        ...threads.filter(({ id }) => id !== thread.id),
-        thread,
-      ]);
-      void queryClient.invalidateQueries({ queryKey });
-    },
-    onError: refreshProfileAfterRefusal,
+    refetchInterval: getErrorRefetchDelay,
   });
 }

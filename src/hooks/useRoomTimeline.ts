@@ -15,7 +15,8 @@ import { keepNewestMessages } from "@/utils/chatHistory";
 import { buildTimeline } from "@/utils/chatTimeline";
 import { useBlockedUserIds } from "./useBlocks";
 
-const MAX_MESSAGE_COUNT = 400;
+const MAX_MESSAGE_COUNT_AT_END = 400;
+const MAX_MESSAGE_COUNT = 2_000;
 const TRIMMED_MESSAGE_COUNT = 150;
 
 /** Loads a room's newest messages, and receives its events while `isActive`. */
@@ -42,9 +43,10 @@ export function useOlderMessages(roomId: string) {
   return useMutation({ mutationFn: () => loadOlderMessages(roomId) });
 }
 
-/** Bounds a busy room's memory, but never while the fan is reading older messages. */
+/** Bounds a busy room's memory. The limit is higher while the fan reads older messages. */
 export function useHistoryTrim(roomId: string, history: RoomHistory, isAtEnd: boolean): void {
-  const shouldTrim = isAtEnd && history.messages.length > MAX_MESSAGE_COUNT;
+  const maxCount = isAtEnd ? MAX_MESSAGE_COUNT_AT_END : MAX_MESSAGE_COUNT;
+  const shouldTrim = history.messages.length > maxCount;
   useEffect(() => {
     if (!shouldTrim) return;
     updateHistory(roomId, (current) => keepNewestMessages(current, TRIMMED_MESSAGE_COUNT));

@@ -1,30 +1,33 @@
 import { useIsFocused } from "expo-router";
 import { useState } from "react";
+import { useTranslation } from "react-i18next";
 import { Screen } from "@/components/ui/Screen";
-import { useRoomSchedule, useThreads, useTimelinePlays } from "@/hooks/useGameRooms";
+import { useRoomSchedule, useTimelinePlays } from "@/hooks/useGameRooms";
 import { useSocketEvent } from "@/hooks/useSocket";
-import type { GameListing } from "@/types/games";
+import { useThreads } from "@/hooks/useThreads";
+import { showSnackbar } from "@/stores/snackbarStore";
+import type { GameDetail } from "@/types/games";
 import { Conversation } from "./Conversation";
 import { GameRoomHeader } from "./GameRoomHeader";
 import { NewThreadChip } from "./NewThreadChip";
 import { ThreadByline } from "./ThreadByline";
 import { ThreadChips } from "./ThreadChips";
 
-export function GameRoom({ game }: { game: GameListing }) {
+export function GameRoom({ game }: { game: GameDetail }) {
+  const { t } = useTranslation();
   const isFocused = useIsFocused();
   const { data: schedule, refetch: refetchSchedule } = useRoomSchedule(game);
-  const { data: threads = [], refetch: refetchThreads } = useThreads(game.id);
+  const threads = useThreads(game.id);
   const { data: plays } = useTimelinePlays(game);
   const [threadId, setThreadId] = useState<string | null>(null);
   // A thread that has been hidden, or whose author has been blocked, gives way to the game's room.
   const thread = threads.find(({ id }) => id === threadId);
 
   useSocketEvent("room:closed", () => void refetchSchedule());
-  useSocketEvent("message:state", ({ deleted_author_ids }) => {
-    const isOutdated = threads.some(
-      ({ author }) => author && deleted_author_ids.includes(author.id),
-    );
-    if (isOutdated) void refetchThreads();
+  useSocketEvent("thread:state", ({ removed_ids }) => {
+    if (!threadId || !removed_ids.includes(threadId)) return;
+    setThreadId(null);
+    showSnackbar(t("chat.threads.removed"), { tone: "info" });
   });
 
   return (

@@ -12,10 +12,10 @@ import { TextField } from "@/components/ui/TextField";
 import { MAX_THREAD_TITLE_LENGTH } from "@/constants/chat";
 import { useCurrentUserId } from "@/hooks/useCurrentUser";
 import { useErrorMessage } from "@/hooks/useErrorMessage";
-import { useCreateThread } from "@/hooks/useGameRooms";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useRulesGate } from "@/hooks/useRulesGate";
 import { useSuspendedUntil } from "@/hooks/useSuspension";
+import { useCreateThread } from "@/hooks/useThreads";
 import type { NewThread } from "@/types/chat";
 
 type Props = { gameId: string; onCreated: (threadId: string) => void };

@@ -11,7 +11,7 @@ export function OpenChatButton({ game }: { game: GameListing }) {
   const { t } = useTranslation();
   const language = useLanguage();
   const hasStarted = game.status === "live" || game.status === "final";
-  const { data: schedule } = useRoomSchedule(game, !hasStarted);
+  const { data: schedule, isPending } = useRoomSchedule(game, !hasStarted);
 
   if (!hasStarted && schedule?.status === "upcoming") {
     const time = formatTimeOrDateTime(schedule.opens_at, language);
@@ -26,6 +26,7 @@ export function OpenChatButton({ game }: { game: GameListing }) {
   }
   return (
     <GameActionButton
+      disabled={!hasStarted && isPending}
       icon={ChatRoundDotsIcon}
       label={t("chat.openChat")}
       onPress={() => router.push(`/rooms/${game.id}`)}

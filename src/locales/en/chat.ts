@@ -51,6 +51,7 @@ export const chat = {
     placeholder: "Who should close tonight?",
     hint: "A topic closes together with this game's room.",
     create: "Create topic",
+    removed: "That topic is no longer available",
     startedBy: "Started by {{name}}",
     reportOrBlock: "Report or block",
   },

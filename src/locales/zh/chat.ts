@@ -49,6 +49,7 @@ export const chat: Translation<typeof en> = {
     placeholder: "今天該派誰關門？",
     hint: "話題會和這場比賽的聊天室一起關閉。",
     create: "建立話題",
+    removed: "這個話題已經無法瀏覽",
     startedBy: "由 {{name}} 發起",
     reportOrBlock: "檢舉或封鎖",
   },

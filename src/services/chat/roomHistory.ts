@@ -52,13 +52,6 @@ export async function loadOlderMessages(roomId: string): Promise<void> {
   });
 }
 
-export async function reloadHistory(roomId: string): Promise<void> {
-  const queryKey = getHistoryQueryKey(roomId);
-  // Invalidation alone would share a first request that is still in progress.
-  await queryClient.cancelQueries({ queryKey });
-  await queryClient.invalidateQueries({ queryKey });
-}
-
 async function recordUpdates<Result>(
   roomId: string,
   runRequest: (replayUpdates: HistoryUpdate) => Promise<Result>,

@@ -1,4 +1,7 @@
+import type { QueryKey } from "@tanstack/react-query";
+import { THREADS_QUERY_KEY } from "@/constants/chat";
 import { isTransientError } from "@/services/apiError";
+import { queryClient } from "@/services/queryClient";
 import {
   emitSocketEvent,
   isSocketConnected,
@@ -6,7 +9,7 @@ import {
   subscribeToSocketEvent,
 } from "@/services/socketClient";
 import { addMessages, applyStateEvent } from "@/utils/chatHistory";
-import { reloadHistory, updateHistory } from "./roomHistory";
+import { getHistoryQueryKey, updateHistory } from "./roomHistory";
 
 const JOIN_RETRY_DELAY_MS = 3_000;
 
@@ -23,8 +26,9 @@ export function subscribeToRoom(roomId: string): () => void {
       if (isTransientError(error)) setTimeout(joinRoom, JOIN_RETRY_DELAY_MS);
       return;
     }
-    // Events cover what happens after the join, and this reload covers what happened before it.
-    if (isSubscribed) await reloadHistory(roomId);
+    if (!isSubscribed) return;
+    // Events cover what happens after the join, and these requests what happened before it.
+    await Promise.all([getHistoryQueryKey(roomId), THREADS_QUERY_KEY].map(restartQuery));
   }
 
   const unsubscribeFunctions = [
@@ -46,4 +50,10 @@ export function subscribeToRoom(roomId: string): () => void {
     // Leaving fails only with the connection, which leaves every room.
     emitSocketEvent("room:leave", { room_id: roomId }).catch(() => undefined);
   };
+}
+
+/** Invalidation alone would share a first request that is still in progress. */
+export async function restartQuery(queryKey: QueryKey): Promise<void> {
+  await queryClient.cancelQueries({ queryKey });
+  await queryClient.invalidateQueries({ queryKey });
 }

@@ -26,11 +26,11 @@ export function mockHistory(messages, { roomId = "lounge", cursor = null } = {})
 }
 
 /** Renders `element` in a navigator at 19:42, with a connected socket, and awaits its requests. */
-export async function renderChat(element) {
+export async function renderChat(element, initialUrl = "/") {
   jest.useFakeTimers({ now: NOW });
   fakeSocket.connect();
   const routes = { index: () => element, "[...path]": () => null };
-  renderRouter(routes, { wrapper: createWrapper() });
+  renderRouter(routes, { initialUrl, wrapper: createWrapper() });
   await waitForRequests();
 }
 
@@ -53,6 +53,10 @@ export async function emitServerEvent(event, payload) {
 export function emitStateEvent(changes) {
   const noChanges = { messages: [], removed_ids: [], deleted_author_ids: [] };
   return emitServerEvent("message:state", { ...noChanges, ...changes });
+}
+
+export function reconnectSocket() {
+  act(() => void fakeSocket.disconnect().connect());
 }
 
 export function getComposer() {

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { GameRoom } from "@/components/chat/GameRoom";
+import GameRoomScreen from "@/app/rooms/[id]";
 import { GameRoomsTab } from "@/components/chat/GameRoomsTab";
 import { OpenChatButton } from "@/components/chat/OpenChatButton";
 import { signInTestUser } from "@/testing/accounts";
@@ -9,9 +9,23 @@ import {
   buildThread,
   buildTimelinePlay,
 } from "@/testing/builders/chat";
-import { buildGameSummary, GAME_ID } from "@/testing/builders/games";
+import {
+  buildGameDetail,
+  buildGameSummary,
+  buildPlateAppearance,
+  GAME_ID,
+} from "@/testing/builders/games";
 import { mockRefusal, mockRoute } from "@/testing/mockServer";
-import { emitServerEvent, getComposer, mockHistory, pressButton, renderChat } from "./chatScreens";
+import { setOnline } from "@/testing/render";
+import {
+  emitServerEvent,
+  emitStateEvent,
+  getComposer,
+  mockHistory,
+  pressButton,
+  reconnectSocket,
+  renderChat,
+} from "./chatScreens";
 
 const ROOM_PATH = `/chat/games/${GAME_ID}`;
 const OPENS_IN_ONE_MINUTE = { status: "upcoming", opens_at: "2026-09-12T19:43:00+08:00" };
@@ -26,7 +40,17 @@ async function openRoom({ schedule = {}, threads = [], plays = [] } = {}) {
   mockRoute("get", `${ROOM_PATH}/threads`, threads);
   mockRoute("get", `${ROOM_PATH}/plays`, plays);
   mockHistory([], { roomId: GAME_ID });
-  await renderChat(<GameRoom game={buildGameSummary()} />);
+  mockRoute("get", `/games/${GAME_ID}`, buildGameDetail());
+  await renderChat(<GameRoomScreen />, `/?id=${GAME_ID}`);
+}
+
+function emitThreadEvent(changes) {
+  return emitServerEvent("thread:state", {
+    game_id: GAME_ID,
+    threads: [],
+    removed_ids: [],
+    ...changes,
+  });
 }
 
 async function submitThread(title) {
@@ -66,6 +90,59 @@ test("the timeline shows a scoring play with the score", async () => {
 
   expect(screen.getByText(/周柏宇.*Double, 2 runs score/)).toBeOnTheScreen();
   expect(screen.getByText("3 : 5")).toBeOnTheScreen();
+});
+
+test("a play that reaches the log after the score has changed is shown", async () => {
+  await openRoom();
+  const plate_appearances = [buildPlateAppearance({ runs_scored: 2 })];
+  mockRoute("get", `/games/${GAME_ID}`, buildGameDetail({ plate_appearances }));
+  mockRoute("get", `${ROOM_PATH}/plays`, [buildTimelinePlay(1)]);
+
+  await emitServerEvent("game:updated", { game_id: GAME_ID });
+
+  expect(await screen.findByText(/2 runs score/)).toBeOnTheScreen();
+});
+
+test("another fan's new thread is listed", async () => {
+  await openRoom();
+
+  await emitThreadEvent({ threads: [buildThread()] });
+
+  expect(screen.getByText("# Bullpen")).toBeOnTheScreen();
+});
+
+test("a hidden thread is no longer listed", async () => {
+  await openRoom({ threads: [buildThread()] });
+
+  await emitThreadEvent({ removed_ids: ["thread-1"] });
+
+  expect(screen.queryByText("# Bullpen")).toBeNull();
+});
+
+test("an open thread that is hidden gives way to the game's room", async () => {
+  await openRoom({ threads: [buildThread()] });
+  await pressButton("# Bullpen");
+
+  await emitThreadEvent({ removed_ids: ["thread-1"] });
+
+  expect(screen.getByRole("button", { name: "Game chat" })).toBeSelected();
+});
+
+test("a deleted account's thread reads 'deleted'", async () => {
+  await openRoom({ threads: [buildThread()] });
+
+  await emitStateEvent({ deleted_author_ids: [buildThread().author.id] });
+
+  expect(screen.getByText("# deleted")).toBeOnTheScreen();
+});
+
+test("a reconnect loads the threads that were missed", async () => {
+  await openRoom();
+  mockRoute("get", `${ROOM_PATH}/threads`, [buildThread()]);
+
+  reconnectSocket();
+
+  expect(await screen.findByText("# Bullpen")).toBeOnTheScreen();
 });
 
 test("a thread has its own messages and no scoring plays", async () => {
@@ -115,6 +192,14 @@ test("Open chat is disabled and shows the opening time until then", async () => 
   await renderChat(<OpenChatButton game={buildGameSummary({ status: "scheduled" })} />);
 
   expect(screen.getByRole("button", { name: "Chat opens at 19:43" })).toBeDisabled();
+});
+
+test("Open chat is disabled while the opening time is unknown", async () => {
+  setOnline(false);
+
+  await renderChat(<OpenChatButton game={buildGameSummary({ status: "scheduled" })} />);
+
+  expect(screen.getByRole("button", { name: "Open chat" })).toBeDisabled();
 });
 
 test("Game Rooms without a game leads to the Lounge", async () => {

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { http, HttpResponse } from "msw";
 import { signInTestUser } from "@/testing/accounts";
 import { buildMessage } from "@/testing/builders/chat";
@@ -12,6 +12,7 @@ import {
   mockHistory,
   openLounge,
   pressButton,
+  reconnectSocket,
 } from "./chatScreens";
 
 /** Only a message's row reads its text, so `readText` is called once for each render of the row. */
@@ -31,10 +32,6 @@ function scrollTo(offset) {
       layoutMeasurement: { width: 390, height: 600 },
     },
   });
-}
-
-function reconnectSocket() {
-  act(() => void fakeSocket.disconnect().connect());
 }
 
 test("a new message renders only its own row", async () => {
