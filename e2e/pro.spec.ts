@@ -110,7 +110,7 @@ test("a monthly purchase is restored on a second phone", async ({ page, secondPa
 
   await pressButton(secondPage, "Restore purchases");
 
-  await expect(secondPage.getByText("Your Pro subscription is restored.")).toBeVisible();
+  await expect(secondPage.getByText("Pro restored")).toBeVisible();
   await expect(secondPage.getByRole("button", { name: /Pro monthly Renews/ })).toBeVisible();
 });
 
@@ -119,7 +119,7 @@ test("a purchase that missed the server is applied at the next launch", async ({
   await page.route(`${API_URL}/billing/purchases`, (route) => route.abort(), { times: 1 });
   await openApp(page, "/paywall");
   await pressButton(page, "Start free trial");
-  await expect(page.getByText(/Your purchase is safe/)).toBeVisible();
+  await expect(page.getByText(/Your purchase went through/)).toBeVisible();
 
   await page.reload();
 

@@ -28,9 +28,9 @@ test("schedule", async ({ page, t }) => {
   await captureLoadedScreen(page, "schedule");
   await selectPostponedDate(page, t);
   await captureScreen(page, "schedule-postponed");
-  await selectOption(page, t("schedule.filters.team"), t("schedule.filters.allTeams"));
+  await selectOption(page, t("common.team"), t("common.allTeams"));
   await captureScreen(page, "schedule-all-teams");
-  await page.getByRole("button", { name: `${t("schedule.filters.venue")}: ` }).click();
+  await page.getByRole("button", { name: `${t("common.venue")}: ` }).click();
   await captureScreen(page, "schedule-venues");
   await page.getByRole("radio", { name: /Hualien|花蓮/ }).click();
   await page.getByRole("button", { name: t("schedule.previousMonth") }).click();
@@ -44,8 +44,8 @@ test("schedule", async ({ page, t }) => {
 
 test("schedule with a diary entry", async ({ page, t }) => {
   await openApp(page, "/schedule");
-  await selectOption(page, t("schedule.filters.team"), t("schedule.filters.allTeams"));
-  await page.getByRole("button", { name: `${t("schedule.season")}: ` }).click();
+  await selectOption(page, t("common.team"), t("common.allTeams"));
+  await page.getByRole("button", { name: `${t("common.season")}: ` }).click();
   await page.getByRole("radio").last().click();
   await page.getByText(t("games.kind.series", { number: "" })).click();
   await page.getByRole("button", { name: t("diary.addToDiary") }).click();

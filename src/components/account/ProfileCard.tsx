@@ -32,7 +32,7 @@ export function ProfileCard({ user }: { user: UserProfile }) {
             <AppText variant="heading" numberOfLines={2} style={styles.shrinkable}>
               {user.display_name}
             </AppText>
-            {user.is_pro && <Tag tone="solid" label={t("account.pro")} />}
+            {user.is_pro && <Tag tone="solid" label={t("common.proTag")} />}
           </Row>
           {entryCount > 0 ? (
             <BackupStatus entryCount={entryCount} />

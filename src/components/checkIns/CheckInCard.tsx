@@ -69,7 +69,7 @@ export function CheckInCard({ game, onChangeGame }: Props) {
         <Button
           small
           variant="secondary"
-          label={t("checkIns.seeStamps")}
+          label={t("achievements.title")}
           onPress={() => router.push("/achievements")}
         />
       ) : (

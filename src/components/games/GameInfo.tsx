@@ -24,13 +24,9 @@ export function GameInfo({ game }: { game: GameDetail }) {
           title={t("games.info.time")}
           value={formatDateTime(game.start_time, language)}
         />
-        <ListRow
-          icon={MapPointIcon}
-          title={t("games.info.venue")}
-          value={game.venue.name[language]}
-        />
+        <ListRow icon={MapPointIcon} title={t("common.venue")} value={game.venue.name[language]} />
         {game.theme_day && (
-          <ListRow icon={StarIcon} title={t("games.info.themeDay")} value={game.theme_day} />
+          <ListRow icon={StarIcon} title={t("common.themeDay")} value={game.theme_day} />
         )}
         {game.attendance !== null && (
           <ListRow

@@ -41,7 +41,7 @@ export const DayCell = memo(function DayCell({
   const dayColor = games.length > 0 ? "text" : "textMuted";
   const labelParts = [
     formatShortDate(date, language),
-    isToday && t("schedule.today"),
+    isToday && t("common.today"),
     ...games.map((game) => describeGame(t, game, language)),
     games.length === 0 && t("schedule.noGames"),
     hasDiaryEntry && t("schedule.inDiary"),

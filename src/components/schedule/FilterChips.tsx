@@ -32,13 +32,13 @@ export function FilterChips({ schedule, filters, onChange }: Props) {
   return (
     <ChipRow bleed>
       <SelectChip
-        title={t("schedule.filters.team")}
-        options={[{ value: null, label: t("schedule.filters.allTeams") }, ...teamOptions]}
+        title={t("common.team")}
+        options={[{ value: null, label: t("common.allTeams") }, ...teamOptions]}
         value={filters.teamId}
         onChange={(teamId) => onChange({ teamId })}
       />
       <SelectChip
-        title={t("schedule.filters.venue")}
+        title={t("common.venue")}
         options={[{ value: null, label: t("schedule.filters.allVenues") }, ...venueOptions]}
         value={filters.venueId}
         onChange={(venueId) => onChange({ venueId })}

@@ -47,7 +47,7 @@ export function MonthCalendar({ calendar, teamId, onDayPress }: Props) {
           </AppText>
           {calendar.isInSeason && month !== getMonth(currentDate) && (
             <Touchable onPress={() => calendar.selectDate(currentDate)} style={styles.todayButton}>
-              <Tag label={t("schedule.today")} />
+              <Tag label={t("common.today")} />
             </Touchable>
           )}
         </Row>
@@ -76,7 +76,7 @@ export function MonthCalendar({ calendar, teamId, onDayPress }: Props) {
         <MonthGrid calendar={calendar} teamId={teamId} onDayPress={onDayPress} />
       </SwipeablePage>
       <Row aria-hidden gap={spacing.lg} justify="center" style={styles.legend}>
-        <LegendItem icon={StarIcon} color="accent" label={t("schedule.themeDay")} />
+        <LegendItem icon={StarIcon} color="accent" label={t("common.themeDay")} />
         <LegendItem icon={TicketIcon} color="win" label={t("schedule.inDiary")} />
       </Row>
     </Card>

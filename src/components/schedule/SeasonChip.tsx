@@ -17,6 +17,6 @@ export function SeasonChip({ seasons, defaultSeason, value, onChange }: Props) {
     label: String(season),
   }));
   return (
-    <SelectChip title={t("schedule.season")} options={options} value={value} onChange={onChange} />
+    <SelectChip title={t("common.season")} options={options} value={value} onChange={onChange} />
   );
 }

@@ -37,7 +37,7 @@ export function SelectedDayGames({ date, games = [], nearestGameDate, onSelectDa
     <>
       <SectionHeader
         title={formatShortDate(date, language)}
-        detail={hasGames ? t("schedule.gameCount", { count: games.length }) : t("schedule.noGames")}
+        detail={hasGames ? t("common.gameCount", { count: games.length }) : t("schedule.noGames")}
         style={styles.header}
       />
       {sortGames(games, favoriteTeamId).map((game) => (

@@ -98,7 +98,7 @@ function TeamColumn({ rows }: { rows: readonly RankedTeam[] }) {
     <View style={styles.teamColumn}>
       <Row style={[styles.row, styles.teamCell]}>
         <AppText compact variant="caption" color="textMuted">
-          {t("stats.team")}
+          {t("common.team")}
         </AppText>
       </Row>
       {rows.map((row) => (

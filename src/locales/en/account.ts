@@ -1,9 +1,9 @@
 export const account = {
   version: "Homestand {{version}} · An unofficial fan app",
-  pro: "PRO",
   profile: "Profile",
   joined: "Joined {{date}}",
-  suspended: "Your account is suspended until {{date}}. You can still read, and keep your diary.",
+  suspended:
+    "Your account is suspended until {{date}}. You can still read the community and write your diary.",
   guest: {
     title: "You're browsing as a guest",
     message: "Sign in to back up your diary, get alerts, check in and join the chat.",
@@ -47,7 +47,7 @@ export const account = {
     unofficial:
       "Homestand is an unofficial fan app with no link to the league or its clubs. Game data comes from the league's official website.",
     contact: "Contact us",
-    contactUnavailable: "Couldn't load the address. Tap to retry.",
+    contactUnavailable: "Couldn't load our email address. Tap to retry.",
     terms: "Terms of Use",
     privacy: "Privacy Policy",
     openFailed: "No app on this phone can open that link.",
@@ -84,10 +84,10 @@ export const account = {
     action: "Delete account",
     title: "Delete your account",
     message: "This permanently deletes your account and everything listed below.",
-    diary: "Your diary and photos, on every signed-in phone too",
+    diary: "Your diary and photos, in the backup and on your phones",
     checkIns: "Your check-ins and achievements",
     messages: "Your messages, which will read “deleted”",
-    swap: "Your Swap listings, comments and blocked users",
+    swap: "Your Swap listings and comments, and your block list",
     subscription:
       "This doesn't cancel Pro. Cancel the subscription separately in the App Store, or you'll keep being charged.",
     offline: "You're offline. Connect to delete your account.",

@@ -3,9 +3,9 @@ export const achievements = {
   unlocked: "Unlocked",
   unlockedOn: "Unlocked on {{date}}",
   progress: "{{progress}} / {{target}}",
-  emptyHint: "At the ballpark, tap Check in on Today to earn your first stamp.",
-  guestTitle: "Collect stamps at the ballpark",
-  guestMessage: "Sign in to check in at games and unlock 18 achievements.",
+  emptyHint: "At the ballpark, tap Check in on Today to unlock your first achievement.",
+  guestTitle: "Unlock achievements at the ballpark",
+  guestMessage: "Sign in, then check in at games to collect all 18.",
   items: {
     check_ins_1: {
       title: "First pitch",
@@ -77,7 +77,7 @@ export const achievements = {
     },
     win_streak_3: {
       title: "Lucky charm",
-      rule: "See your team win at three check-ins in a row. A tie doesn't end the run.",
+      rule: "See your team win at three check-ins in a row. A tie doesn't end the streak.",
     },
   },
 };

@@ -4,7 +4,7 @@ export const alerts = {
   off: "Off",
   offline: "You're offline. Connect to change your alerts.",
   saveFailed: "That change wasn't saved. {{reason}}",
-  team: { title: "Followed team", change: "Change", none: "Pick a team to get game alerts" },
+  team: { title: "Favorite team", change: "Change", none: "Pick a team to get game alerts" },
   groups: { games: "Games", news: "Major news", live_score: "Live score" },
   categories: {
     team_score: "My team scores",
@@ -20,7 +20,8 @@ export const alerts = {
   guest: {
     title: "Never miss a run",
     message: "Sign in for alerts about your team's games and the league's biggest news.",
-    liveActivityHint: "No account is needed for the lock screen score: start it from any game.",
+    liveActivityHint:
+      "No account? You can still start a live activity from a game to see its score on your lock screen.",
   },
   permission: {
     title: "Notifications are off",
@@ -33,6 +34,6 @@ export const alerts = {
     stop: "Stop live activity",
     started: "The score is on your lock screen",
     stopped: "Removed from your lock screen",
-    permission_denied: "Your phone's settings don't allow the score on the lock screen.",
+    permission_denied: "Live activities are off in your phone's settings.",
   },
 };

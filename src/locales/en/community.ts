@@ -37,7 +37,7 @@ export const community = {
     hate: "Hate speech",
     sexual: "Sexual content",
     gambling_or_scam: "Gambling or a scam",
-    tickets_or_sales: "Selling or tickets",
+    tickets_or_sales: "Tickets or sales",
     spam: "Spam",
     other: "Something else",
   },

@@ -53,7 +53,7 @@ export const games = {
     decisions: "Win: {{winner}} · Loss: {{loser}}",
     starters: "Starters: {{away}} vs {{home}}",
   },
-  tabs: { live: "Live", lineups: "Lineups", boxScore: "Box score" },
+  tabs: { live: "Live", lineups: "Lineups", boxScore: "Box Score" },
   notice: {
     delayed: { title: "Play has stopped", message: "Updates continue when the game restarts." },
     postponed: {
@@ -82,8 +82,6 @@ export const games = {
   info: {
     title: "Game info",
     time: "Time",
-    venue: "Ballpark",
-    themeDay: "Theme day",
     attendance: "Attendance",
     postponedFrom: "Postponed from",
     suspendedOn: "Suspended on",
@@ -102,7 +100,7 @@ export const games = {
   },
   lineups: {
     unannounced: "Lineups not yet announced",
-    unannouncedHint: "Clubs usually post them about an hour before first pitch.",
+    unannouncedHint: "Teams usually post them about an hour before first pitch.",
     unavailable: "No lineups for this game",
     field: "Starting fielders",
     atBat: "At bat",

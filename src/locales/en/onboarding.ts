@@ -8,13 +8,13 @@ export const onboarding = {
   notifications: {
     title: "Never miss a run",
     message: "Scores and big news, as they happen.",
-    footnote: "Alerts start once you sign in. Each has its own switch.",
+    footnote: "Alerts start once you sign in. Choose which ones in Account.",
     allow: "Turn on notifications",
   },
   examples: {
     label: "Example alerts",
-    gameEnd: { title: "{{team}} win!", body: "{{opponent}} 3, {{team}} 5" },
-    leadChange: { title: "{{team}} lead", body: "Two-run double in the 7th" },
-    gameStart: { title: "Play ball", body: "{{opponent}} at {{team}}" },
+    gameEnd: { title: "{{team}} win!", body: "Final: {{opponent}} 3–5 {{team}}" },
+    leadChange: { title: "{{team}} take the lead!", body: "Two-run double in the 7th" },
+    gameStart: { title: "Play ball!", body: "{{opponent}} at {{team}}" },
   },
 };

@@ -3,7 +3,7 @@ export const pro = {
   reasons: {
     general: "Get more out of every game.",
     diary_entries: "You've filled all {{entryLimit}} free diary entries.",
-    diary_photos: "The free plan has photos on {{photoEntryLimit}} entries.",
+    diary_photos: "The free plan allows photos on {{photoEntryLimit}} entries.",
     messages: "You've sent today's 30 free messages.",
     swap: "Posting and commenting in Swap need Pro.",
     pitch_data: "Pitch data needs Pro.",
@@ -50,8 +50,8 @@ export const pro = {
     cancelled: "Purchase cancelled. You weren't charged.",
     refused:
       "The App Store couldn't complete the purchase. Check your payment method and try again.",
-    unconfirmed: "Your purchase is safe, but we can't reach Homestand. Pro starts once we can.",
-    noSubscription: "No active subscription was found to restore.",
+    unconfirmed: "Your purchase went through. Pro starts as soon as this phone reconnects.",
+    noSubscription: "There's no active subscription to restore.",
     storeUnreachable: "Can't reach the App Store. Try again in a moment.",
   },
   success: {
@@ -61,7 +61,7 @@ export const pro = {
   },
   restore: "Restore",
   restorePurchases: "Restore purchases",
-  restored: "Your Pro subscription is restored.",
+  restored: "Pro restored",
   upgrade: "Upgrade",
   resubscribe: "Renew",
   manage: "Manage subscription",

@@ -16,7 +16,7 @@ export const signIn = {
   benefits: {
     backup: "Back up your diary and keep it on a new phone",
     alerts: "Get alerts when your team scores",
-    checkIn: "Check in at the ballpark to earn achievements",
+    checkIn: "Check in at the ballpark to unlock achievements",
     community: "Chat with other fans during the game",
   },
   code: {

@@ -4,7 +4,6 @@ export const stats = {
   periods: { first_half: "1st half", second_half: "2nd half", full_year: "Full year" },
   groups: { batting: "Batting", pitching: "Pitching", fielding: "Fielding" },
   playerGroups: { batting: "Batters", pitching: "Pitchers" },
-  team: "Team",
   recentForm: "Streak · Last ten",
   rank: "No. {{rank}}",
   streaks: { win: "W{{length}}", loss: "L{{length}}", tie: "T{{length}}" },
@@ -40,7 +39,7 @@ export const stats = {
     gamesBehind: {
       label: "GB",
       name: "Games behind",
-      description: "Wins over the leader needed to catch up.",
+      description: "How many wins against the leader it would take to catch up.",
     },
     streak: {
       label: "W3",

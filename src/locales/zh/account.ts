@@ -3,13 +3,12 @@ import type { Translation } from "@/locales/translation";
 
 export const account: Translation<typeof en> = {
   version: "看台日和 {{version}} · 非官方球迷 App",
-  pro: "PRO",
   profile: "個人資料",
   joined: "{{date}} 加入",
   suspended: "你的帳號停權至 {{date}}，期間仍可瀏覽社群和寫日記。",
   guest: {
     title: "你目前是訪客",
-    message: "登入後可以備份日記、接收通知、到場打卡，還能和球迷聊天。",
+    message: "登入後可以備份日記、接收通知、進場打卡，還能和球迷聊天。",
   },
   expired: {
     title: "登入已過期",
@@ -24,7 +23,7 @@ export const account: Translation<typeof en> = {
     title: "暱稱",
     placeholder: "例如：外野第一排",
     editHint: "修改暱稱",
-    hint: "暱稱會顯示在聊天室和交換區，電子郵件不會公開。",
+    hint: "暱稱會顯示在聊天室和交換區，信箱不會公開。",
     required: "請輸入暱稱。",
     offline: "目前離線，連上網路後才能修改暱稱。",
     saved: "暱稱已儲存",
@@ -37,11 +36,11 @@ export const account: Translation<typeof en> = {
   },
   favoriteTeam: {
     title: "支持球隊",
-    message: "通知和新日記會跟著這一隊，舊日記不變。",
+    message: "比賽通知和新日記都以這一隊為準，寫過的日記不受影響。",
     none: "未選擇",
     clear: "沒有特別支持的球隊",
   },
-  language: { title: "語言", system: "跟隨系統" },
+  language: { title: "語言", system: "依手機設定" },
   about: {
     title: "關於與條款",
     version: "版本 {{version}}",
@@ -66,12 +65,12 @@ export const account: Translation<typeof en> = {
     title: "要登出嗎？",
     message: "日記會保留在你的帳號裡，這支手機將不再收到通知。",
     pendingEntries_other:
-      "有 {{count}} 篇日記還沒備份。它們會留在這支手機上，下次在這裡登入同一個帳號就會回來。",
+      "有 {{count}} 篇日記還沒備份，會先留在這支手機上，下次登入同一個帳號就看得到。",
     done: "已登出",
   },
   removal: {
     action: "從這支手機移除",
-    title: "從這支手機移除帳號？",
+    title: "要從這支手機移除帳號嗎？",
     message: "這支手機上的日記和照片會被清除，雲端備份不受影響。",
     pendingEntries_other:
       "這支手機上的日記和照片會被清除。有 {{count}} 篇日記還沒備份，移除後就無法復原。",
@@ -82,12 +81,12 @@ export const account: Translation<typeof en> = {
     message: "你的帳號和以下資料都會永久刪除。",
     diary: "雲端和已登入手機上的日記、照片",
     checkIns: "打卡紀錄和成就",
-    messages: "聊天訊息，會改顯示為「已刪除」",
-    swap: "交換區的刊登、留言和封鎖名單",
+    messages: "聊天訊息（會顯示為「已刪除」）",
+    swap: "交換區的刊登和留言，以及封鎖名單",
     subscription: "刪除帳號不會取消 Pro。請另外到 App Store 取消訂閱，否則會繼續扣款。",
     offline: "目前離線，連上網路後才能刪除帳號。",
     signInRequired: "登入後才能刪除帳號",
-    confirmTitle: "確定要永久刪除帳號？",
+    confirmTitle: "要永久刪除帳號嗎？",
     confirmMessage: "即將刪除 {{email}}，刪除後就無法復原。",
     confirm: "永久刪除",
     done: "帳號已刪除",

@@ -6,24 +6,24 @@ export const achievements: Translation<typeof en> = {
   unlocked: "已解鎖",
   unlockedOn: "{{date}} 解鎖",
   progress: "{{progress}} / {{target}}",
-  emptyHint: "到球場後在「今日」按下打卡，就能拿到第一枚紀念章。",
-  guestTitle: "到球場收集紀念章",
-  guestMessage: "登入後就能進場打卡，解鎖 18 項成就。",
+  emptyHint: "到球場後在「今日」按下打卡，就能解鎖第一項成就。",
+  guestTitle: "進場打卡，解鎖成就",
+  guestMessage: "登入後就能在球場打卡，18 項成就等你來收集。",
   items: {
     check_ins_1: {
       title: "初次進場",
       rule: "第一次在球場打卡。",
     },
     check_ins_5: {
-      title: "5 場進場",
+      title: "正式入坑",
       rule: "累積打卡 5 場比賽。",
     },
     check_ins_10: {
-      title: "10 場進場",
+      title: "看台常客",
       rule: "累積打卡 10 場比賽。",
     },
     check_ins_30: {
-      title: "30 場進場",
+      title: "死忠鐵粉",
       rule: "累積打卡 30 場比賽。",
     },
     check_ins_60: {
@@ -76,11 +76,11 @@ export const achievements: Translation<typeof en> = {
     },
     walk_off_win: {
       title: "再見勝利",
-      rule: "打卡的比賽由支持球隊打出再見勝。",
+      rule: "進場打卡，見證支持球隊的再見勝。",
     },
     win_streak_3: {
-      title: "三連勝",
-      rule: "連續三次打卡，支持球隊都贏球。和局不中斷連勝。",
+      title: "球隊福星",
+      rule: "連續 3 次打卡，支持球隊都贏球。和局不中斷連勝。",
     },
   },
 };

@@ -5,11 +5,10 @@ export const checkIns: Translation<typeof en> = {
   action: "打卡",
   prompt: "人在{{venue}}嗎？",
   hint: "打卡記下本季第 {{number}} 場",
-  guestHint: "登入後打卡，收集紀念章",
+  guestHint: "登入後打卡，解鎖成就",
   offlineHint: "連上網路後才能打卡",
-  seeStamps: "看成就",
   selectGame: "你在哪座球場？",
-  matchup: "{{away}} 對 {{home}} · {{time}}",
+  matchup: "{{away}} vs {{home}} · {{time}}",
   meters: "{{value}} 公尺",
   kilometers: "{{value}} 公里",
   success: {

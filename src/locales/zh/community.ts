@@ -12,7 +12,7 @@ export const community: Translation<typeof en> = {
   },
   form: {
     offline: "目前離線。內容會留在這裡，連上網路後再送出。",
-    discardTitle: "要捨棄這些變更嗎？",
+    discardTitle: "要捨棄這次修改嗎？",
     discardMessage: "輸入的內容不會儲存。",
   },
   menu: {

@@ -36,7 +36,7 @@ export const errors: Translation<typeof en> = {
   invalid_purchase_proof: "無法驗證這筆購買。如果已經扣款，請與我們聯絡。",
   purchase_bound_to_other_account: "這筆訂閱屬於另一個看台日和帳號，請登入該帳號使用 Pro。",
 
-  rules_not_accepted: "發文前請先同意社群守則。",
+  rules_not_accepted: "發言前請先同意社群守則。",
   swap_rule_violation: "交換區禁止門票與買賣",
   listing_closed: "這件物品已經交換，無法再留言。",
   content_hidden: "這則內容已被隱藏，無法編輯。",
@@ -44,8 +44,8 @@ export const errors: Translation<typeof en> = {
   undo_unavailable: "之後已有其他變動，無法復原。",
 
   room_not_open: "聊天室在開賽前 2 小時開放。",
-  room_closed: "聊天室已關閉，仍然可以回顧留言。",
-  daily_limit_reached: "今天的免費留言用完了，午夜 12 點重置。",
+  room_closed: "聊天室已關閉，仍然可以回顧訊息。",
+  daily_limit_reached: "今天的免費訊息用完了，午夜 12 點重置。",
   thread_limit_reached: "每場比賽最多可以開 {{limit}} 個話題。",
 
   live_activity_unavailable: "即時動態從開賽前 3 小時開放，到比賽結束為止。",

@@ -4,7 +4,7 @@ import type { Translation } from "@/locales/translation";
 export const games: Translation<typeof en> = {
   separator: "，",
   liveTag: "LIVE",
-  at: "對",
+  at: "vs",
   updatedAt: "{{time}} 更新",
   outs_other: "{{count}} 出局",
   movedTo: "改至 {{date}}",
@@ -52,9 +52,9 @@ export const games: Translation<typeof en> = {
     offSeason: "聯盟還沒公布接下來的賽程。",
     browseSeason: "回顧過去賽事",
     decisions: "勝投 {{winner}} · 敗投 {{loser}}",
-    starters: "先發：{{away}} 對 {{home}}",
+    starters: "先發：{{away}} vs {{home}}",
   },
-  tabs: { live: "實況", lineups: "打線", boxScore: "數據" },
+  tabs: { live: "實況", lineups: "打序", boxScore: "數據" },
   notice: {
     delayed: { title: "比賽暫停中", message: "恢復比賽後會繼續更新。" },
     postponed: { title: "本場比賽延賽", message: "補賽日期尚未公布。" },
@@ -74,8 +74,6 @@ export const games: Translation<typeof en> = {
   info: {
     title: "比賽資訊",
     time: "時間",
-    venue: "球場",
-    themeDay: "主題日",
     attendance: "觀眾人數",
     postponedFrom: "原訂日期",
     suspendedOn: "保留日期",

@@ -2,21 +2,14 @@ import type { schedule as en } from "@/locales/en/schedule";
 import type { Translation } from "@/locales/translation";
 
 export const schedule: Translation<typeof en> = {
-  season: "球季",
-  today: "今天",
   previousMonth: "上個月",
   nextMonth: "下個月",
-  themeDay: "主題日",
-  inDiary: "有進場紀錄",
-  gameCount_other: "{{count}} 場",
+  inDiary: "已寫日記",
   noGames: "沒有比賽",
   nextGame: "下一場比賽",
   lastGame: "最後一場比賽",
   newDate: "前往補賽日",
   filters: {
-    team: "球隊",
-    allTeams: "所有球隊",
-    venue: "球場",
     allVenues: "所有球場",
     themeDays: "主題日",
   },

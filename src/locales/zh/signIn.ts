@@ -8,15 +8,15 @@ export const signIn: Translation<typeof en> = {
   email: {
     title: "登入看台日和",
     message: "用信箱收驗證碼就能登入，免密碼、免註冊。",
-    label: "電子郵件",
+    label: "電子信箱",
     placeholder: "you@example.com",
-    invalid: "請輸入完整的電子郵件，例如 you@example.com。",
+    invalid: "請輸入完整的信箱，例如 you@example.com。",
     submit: "寄送驗證碼",
     agreement: "繼續即表示你同意<terms>使用條款</terms>與<privacy>隱私權政策</privacy>。",
   },
   benefits: {
     backup: "備份進場日記，換手機也不會不見",
-    alerts: "支持的球隊一得分就通知你",
+    alerts: "支持球隊一得分就通知你",
     checkIn: "到球場打卡，解鎖成就",
     community: "邊看比賽邊和球迷聊天",
   },

@@ -7,7 +7,6 @@ export const stats: Translation<typeof en> = {
   periods: { first_half: "上半季", second_half: "下半季", full_year: "全年" },
   groups: { batting: "打擊", pitching: "投球", fielding: "守備" },
   playerGroups: { batting: "打者", pitching: "投手" },
-  team: "球隊",
   recentForm: "連勝敗 · 近十場",
   rank: "第 {{rank}} 名",
   streaks: { win: "勝{{length}}", loss: "敗{{length}}", tie: "和{{length}}" },

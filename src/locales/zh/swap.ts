@@ -2,7 +2,7 @@ import type { swap as en } from "@/locales/en/swap";
 import type { Translation } from "@/locales/translation";
 
 export const swap: Translation<typeof en> = {
-  title: "交換",
+  title: "交換區",
   rule: "只限以物易物，禁止門票與買賣",
   post: "刊登",
   search: "搜尋周邊",
@@ -17,7 +17,7 @@ export const swap: Translation<typeof en> = {
   empty: {
     title: "還沒有人刊登",
     message: "有多的毛巾、球帽或球員卡嗎？拿來換你想要的周邊吧。",
-    ownTitle: "你還沒有刊登",
+    ownTitle: "你還沒有刊登過周邊",
     action: "刊登周邊",
     searchTitle: "找不到「{{query}}」",
     searchMessage: "換個關鍵字，或少打幾個字試試。",
@@ -26,7 +26,7 @@ export const swap: Translation<typeof en> = {
     title: "刊登內容",
     edited: "已編輯",
     mark: { traded: "標示為已交換", open: "重新開放交換" },
-    marked: { traded: "已標示為已交換", open: "已重新開放交換" },
+    marked: { traded: "已標示為「已交換」", open: "已重新開放交換" },
     remove: "移除刊登",
     removeTitle: "要移除這則刊登嗎？",
     removeMessage: "照片與留言會一併移除，無法復原。",

@@ -208,7 +208,7 @@ describe("box score", () => {
     const team = { batting: [batter, { ...batter, home_runs: 2 }], pitching: [pitcher] };
     mockSnapshot(`${GAME_PATH}/box-score`, { away: team, home: team });
     await openGame({ box_score_version: "v1", winning_pitcher: PITCHER });
-    selectTab("Box score");
+    selectTab("Box Score");
   });
 
   test("the batting table ends with the team's totals", async () => {

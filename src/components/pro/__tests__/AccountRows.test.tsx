@@ -60,7 +60,7 @@ describe("RestorePurchasesRow", () => {
 
     await pressRestore();
 
-    await screen.findByText("Your Pro subscription is restored.");
+    await screen.findByText("Pro restored");
     expect(await requests[0].json()).toEqual({ proof: PROOF });
   });
 
@@ -69,7 +69,7 @@ describe("RestorePurchasesRow", () => {
 
     await pressRestore({ restore: async () => null });
 
-    expect(await screen.findByText(/No active subscription/)).toBeOnTheScreen();
+    expect(await screen.findByText(/no active subscription/)).toBeOnTheScreen();
   });
 
   test("finds the account's Pro on a phone whose store has no purchase", async () => {
@@ -77,7 +77,7 @@ describe("RestorePurchasesRow", () => {
 
     await pressRestore({ restore: async () => null });
 
-    expect(await screen.findByText("Your Pro subscription is restored.")).toBeOnTheScreen();
+    expect(await screen.findByText("Pro restored")).toBeOnTheScreen();
   });
 
   test("says when the store cannot be reached", async () => {

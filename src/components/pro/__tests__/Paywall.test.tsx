@@ -133,7 +133,7 @@ describe("purchase", () => {
     await signInTestUser();
     const billing = renderPaywall({ entitlement: async () => PROOF });
     await pressButton("Start free trial");
-    await screen.findByText(/Your purchase is safe/);
+    await screen.findByText(/Your purchase went through/);
     mockProofAccepted();
 
     await pressButton("Retry");
