@@ -4,7 +4,7 @@ from fastapi import APIRouter, Request
 
 from dev.fakes.mail import FakeMailSender, extract_sign_in_code
 from dev.personas import PersonaContext
-from dev.test_logins import PERSONAS
+from dev.personas.test_logins import PERSONAS
 from homestand.accounts.auth_sessions import start_auth_session
 from homestand.accounts.schemas import Email, SignInResult
 from homestand.accounts.service import build_profile, get_or_create_user

@@ -10,12 +10,12 @@ from uuid import uuid4
 from sqlmodel import col, or_, select
 
 from dev.check_in_personas import seed_check_ins
-from dev.diary_texts import AWAY_SEATS, COMPANIONS, HOME_SEATS, NOTES_BY_RESULT
 from dev.personas import DRAGONS_TEAM_ID, PersonaContext, seed_fan
+from dev.personas.diary_texts import AWAY_SEATS, COMPANIONS, HOME_SEATS, NOTES_BY_RESULT
+from dev.personas.subscriptions import seed_subscription
 from dev.sample_photos import SCENES
 from dev.sample_photos.souvenirs import draw_ticket
 from dev.seeds.photos import seed_photo
-from dev.seeds.subscriptions import seed_subscription
 from homestand.diary.batch import FREE_ENTRY_LIMIT, FREE_PHOTO_ENTRY_LIMIT
 from homestand.diary.models import Diary, DiaryEntry
 from homestand.games.models import Game

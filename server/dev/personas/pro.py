@@ -1,8 +1,8 @@
 """Test logins with a subscription in the fake store."""
 
-from dev.diary_personas import seed_diary_entries
 from dev.personas import PersonaContext, seed_fan
-from dev.seeds.subscriptions import seed_subscription
+from dev.personas.diary import seed_diary_entries
+from dev.personas.subscriptions import seed_subscription
 
 
 async def seed_pro_fan(context: PersonaContext) -> None:

@@ -1,9 +1,9 @@
 """The accounts that the dev panel and the end-to-end tests sign in to without a code."""
 
-from dev.diary_personas import seed_full_diary_fan, seed_season_fan
-from dev.moderation_personas import seed_moderator, seed_suspended_fan
 from dev.personas import Persona, seed_fan
-from dev.pro_personas import seed_lapsed_fan, seed_pro_fan
+from dev.personas.diary import seed_full_diary_fan, seed_season_fan
+from dev.personas.moderation import seed_moderator, seed_suspended_fan
+from dev.personas.pro import seed_lapsed_fan, seed_pro_fan
 
 PERSONAS: dict[str, Persona] = {
     "new-fan": Persona("New fan"),
