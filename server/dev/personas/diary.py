@@ -9,8 +9,8 @@ from uuid import uuid4
 
 from sqlmodel import col, or_, select
 
-from dev.check_in_personas import seed_check_ins
 from dev.personas import DRAGONS_TEAM_ID, PersonaContext, seed_fan
+from dev.personas.check_ins import seed_check_ins
 from dev.personas.diary_texts import AWAY_SEATS, COMPANIONS, HOME_SEATS, NOTES_BY_RESULT
 from dev.personas.subscriptions import seed_subscription
 from dev.sample_photos import SCENES
