@@ -1,3 +1,4 @@
+import type { Page } from "@playwright/test";
 import { signIn } from "../support/accounts";
 import { API_URL } from "../support/addresses";
 import { openApp } from "../support/app";
@@ -5,6 +6,14 @@ import { getListingCard, openSwap } from "../support/swap";
 import { captureScreen, test } from "./capture";
 
 const LISTINGS_URL = `${API_URL}/swap/listings?*`;
+
+async function overrideListingFields(page: Page, fields: object): Promise<void> {
+  await page.route(`${API_URL}/swap/listings/*`, async (route) => {
+    if (route.request().method() !== "GET") return route.fallback();
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...(await response.json()), ...fields } });
+  });
+}
 
 test("browsing", async ({ page, t }) => {
   await openSwap(page, t("swap.title"));
@@ -70,7 +79,11 @@ test("posting", async ({ page, t }) => {
   await page.getByText(t("swap.comments.empty")).waitFor();
   await captureScreen(page, "swap-listing-own-held");
 
+  await overrideListingFields(page, { state: "hidden" });
+  await page.reload();
   await pressButton(t("common.more"));
+  await captureScreen(page, "swap-listing-own-hidden");
+
   await pressButton(t("swap.detail.remove"));
   await captureScreen(page, "swap-remove");
   await pressButton(t("common.remove"));
@@ -90,12 +103,15 @@ test("commenting", async ({ page, t }) => {
   await page.getByText(t("errors.swap_rule_violation")).waitFor();
   await captureScreen(page, "swap-comments");
 
+  await overrideListingFields(page, { status: "traded" });
   await deleteButton.click();
   await page
     .getByRole("alertdialog")
     .getByRole("button", { name: t("common.delete") })
     .click();
   await page.getByText(t("swap.comments.deleted")).waitFor();
+  await page.getByText(t("swap.comments.deleted")).waitFor({ state: "hidden" });
+  await captureScreen(page, "swap-comments-closed");
 });
 
 test("suspended", async ({ page, t }) => {
