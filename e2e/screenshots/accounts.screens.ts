@@ -36,7 +36,7 @@ test("sign-in", async ({ page, t }) => {
 
 test("account", async ({ page, t, locale }) => {
   const pressButton = (name: string) => page.getByRole("button", { name }).last().click();
-  const { user } = await signIn(page, "season", "season@example.com");
+  const { user } = await signIn(page, "season");
   await openApp(page, "/account");
   await page.getByText(/backed up|已備份/).waitFor();
   await captureScreen(page, "account");

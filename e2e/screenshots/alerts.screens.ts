@@ -8,7 +8,7 @@ import { captureScreen, test } from "./capture";
 
 const ALERTS_PATH = "/account/alerts";
 
-test.afterAll(() => controlLeague("restart-game"));
+test.afterAll(() => pauseLiveGameAtOpening());
 
 test("alerts for a guest", async ({ page, t }) => {
   await openApp(page, ALERTS_PATH);
@@ -37,7 +37,6 @@ test("alerts without a permission, a team or a connection", async ({ page, conte
 });
 
 test("alerts and the live activity", async ({ page, t }) => {
-  await pauseLiveGameAtOpening();
   await signIn(page);
   await openApp(page, ALERTS_PATH);
   await page.getByRole("switch", { name: t("alerts.categories.opponent_score") }).click();

@@ -2,18 +2,32 @@ import type { Page } from "@playwright/test";
 import type { TFunction } from "i18next";
 import { i18n } from "@/locales/i18n";
 import { API_URL } from "../support/addresses";
+import { pauseLiveGameAtOpening } from "../support/alerts";
 import { test as base } from "../support/app";
+import { controlLeague } from "../support/league";
 
 const SAFE_AREA_INSETS = { top: 44, bottom: 24 };
 const ANIMATION_DURATION_MS = 500;
 const HIDE_DEV_PANEL_STYLE = '[role="button"][aria-label="Dev panel"] { display: none; }';
 
-/** Adds a phone's safe areas, and `t`, which returns the app's text in the project's language. */
-export const test = base.extend<{ t: TFunction }>({
+/**
+ * Pauses the live game, so that every picture has the same score however long the run takes. Adds a
+ * phone's safe areas, and `t`, which returns the app's text in the project's language.
+ */
+export const test = base.extend<{ t: TFunction }, { pausedLiveGame: void }>({
+  pausedLiveGame: [
+    async ({}, provide) => {
+      await pauseLiveGameAtOpening();
+      await provide();
+      await controlLeague("restart-game");
+    },
+    { scope: "worker", auto: true },
+  ],
   page: async ({ page }, provide) => {
     const session = await page.context().newCDPSession(page);
     await session.send("Emulation.setSafeAreaInsetsOverride", { insets: SAFE_AREA_INSETS });
     await provide(page);
+    await page.unrouteAll({ behavior: "ignoreErrors" });
   },
   t: async ({ locale }, provide) => provide(i18n.getFixedT(locale.slice(0, 2))),
 });

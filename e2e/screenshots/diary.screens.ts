@@ -6,8 +6,6 @@ import { pressDevControl } from "../support/devPanel";
 import { fetchAllGames, filterByDragonsOutcome, storeGuestEntries } from "../support/diaryEntries";
 import { captureScreen, test } from "./capture";
 
-const SEASON_FAN_EMAIL = "diary-screens@example.com";
-
 async function pressButton(page: Page, name: string | RegExp) {
   await page.getByRole("button", { name, exact: true }).first().click();
 }
@@ -27,7 +25,7 @@ async function captureShareCard(page: Page, t, name: string) {
 }
 
 test("list, entry and photos", async ({ page, t }) => {
-  await signIn(page, "season", SEASON_FAN_EMAIL);
+  await signIn(page, "season");
   await openApp(page, "/diary");
   await page.locator("img").first().waitFor();
   await captureScreen(page, "diary-list");
@@ -49,7 +47,7 @@ test("season recap and insights", async ({ page, t }) => {
   await page.route(`${API_URL}/games/today`, (route) =>
     route.fulfill({ json: { ...noGames, date: new Date().toISOString().slice(0, 10) } }),
   );
-  await signIn(page, "season", SEASON_FAN_EMAIL);
+  await signIn(page, "season");
   await openApp(page);
   await page.getByText(t("diary.recap.open")).waitFor();
   await captureScreen(page, "diary-today-recap");
@@ -91,7 +89,7 @@ test("first entry", async ({ page, t }) => {
 });
 
 test("free limit", async ({ page, t }) => {
-  await signIn(page, "full-diary", "diary-screens-free@example.com");
+  await signIn(page, "full-diary");
   await openApp(page, "/diary");
   await page.getByText(t("diary.limits.upgrade")).waitFor();
   await captureScreen(page, "diary-free-limit");

@@ -1,6 +1,6 @@
 import { API_URL } from "../support/addresses";
 import { openApp } from "../support/app";
-import { controlLeague, getLeagueState } from "../support/league";
+import { getLeagueState } from "../support/league";
 import {
   captureLoadedScreen,
   captureScreen,
@@ -10,9 +10,6 @@ import {
 } from "./capture";
 
 const DAY_MS = 24 * 60 * 60 * 1000;
-
-test.beforeAll(() => controlLeague("restart-game"));
-test.afterEach(({ page }) => page.unrouteAll({ behavior: "ignoreErrors" }));
 
 test("today", async ({ page }) => {
   await openApp(page);

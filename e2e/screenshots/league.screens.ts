@@ -1,6 +1,5 @@
 import { API_URL } from "../support/addresses";
 import { openApp } from "../support/app";
-import { controlLeague } from "../support/league";
 import { selectOption, selectPostponedDate } from "../support/schedule";
 import {
   captureLoadedScreen,
@@ -9,9 +8,6 @@ import {
   scrollContent,
   test,
 } from "./capture";
-
-test.beforeAll(() => controlLeague("restart-game"));
-test.afterEach(({ page }) => page.unrouteAll({ behavior: "ignoreErrors" }));
 
 test("onboarding", async ({ page, t }) => {
   await page.goto("/");
