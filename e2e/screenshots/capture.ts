@@ -1,4 +1,4 @@
-import type { Page } from "@playwright/test";
+import type { Page, Route } from "@playwright/test";
 import type { TFunction } from "i18next";
 import { i18n } from "@/locales/i18n";
 import { API_URL } from "../support/addresses";
@@ -16,6 +16,7 @@ const HIDE_DEV_PANEL_STYLE = '[role="button"][aria-label="Dev panel"] { display:
  */
 export const test = base.extend<{ t: TFunction }, { pausedLiveGame: void }>({
   pausedLiveGame: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured first parameter.
     async ({}, provide) => {
       await pauseLiveGameAtOpening();
       await provide();
@@ -41,12 +42,15 @@ export async function captureScreen(page: Page, name: string) {
   });
 }
 
+/** Forwards the request without its ETag, so that the response has a body. */
+export function fetchFullResponse(route: Route) {
+  return route.fetch({ headers: { ...route.request().headers(), "if-none-match": "" } });
+}
+
 /** Changes a real response, for a state that the simulated league is not in. */
 export async function overrideResponse(page: Page, path: string, getOverrides) {
   await page.route(`${API_URL}${path}`, async (route) => {
-    const response = await route.fetch({
-      headers: { ...route.request().headers(), "if-none-match": "" },
-    });
+    const response = await fetchFullResponse(route);
     const body = await response.json();
     await route.fulfill({ response, json: { ...body, ...getOverrides(body) } });
   });

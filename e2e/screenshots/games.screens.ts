@@ -1,4 +1,3 @@
-import { API_URL } from "../support/addresses";
 import { openApp } from "../support/app";
 import { getLeagueState } from "../support/league";
 import {
@@ -45,20 +44,6 @@ test("today in the off-season", async ({ page }) => {
   await overrideResponse(page, "/games/today", () => ({ games: [], next_game_date: null }));
   await openApp(page);
   await captureLoadedScreen(page, "today-off-season");
-});
-
-test("today loading, then failing", async ({ page, t }) => {
-  // A `game:updated` event would start another request, and replace the error with the skeleton.
-  await page.routeWebSocket(/socket\.io/, () => {});
-  await page.route(`${API_URL}/games/today`, () => {});
-  await openApp(page);
-  await page.getByRole("progressbar").first().waitFor();
-  await captureScreen(page, "today-loading");
-
-  await page.route(`${API_URL}/games/today`, (route) => route.abort());
-  await page.reload();
-  await page.getByRole("button", { name: t("common.retry") }).waitFor();
-  await captureScreen(page, "today-error");
 });
 
 test("live game", async ({ page, t }) => {

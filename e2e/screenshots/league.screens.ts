@@ -1,4 +1,3 @@
-import { API_URL } from "../support/addresses";
 import { openApp } from "../support/app";
 import { selectOption, selectPostponedDate } from "../support/schedule";
 import {
@@ -96,16 +95,3 @@ test("no news", async ({ page, t }) => {
   await page.getByText(t("news.empty.title")).waitFor();
   await captureScreen(page, "news-empty");
 });
-
-for (const [name, path] of Object.entries({ schedule: "/seasons", stats: "/standings" })) {
-  test(`${name} loading, then failing`, async ({ page, t }) => {
-    await page.route(`${API_URL}${path}`, () => {});
-    await openApp(page, `/${name}`);
-    await page.getByRole("progressbar").first().waitFor();
-    await captureScreen(page, `${name}-loading`);
-    await page.route(`${API_URL}${path}`, (route) => route.abort());
-    await page.reload();
-    await page.getByRole("button", { name: t("common.retry") }).waitFor();
-    await captureScreen(page, `${name}-error`);
-  });
-}

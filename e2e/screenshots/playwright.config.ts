@@ -15,7 +15,8 @@ export default defineConfig({
   projects: Object.entries(LOCALES).flatMap(([language, locale]) =>
     VIEWPORTS.map((viewport) => ({
       name: `${language}-${viewport.width}`,
-      use: { locale, viewport, deviceScaleFactor: 2 },
+      // Reduced motion keeps a picture from showing the middle of an animation.
+      use: { locale, viewport, deviceScaleFactor: 2, contextOptions: { reducedMotion: "reduce" } },
     })),
   ),
 });

@@ -9,7 +9,7 @@ export default function NewsScreen() {
   const { id } = useLocalSearchParams<{ id?: string }>();
 
   return (
-    <Screen>
+    <Screen edgeToEdge>
       <StackHeader title={t("news.title")} />
       <NewsList key={id} featuredId={id} />
     </Screen>

@@ -5,6 +5,7 @@ export const colors = {
   /** `background` at zero alpha. A fade from `transparent` would pass through black on iOS. */
   backgroundTransparent: "#1C1C1F00",
   surface: "#2A2A2E",
+  surfaceTransparent: "#2A2A2E00",
   surfaceRaised: "#3A3A3F",
   border: "#3F3F46",
   borderStrong: "#55555E",

@@ -16,7 +16,7 @@ import { OnboardingGate } from "@/components/onboarding/OnboardingGate";
 import { Icon } from "@/components/ui/Icon";
 import { colors, spacing, typography } from "@/constants/theme";
 
-const TAB_BAR_HEIGHT = 56;
+const TAB_BAR_HEIGHT = 58;
 
 const TABS = [
   { route: "index", titleKey: "today", icon: Home2Icon, activeIcon: HomeBoldIcon },
@@ -66,7 +66,11 @@ export default function TabsLayout() {
 
 const styles = StyleSheet.create({
   scene: { backgroundColor: colors.background },
-  bar: { backgroundColor: colors.background, borderTopColor: colors.border },
+  bar: {
+    paddingTop: spacing.xxs,
+    backgroundColor: colors.background,
+    borderTopColor: colors.border,
+  },
   // The negative margin lets "Community" use the item's padding on a 320-point screen.
   label: {
     ...typography.caption,

@@ -16,7 +16,7 @@ export default function AboutScreen() {
   const { t } = useTranslation();
   const openLegalPage = useOpenLegalPage();
   return (
-    <Screen>
+    <Screen edgeToEdge>
       <StackHeader title={t("account.about.title")} />
       <ScrollContent>
         <AboutHeader />

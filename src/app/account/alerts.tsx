@@ -12,7 +12,7 @@ export default function AlertsScreen() {
   const { t } = useTranslation();
   const userId = useCurrentUserId();
   return (
-    <Screen>
+    <Screen edgeToEdge>
       <StackHeader title={t("alerts.title")} />
       <ScrollContent>
         {userId ? (

@@ -6,7 +6,7 @@ import { StackHeader } from "@/components/ui/StackHeader";
 export default function BlockedUsersScreen() {
   const { t } = useTranslation();
   return (
-    <Screen>
+    <Screen edgeToEdge>
       <StackHeader title={t("community.blockedUsers.title")} />
       <BlockedUserList />
     </Screen>

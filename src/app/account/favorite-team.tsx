@@ -15,7 +15,7 @@ export default function FavoriteTeamScreen() {
   const { t } = useTranslation();
   const teamId = useFavoriteTeamId();
   return (
-    <Screen>
+    <Screen edgeToEdge>
       {teamId && (
         <View style={styles.backdrop}>
           <TeamGradient teamId={teamId} fadeOut />

@@ -24,7 +24,7 @@ export default function AccountScreen() {
   const { t } = useTranslation();
   const user = useCurrentUser();
   return (
-    <Screen>
+    <Screen edgeToEdge>
       <StackHeader title={t("common.account")} />
       <ScrollContent>
         <AccountHeader />

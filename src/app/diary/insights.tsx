@@ -25,7 +25,7 @@ export default function DiaryInsightsScreen() {
   const hasEntries = entries.length > 0;
 
   return (
-    <Screen>
+    <Screen edgeToEdge>
       <StackHeader
         title={t("diary.insights.title")}
         actions={

@@ -15,7 +15,7 @@ export default function NewDiaryEntryScreen() {
 
   if (game) return <DiaryEditor initialDraft={buildEmptyDraft(game, favoriteTeamId)} />;
   return (
-    <Screen>
+    <Screen edgeToEdge>
       <StackHeader title={t("diary.picker.title")} />
       <GamePicker onSelect={setGame} />
     </Screen>

@@ -22,7 +22,7 @@ export default function ModerationScreen() {
     };
   });
   return (
-    <Screen>
+    <Screen edgeToEdge>
       <StackHeader title={t("moderator.title")} />
       <SwipeTabs
         activeKey={activeKey}

@@ -31,7 +31,7 @@ const styles = StyleSheet.create({
     alignSelf: "center",
     maxWidth: "100%",
     marginTop: spacing.md,
-    marginBottom: spacing.xxs,
+    marginBottom: spacing.xs,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderRadius: radii.card,

@@ -54,7 +54,7 @@ export function RestrictionNotice({ restriction }: { restriction: ComposerRestri
     case "connecting":
       // Shown briefly on every return to the foreground, where a strip would make the list jump.
       return (
-        <AppText aria-live="polite" variant="caption" color="textSecondary">
+        <AppText variant="caption" color="textSecondary">
           {t("chat.composer.connecting")}
         </AppText>
       );

@@ -5,10 +5,12 @@ import { RoutingIcon } from "@solar-icons/react-native/bold/routing";
 import type { TFunction } from "i18next";
 import type { ComponentProps } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { LocationError } from "@/adapters/locationProvider";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Sheet } from "@/components/ui/Sheet";
+import { spacing } from "@/constants/theme";
 import { useAdapters } from "@/hooks/useAdapters";
 import { useErrorMessage } from "@/hooks/useErrorMessage";
 import { hasErrorCode, isTransientError } from "@/services/apiError";
@@ -63,11 +65,12 @@ export function CheckInRefusalSheet({ error, venueName, onRetry, onClose }: Prop
     return { icon: MapPointIcon, title: t("checkIns.refusal.failed"), message, action };
   }
 
+  const { action, ...refusal } = describeRefusal();
   return (
     <Sheet visible onClose={onClose}>
-      <EmptyState {...describeRefusal()}>
-        <Button variant="text" label={t("common.close")} onPress={onClose} />
-      </EmptyState>
+      <EmptyState {...refusal} style={styles.refusal} />
+      {action && <Button label={action.label} onPress={() => action.onPress()} />}
+      <Button variant="text" label={t("common.close")} onPress={onClose} />
     </Sheet>
   );
 }
@@ -76,3 +79,7 @@ function formatDistance(t: TFunction, meters: number): string {
   if (meters < 1000) return t("checkIns.meters", { value: meters });
   return t("checkIns.kilometers", { value: formatDecimal(meters / 1000, 1) });
 }
+
+const styles = StyleSheet.create({
+  refusal: { paddingTop: 0, paddingBottom: spacing.sm },
+});

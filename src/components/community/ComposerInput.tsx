@@ -1,6 +1,6 @@
 import { ArrowUpIcon } from "@solar-icons/react-native/linear/arrow-up";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, StyleSheet } from "react-native";
+import { ActivityIndicator, StyleSheet, useWindowDimensions } from "react-native";
 import { Circle } from "@/components/ui/Circle";
 import { IconButton } from "@/components/ui/IconButton";
 import { Row } from "@/components/ui/Row";
@@ -30,6 +30,7 @@ export function ComposerInput({
   ...inputProps
 }: Props) {
   const { t } = useTranslation();
+  const hasLargeText = useWindowDimensions().fontScale > 1;
   return (
     <Row align="flex-end">
       <BareInput
@@ -40,7 +41,7 @@ export function ComposerInput({
         aria-disabled={disabled}
         style={[
           styles.input,
-          inputProps.value === "" && styles.emptyInput,
+          inputProps.value === "" && !hasLargeText && styles.emptyInput,
           disabled && styles.disabled,
         ]}
         {...inputProps}

@@ -30,7 +30,7 @@ export function GameTabs({ game, onRefresh, tabs, actions }: Props) {
   useRunHaptics(game);
 
   return (
-    <Screen edges={["bottom"]}>
+    <Screen edgeToEdge edges={["bottom"]}>
       <SwipeTabs
         activeKey={activeKey}
         onChange={(key) => {

@@ -70,6 +70,7 @@ export function LineScore({ game }: { game: GameDetail }) {
           <Column
             key={inning}
             title={inning}
+            dense={innings.length > REGULATION_INNING_COUNT}
             titleColor={inning === currentInning ? "accent" : "textMuted"}
             values={SIDES.map((side) => getInningRuns(side, inning))}
             style={styles.inning}
@@ -87,6 +88,8 @@ export function LineScore({ game }: { game: GameDetail }) {
 type ColumnProps = {
   title: string | number;
   values: (string | number)[];
+  /** Smaller numerals, which keep extra innings apart. */
+  dense?: boolean;
   titleColor?: ColorName;
   valueColor?: ColorName;
   style?: StyleProp<ViewStyle>;
@@ -95,6 +98,7 @@ type ColumnProps = {
 function Column({
   title,
   values,
+  dense = false,
   titleColor = "textMuted",
   valueColor = "textSecondary",
   style = styles.total,
@@ -106,13 +110,18 @@ function Column({
         color={titleColor}
         align="center"
         allowFontScaling={false}
-        style={styles.title}
+        style={[styles.title, dense && styles.denseTitle]}
       >
         {title}
       </AppText>
       {values.map((value, index) => (
         <View key={index} style={styles.cell}>
-          <AppText compact variant="numeralSmall" color={valueColor}>
+          <AppText
+            compact
+            variant="numeralSmall"
+            color={valueColor}
+            style={dense && styles.denseValue}
+          >
             {value}
           </AppText>
         </View>
@@ -125,8 +134,10 @@ const styles = StyleSheet.create({
   card: { flexDirection: "row", padding: spacing.sm, paddingLeft: spacing.md },
   belowHeader: { marginTop: HEADER_HEIGHT },
   innings: { flexGrow: 1, paddingHorizontal: spacing.xs },
-  inning: { flexGrow: 1, minWidth: 14 },
-  total: { minWidth: "8%" },
+  inning: { flexGrow: 1, minWidth: 13 },
+  total: { minWidth: "8.5%" },
   title: { fontSize: 13, lineHeight: HEADER_HEIGHT },
+  denseTitle: { fontSize: 11 },
+  denseValue: { fontSize: 16 },
   cell: { height: ROW_HEIGHT, alignItems: "center", justifyContent: "center" },
 });

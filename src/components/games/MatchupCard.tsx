@@ -31,7 +31,7 @@ export function MatchupCard({ game }: { game: GameDetail }) {
       <View accessible style={styles.player}>
         {pitcher && (
           <PlayerLines
-            role={t("games.matchup.pitcher")}
+            caption={t("games.matchup.pitcher")}
             name={pitcher.name}
             align="left"
             statLine={`${t("plays.pitchCount", { count: pitcher.pitch_count })} · ${pitcher.strikeouts} K`}
@@ -59,7 +59,7 @@ export function MatchupCard({ game }: { game: GameDetail }) {
       <View accessible style={styles.player}>
         {batter && (
           <PlayerLines
-            role={[batterRole, battingOrder].filter(Boolean).join(" · ")}
+            caption={[batterRole, battingOrder].filter(Boolean).join(" · ")}
             name={batter.name}
             align="right"
             statLine={t("games.matchup.batterLine", { hits: batter.hits, atBats: batter.at_bats })}
@@ -70,13 +70,18 @@ export function MatchupCard({ game }: { game: GameDetail }) {
   );
 }
 
-type PlayerLinesProps = { role: string; name: string; statLine: string; align: "left" | "right" };
+type PlayerLinesProps = {
+  caption: string;
+  name: string;
+  statLine: string;
+  align: "left" | "right";
+};
 
-function PlayerLines({ role, name, statLine, align }: PlayerLinesProps) {
+function PlayerLines({ caption, name, statLine, align }: PlayerLinesProps) {
   return (
     <>
       <AppText variant="caption" color="textMuted" align={align}>
-        {role}
+        {caption}
       </AppText>
       <AppText variant="bodyBold" align={align}>
         {name}

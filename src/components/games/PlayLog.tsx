@@ -7,6 +7,7 @@ import { Chip } from "@/components/ui/Chip";
 import { NoticeStrip } from "@/components/ui/NoticeStrip";
 import { PullToRefresh } from "@/components/ui/PullToRefresh";
 import { Row } from "@/components/ui/Row";
+import { useBottomContentInset } from "@/components/ui/Screen";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { spacing } from "@/constants/theme";
 import type { PlateAppearance } from "@/types/games";
@@ -26,6 +27,7 @@ type Props = Omit<GameTabProps, "isVisible"> & { header: ReactNode; footer: Reac
 /** The game's plate appearances, newest first, between `header` and `footer`. */
 export function PlayLog({ game, header, footer, onScroll, onRefresh }: Props) {
   const { t } = useTranslation();
+  const bottomInset = useBottomContentInset();
   const [isScoringOnly, setIsScoringOnly] = useState(false);
   const [shouldKeepPosition, setShouldKeepPosition] = useState(false);
   const { plate_appearances: appearances, away_team: awayTeam, home_team: homeTeam } = game;
@@ -90,6 +92,7 @@ export function PlayLog({ game, header, footer, onScroll, onRefresh }: Props) {
         />
       }
       ListFooterComponent={<View style={styles.footer}>{footer}</View>}
+      ListFooterComponentStyle={{ paddingBottom: bottomInset }}
     />
   );
 }

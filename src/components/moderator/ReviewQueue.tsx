@@ -5,7 +5,7 @@ import { LastUpdatedStrip } from "@/components/ui/LastUpdatedStrip";
 import { QueryState } from "@/components/ui/QueryState";
 import { ScrollContent } from "@/components/ui/ScrollContent";
 import { Skeleton, SkeletonBlock } from "@/components/ui/Skeleton";
-import { radii, spacing } from "@/constants/theme";
+import { radii } from "@/constants/theme";
 import { useRefreshModeration, useReviewQueue } from "@/hooks/useModerator";
 import { useRelativeTime } from "@/hooks/useRelativeTime";
 import type { ReviewItem, ReviewQueueName } from "@/types/moderation";
@@ -39,7 +39,7 @@ export function ReviewQueue({ name }: { name: ReviewQueueName }) {
   }
 
   return (
-    <ScrollContent onRefresh={refreshModeration} contentContainerStyle={{ paddingTop: spacing.md }}>
+    <ScrollContent onRefresh={refreshModeration}>
       <LastUpdatedStrip updatedAt={query.dataUpdatedAt} isStale={query.isError} />
       <QueryState query={query} skeleton={<ReviewSkeleton />}>
         {renderItems}

@@ -7,13 +7,14 @@ import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/Row";
 import { Touchable } from "@/components/ui/Touchable";
-import { colors, radii } from "@/constants/theme";
+import { colors, radii, spacing } from "@/constants/theme";
 import { useLanguage } from "@/hooks/useLanguage";
 import type { ScheduleGame } from "@/types/schedule";
 import { formatShortDate } from "@/utils/dateTime";
 import { describeGame } from "@/utils/gameText";
 import { LeagueDaySummary, TeamDaySummary } from "./DaySummaries";
 
+export const DAY_CELL_MIN_HEIGHT = 61;
 const MARK_SIZE = 10;
 
 type Props = {
@@ -77,9 +78,9 @@ export const DayCell = memo(function DayCell({
 const styles = StyleSheet.create({
   cell: {
     flexGrow: 1,
-    minHeight: 59,
+    minHeight: DAY_CELL_MIN_HEIGHT,
     alignItems: "center",
-    paddingVertical: 1,
+    paddingVertical: spacing.xxs,
     borderRadius: radii.small,
     borderWidth: 1,
     borderColor: "transparent",

@@ -68,11 +68,11 @@ export function LeagueDaySummary({ games }: Props) {
 const styles = StyleSheet.create({
   teamGame: { alignItems: "center" },
   calledOff: { opacity: 0.35 },
-  matchup: { marginBottom: spacing.xxs, borderRadius: spacing.xs, overflow: "hidden" },
+  matchup: { marginTop: 1, borderRadius: spacing.xs, overflow: "hidden" },
   glyph: {
     width: 16,
     fontSize: 10,
-    lineHeight: 14,
+    lineHeight: 13,
     fontWeight: "700",
     textAlign: "center",
     includeFontPadding: false,

@@ -1,23 +1,22 @@
-import { StarIcon } from "@solar-icons/react-native/bold/star";
-import { TicketIcon } from "@solar-icons/react-native/bold/ticket";
 import { AltArrowLeftIcon } from "@solar-icons/react-native/linear/alt-arrow-left";
 import { AltArrowRightIcon } from "@solar-icons/react-native/linear/alt-arrow-right";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
-import { Icon, type IconComponent } from "@/components/ui/Icon";
 import { IconButton } from "@/components/ui/IconButton";
 import { Row } from "@/components/ui/Row";
 import { Tag } from "@/components/ui/Tag";
 import { Touchable } from "@/components/ui/Touchable";
-import { type ColorName, sizes, spacing } from "@/constants/theme";
+import { sizes, spacing } from "@/constants/theme";
 import { useLanguage } from "@/hooks/useLanguage";
 import type { ScheduleCalendar } from "@/hooks/useScheduleCalendar";
 import { buildMonthGrid, getMonth, WEEKDAYS } from "@/utils/calendar";
 import { formatMonthTitle } from "@/utils/dateTime";
-import { DayCell } from "./DayCell";
+import { DAY_CELL_MIN_HEIGHT, DayCell } from "./DayCell";
 import { SwipeablePage } from "./SwipeablePage";
+
+const MAX_WEEK_COUNT = 6;
 
 type Props = {
   calendar: ScheduleCalendar;
@@ -41,8 +40,8 @@ export function MonthCalendar({ calendar, teamId, onDayPress }: Props) {
           disabled={!showPrevious}
           onPress={showPrevious}
         />
-        <Row justify="center" style={styles.column}>
-          <AppText compact role="heading" aria-live="polite" variant="heading" style={styles.title}>
+        <Row aria-live="polite" justify="center" style={styles.column}>
+          <AppText compact role="heading" variant="heading" style={styles.title}>
             {formatMonthTitle(calendar.selectedDate, language)}
           </AppText>
           {calendar.isInSeason && month !== getMonth(currentDate) && (
@@ -73,19 +72,17 @@ export function MonthCalendar({ calendar, teamId, onDayPress }: Props) {
         ))}
       </Row>
       <SwipeablePage onPrevious={showPrevious} onNext={showNext}>
-        <MonthGrid calendar={calendar} teamId={teamId} onDayPress={onDayPress} />
+        <View style={styles.grid}>
+          <MonthGrid calendar={calendar} teamId={teamId} onDayPress={onDayPress} />
+        </View>
       </SwipeablePage>
-      <Row aria-hidden gap={spacing.lg} justify="center" style={styles.legend}>
-        <LegendItem icon={StarIcon} color="accent" label={t("common.themeDay")} />
-        <LegendItem icon={TicketIcon} color="win" label={t("schedule.inDiary")} />
-      </Row>
     </Card>
   );
 }
 
 function MonthGrid({ calendar, teamId, onDayPress }: Props) {
   return buildMonthGrid(calendar.month).map((week, weekIndex) => (
-    <Row key={weekIndex} gap={0} align="stretch">
+    <Row key={weekIndex} gap={0} align="stretch" style={styles.week}>
       {week.map((date, dayIndex) => (
         <View key={date ?? dayIndex} style={styles.column}>
           {date && (
@@ -104,21 +101,11 @@ function MonthGrid({ calendar, teamId, onDayPress }: Props) {
   ));
 }
 
-type LegendItemProps = { icon: IconComponent; color: ColorName; label: string };
-
-function LegendItem({ icon, color, label }: LegendItemProps) {
-  return (
-    <Row gap={spacing.xs}>
-      <Icon icon={icon} color={color} size={12} />
-      <AppText compact variant="caption" color="textMuted">
-        {label}
-      </AppText>
-    </Row>
-  );
-}
-
 const styles = StyleSheet.create({
-  card: { gap: spacing.xxs, padding: spacing.xs },
+  card: { gap: spacing.xxs, padding: spacing.xs, paddingBottom: spacing.sm },
+  // Every month has the same height, so that changing the month does not move the games below.
+  grid: { minHeight: MAX_WEEK_COUNT * DAY_CELL_MIN_HEIGHT },
+  week: { flexGrow: 1 },
   column: { flex: 1 },
   title: { flexShrink: 1 },
   todayButton: {
@@ -126,5 +113,4 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     justifyContent: "center",
   },
-  legend: { paddingBottom: spacing.xs },
 });

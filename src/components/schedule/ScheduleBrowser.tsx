@@ -2,6 +2,7 @@ import { CalendarSearchIcon } from "@solar-icons/react-native/linear/calendar-se
 import { type RefObject, useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import type { ScrollView } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { useScheduleCalendar } from "@/hooks/useScheduleCalendar";
 import type { ScheduleFilters, SeasonSchedule } from "@/types/schedule";
@@ -19,6 +20,7 @@ type Props = {
 
 export function ScheduleBrowser({ schedule, filters, onFiltersChange, scrollRef }: Props) {
   const { t } = useTranslation();
+  const isMotionReduced = useReducedMotion();
   const activeFilters = restrictFilters(filters, schedule);
   const calendar = useScheduleCalendar(schedule, activeFilters);
   const { selectDate } = calendar;
@@ -29,9 +31,9 @@ export function ScheduleBrowser({ schedule, filters, onFiltersChange, scrollRef 
   const showDayGames = useCallback(
     (date: string) => {
       selectDate(date);
-      requestAnimationFrame(() => scrollRef.current?.scrollToEnd());
+      requestAnimationFrame(() => scrollRef.current?.scrollToEnd({ animated: !isMotionReduced }));
     },
-    [selectDate, scrollRef],
+    [selectDate, scrollRef, isMotionReduced],
   );
 
   return (

@@ -1,5 +1,6 @@
 import { AltArrowDownIcon } from "@solar-icons/react-native/bold/alt-arrow-down";
 import { AltArrowUpIcon } from "@solar-icons/react-native/bold/alt-arrow-up";
+import { LinearGradient } from "expo-linear-gradient";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
@@ -86,6 +87,12 @@ export function SortableTable({ table }: { table: TeamStatsTable }) {
             ))}
           </View>
         </ScrollView>
+        <LinearGradient
+          colors={[colors.surfaceTransparent, colors.surface]}
+          start={{ x: 0, y: 0 }}
+          end={{ x: 1, y: 0 }}
+          style={styles.scrollHint}
+        />
       </Row>
     </Card>
   );
@@ -169,5 +176,13 @@ const styles = StyleSheet.create({
   teamColumn: { borderRightWidth: StyleSheet.hairlineWidth, borderRightColor: colors.border },
   teamCell: { paddingHorizontal: spacing.md },
   columnHeader: { alignItems: "center", justifyContent: "center" },
+  scrollHint: {
+    position: "absolute",
+    top: 0,
+    right: 0,
+    bottom: 0,
+    width: spacing.lg,
+    pointerEvents: "none",
+  },
   sortArrow: { position: "absolute", bottom: spacing.xxs },
 });

@@ -31,7 +31,9 @@ export function Button({
   style,
   ...props
 }: Props) {
-  const { backgroundColor, color } = VARIANTS[variant];
+  // A translucent accent fill renders as brown, so a disabled primary button is gray.
+  const isDisabledPrimary = variant === "primary" && disabled && !loading;
+  const { backgroundColor, color } = VARIANTS[isDisabledPrimary ? "secondary" : variant];
   return (
     <Touchable
       aria-label={label}

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { colors, spacing } from "@/constants/theme";
 import type { Action } from "./action";
 import { AppText } from "./AppText";
@@ -10,21 +10,36 @@ import { IconCircle } from "./IconCircle";
 import type { Tone } from "./tones";
 
 type Props = {
-  icon: IconComponent;
+  icon?: IconComponent;
+  /** A drawing to show instead of `icon`. */
+  illustration?: ReactNode;
   title: string;
   message?: string;
   tone?: Tone;
   action?: Action;
+  style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 };
 
-export function EmptyState({ icon, title, message, tone, action, children }: Props) {
+export function EmptyState({
+  icon,
+  illustration,
+  title,
+  message,
+  tone,
+  action,
+  style,
+  children,
+}: Props) {
   return (
-    <View style={styles.container}>
-      <Circle size={92} style={styles.ring}>
-        <IconCircle icon={icon} size={72} tone={tone} />
-      </Circle>
-      <AppText role="heading" variant="heading" align="center">
+    <View style={[styles.container, style]}>
+      {illustration}
+      {icon && (
+        <Circle size={92} style={styles.ring}>
+          <IconCircle icon={icon} size={72} tone={tone} />
+        </Circle>
+      )}
+      <AppText role="heading" variant={illustration ? "subtitle" : "heading"} align="center">
         {title}
       </AppText>
       {message !== undefined && (

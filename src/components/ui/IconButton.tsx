@@ -26,16 +26,12 @@ export function IconButton({
   style,
   ...props
 }: Props) {
+  const isDisabledAccent = variant === "accent" && props.disabled;
+  const backgroundColor = isDisabledAccent ? colors.surfaceRaised : BACKGROUND_COLORS[variant];
   return (
     <Touchable aria-label={label} style={[styles.target, style]} {...props}>
-      <View
-        style={[
-          styles.circle,
-          variant === "accent" && styles.target,
-          { backgroundColor: BACKGROUND_COLORS[variant] },
-        ]}
-      >
-        <Icon icon={icon} color={color} size={sizes.iconLarge} />
+      <View style={[styles.circle, variant === "accent" && styles.target, { backgroundColor }]}>
+        <Icon icon={icon} color={isDisabledAccent ? "text" : color} size={sizes.iconLarge} />
       </View>
     </Touchable>
   );

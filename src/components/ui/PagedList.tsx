@@ -5,11 +5,13 @@ import { ActivityIndicator, StyleSheet } from "react-native";
 import { colors, spacing } from "@/constants/theme";
 import { Button } from "./Button";
 import { PullToRefresh } from "./PullToRefresh";
+import { useBottomContentInset } from "./Screen";
 
 type Props<Item> = FlashListProps<Item> & { query: UseInfiniteQueryResult };
 
 /** A list that refetches `query` on a pull, and fetches its next page near the end. */
 export function PagedList<Item>({ query, ...props }: Props<Item>) {
+  const bottomInset = useBottomContentInset();
   return (
     <FlashList
       refreshControl={<PullToRefresh onRefresh={query.refetch} />}
@@ -19,6 +21,7 @@ export function PagedList<Item>({ query, ...props }: Props<Item>) {
         if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
       }}
       ListFooterComponent={<NextPageStatus query={query} />}
+      ListFooterComponentStyle={{ paddingBottom: bottomInset }}
       {...props}
     />
   );

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from "react";
 import { Animated, StyleSheet, useWindowDimensions, View } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
 import { TabView } from "react-native-tab-view";
 import { colors, maxFontScale, sizes, spacing } from "@/constants/theme";
 import { AppText } from "./AppText";
@@ -23,6 +24,7 @@ export function SwipeTabs<Key extends string>({
   renderHeader = (tabStrip) => tabStrip,
 }: Props<Key>) {
   const { width } = useWindowDimensions();
+  const isMotionReduced = useReducedMotion();
   const index = Math.max(
     tabs.findIndex((tab) => tab.key === activeKey),
     0,
@@ -31,6 +33,7 @@ export function SwipeTabs<Key extends string>({
   return (
     <TabView
       lazy
+      animationEnabled={!isMotionReduced}
       initialLayout={{ width }}
       navigationState={{ index, routes }}
       onIndexChange={(nextIndex) => onChange(tabs[nextIndex]?.key ?? activeKey)}
@@ -68,7 +71,7 @@ function TabStrip<Key extends string>({ tabs, activeKey, onChange, position }: T
         >
           <AppText
             variant="bodyBold"
-            color={key === activeKey ? "text" : "textMuted"}
+            color={key === activeKey ? "text" : "textSecondary"}
             numberOfLines={1}
             adjustsFontSizeToFit
             maxFontSizeMultiplier={maxFontScale.compact}

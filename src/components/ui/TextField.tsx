@@ -1,5 +1,5 @@
-import { type Ref, useState } from "react";
-import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
+import { type Ref, useEffect, useState } from "react";
+import { AccessibilityInfo, StyleSheet, TextInput, type TextInputProps, View } from "react-native";
 import { colors, maxFontScale, radii, sizes, spacing, typography } from "@/constants/theme";
 import { AppText } from "./AppText";
 import { Row } from "./Row";
@@ -21,10 +21,15 @@ export function BareInput({ label, style, ...props }: InputProps) {
   );
 }
 
+/** Also announces `message`: iOS has no live regions, and the focus stays on the pressed button. */
 export function FieldError({ message }: { message: string | undefined }) {
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   if (!message) return null;
   return (
-    <AppText role="alert" aria-live="polite" variant="secondary" color="danger">
+    <AppText role="alert" variant="secondary" color="danger">
       {message}
     </AppText>
   );

@@ -26,7 +26,7 @@ export default function DiaryEntryScreen() {
   if (!entry) return <MissingEntry />;
 
   return (
-    <Screen>
+    <Screen edgeToEdge>
       <StackHeader
         title={formatNumericDate(entry.game.date, language)}
         actions={

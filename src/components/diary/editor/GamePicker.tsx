@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Divider } from "@/components/ui/Divider";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { QueryState } from "@/components/ui/QueryState";
+import { useBottomContentInset } from "@/components/ui/Screen";
 import { contentStyles } from "@/components/ui/ScrollContent";
 import { SkeletonRows } from "@/components/ui/Skeleton";
 import { useDiaryEntries } from "@/hooks/useDiary";
@@ -24,6 +25,7 @@ type Props = {
 
 export function GamePicker({ selectedGame, entryId, onSelect, onClose }: Props) {
   const picker = useGamePicker(selectedGame);
+  const bottomInset = useBottomContentInset();
   const otherEntries = useDiaryEntries().filter(({ id }) => id !== entryId);
   const selectedKey = selectedGame && getGameKey(selectedGame);
 
@@ -56,6 +58,7 @@ export function GamePicker({ selectedGame, entryId, onSelect, onClose }: Props) 
             )}
             ItemSeparatorComponent={RowDivider}
             ListEmptyComponent={<NoGames picker={picker} />}
+            contentContainerStyle={{ paddingBottom: bottomInset }}
           />
         )}
       </QueryState>
