@@ -5,7 +5,7 @@ import { GameActionButton } from "@/components/games/GameActionButton";
 import { useRoomSchedule } from "@/hooks/useGameRooms";
 import { useLanguage } from "@/hooks/useLanguage";
 import type { GameListing } from "@/types/games";
-import { formatTimeOrDateTime } from "@/utils/dateTime";
+import { formatTime, formatTimeOrDateTime } from "@/utils/dateTime";
 
 export function OpenChatButton({ game }: { game: GameListing }) {
   const { t } = useTranslation();
@@ -19,7 +19,7 @@ export function OpenChatButton({ game }: { game: GameListing }) {
       <GameActionButton
         disabled
         icon={ChatRoundDotsIcon}
-        label={t("chat.opensAt", { time })}
+        label={t("chat.opensAt", { time: formatTime(schedule.opens_at) })}
         aria-label={t("chat.composer.upcoming", { time })}
       />
     );
