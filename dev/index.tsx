@@ -14,8 +14,9 @@ const MAX_PHONE_WIDTH = 500;
 function DevApp() {
   return (
     <SafeAreaProvider>
-      <App adapters={fakeAdapters} />
-      <DevPanel />
+      <App adapters={fakeAdapters}>
+        <DevPanel />
+      </App>
     </SafeAreaProvider>
   );
 }

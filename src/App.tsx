@@ -1,12 +1,20 @@
 import { ExpoRoot } from "expo-router";
+import type { ReactNode } from "react";
+import { KeyboardProvider } from "react-native-keyboard-controller";
 import { type Adapters, AdaptersContext } from "@/adapters/adapters";
 
 const routes = require.context("./app");
 
-export function App({ adapters }: { adapters: Adapters }) {
+type Props = { adapters: Adapters; children?: ReactNode };
+
+/** `children` are rendered above the routes. */
+export function App({ adapters, children }: Props) {
   return (
     <AdaptersContext value={adapters}>
-      <ExpoRoot context={routes} />
+      <KeyboardProvider>
+        <ExpoRoot context={routes} />
+        {children}
+      </KeyboardProvider>
     </AdaptersContext>
   );
 }

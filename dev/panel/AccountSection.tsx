@@ -27,7 +27,11 @@ export function AccountSection() {
     ])
       .then(([personasResponse, { data: sent }]) => {
         setPersonas(personasResponse.data);
-        setStatus(sent ? `Last sign-in code: ${sent.code} (${sent.email})` : "No code sent yet");
+        setStatus(
+          sent
+            ? `Last sign-in code: ${sent.code} (${sent.email})`
+            : "The emailed sign-in code will appear here.",
+        );
       })
       .catch((error) => setStatus(String(error)));
   }, []);
@@ -42,7 +46,7 @@ export function AccountSection() {
       title="Test logins"
       controls={[{ label: "Guest", selected: !email, run: signOut }, ...controls]}
     >
-      <AppText selectable variant="secondary" color="textSecondary">
+      <AppText selectable variant="secondaryBold" color="accent">
         {status}
       </AppText>
     </ControlSection>

@@ -9,12 +9,15 @@ import { LocationSection } from "./LocationSection";
 import { PushSection } from "./PushSection";
 import { StoreSection } from "./StoreSection";
 
+export const DEV_PANEL_HANDLE_ID = "dev-panel-handle";
+
 /** Controls for the stand-ins, behind a handle in the screen's right margin. */
 export function DevPanel() {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <Pressable
+        id={DEV_PANEL_HANDLE_ID}
         role="button"
         aria-label="Dev panel"
         style={styles.handle}

@@ -91,7 +91,7 @@ test("first entry", async ({ page, t }) => {
 test("free limit", async ({ page, t }) => {
   await signIn(page, "full-diary");
   await openApp(page, "/diary");
-  await page.getByText(t("diary.limits.upgrade")).waitFor();
+  await page.getByText(t("common.getPro")).waitFor();
   await captureScreen(page, "diary-free-limit");
   await page
     .getByRole("button", { name: t("diary.syncStates.synced") })

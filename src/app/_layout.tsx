@@ -2,7 +2,6 @@ import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client
 import { DarkTheme, Stack, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { KeyboardProvider } from "react-native-keyboard-controller";
 import { AlertBanner } from "@/components/alerts/AlertBanner";
 import { AppEffects } from "@/components/app/AppEffects";
 import { SnackbarHost } from "@/components/ui/SnackbarHost";
@@ -26,20 +25,18 @@ export default function RootLayout() {
 
   return (
     <GestureHandlerRootView>
-      <KeyboardProvider>
-        <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
-          <StatusBar style="light" />
-          <ThemeProvider value={navigationTheme}>
-            <Stack screenOptions={{ headerShown: false }}>
-              <Stack.Screen name="(tabs)" />
-              <Stack.Screen name="paywall" options={{ animation: "slide_from_bottom" }} />
-            </Stack>
-          </ThemeProvider>
-          <AlertBanner />
-          <SnackbarHost />
-          <AppEffects />
-        </PersistQueryClientProvider>
-      </KeyboardProvider>
+      <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+        <StatusBar style="light" />
+        <ThemeProvider value={navigationTheme}>
+          <Stack screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="(tabs)" />
+            <Stack.Screen name="paywall" options={{ animation: "slide_from_bottom" }} />
+          </Stack>
+        </ThemeProvider>
+        <AlertBanner />
+        <SnackbarHost />
+        <AppEffects />
+      </PersistQueryClientProvider>
     </GestureHandlerRootView>
   );
 }

@@ -1,7 +1,10 @@
 import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
 import { updatePreferences } from "@/stores/preferencesStore";
+import { showSnackbar } from "@/stores/snackbarStore";
 import { useAdapters } from "./useAdapters";
+import { useCurrentUserId } from "./useCurrentUser";
 
 export function completeOnboarding(): void {
   updatePreferences({ hasCompletedOnboarding: true });
@@ -10,6 +13,18 @@ export function completeOnboarding(): void {
 
 /** Shows the system's permission prompt, then completes onboarding whatever the result. */
 export function useAllowNotifications() {
+  const { t } = useTranslation();
   const { push } = useAdapters();
-  return useMutation({ mutationFn: () => push.requestPermission(), onSettled: completeOnboarding });
+  const isGuest = useCurrentUserId() === null;
+  return useMutation({
+    mutationFn: () => push.requestPermission(),
+    onSuccess(permission) {
+      if (permission !== "granted" || !isGuest) return;
+      showSnackbar(t("onboarding.notifications.signInPrompt"), {
+        tone: "info",
+        action: { label: t("common.signIn"), onPress: () => router.push("/sign-in") },
+      });
+    },
+    onSettled: completeOnboarding,
+  });
 }

@@ -4,22 +4,27 @@ import type { GameSummary } from "@/types/games";
 import { findEntryForGame } from "@/utils/diaryEntries";
 import { convertToDiaryGame } from "@/utils/diaryGames";
 import { useDiaryEntries, useDiaryLimits } from "./useDiary";
+import { useGatedAction } from "./useGatedAction";
 import { useOpenPaywall } from "./useOpenPaywall";
 
 /**
  * Returns a function that opens the entry for `game`, or starts one; at the free limit it opens the
- * paywall instead. Without `game`, the new entry starts at the game picker.
+ * paywall first. Without `game`, the new entry starts at the game picker.
  */
 export function useOpenDiaryEditor(): (game?: GameSummary) => void {
   const entries = useDiaryEntries();
   const { canAddEntry } = useDiaryLimits();
   const openPaywall = useOpenPaywall();
 
-  return (game) => {
-    const entry = game && findEntryForGame(entries, game);
-    if (entry) return router.push(`/diary/${entry.id}`);
-    if (!canAddEntry) return openPaywall("diary_entries");
+  const entryGate = { isAllowed: canAddEntry, openScreen: () => openPaywall("diary_entries") };
+  const startEntry = useGatedAction(entryGate, (game?: GameSummary) => {
     useDiaryEditorStore.setState({ initialGame: game ? convertToDiaryGame(game) : null });
     router.push("/diary/new");
+  });
+
+  return (game) => {
+    const entry = game && findEntryForGame(entries, game);
+    if (entry) router.push(`/diary/${entry.id}`);
+    else startEntry(game);
   };
 }

@@ -1,4 +1,5 @@
 import { act } from "@testing-library/react-native";
+import { router } from "expo-router";
 import { completeSignIn, signOut } from "@/services/authService";
 import { restoreAuthSession } from "@/services/authSession";
 import { useAuthStore } from "@/stores/authStore";
@@ -40,6 +41,12 @@ export async function signInTestUser(overrides: Partial<UserProfile> = {}) {
   const user = buildUserProfile({ favorite_team_id: favoriteTeamId, ...overrides });
   await act(() => completeSignIn(buildSignInResult(user)));
   return user;
+}
+
+/** Makes the test user Pro, then closes the paywall. */
+export async function subscribeAndReturn() {
+  await signInTestUser({ is_pro: true });
+  await act(async () => router.back());
 }
 
 export async function signOutTestUser() {

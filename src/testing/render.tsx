@@ -1,5 +1,6 @@
 import { onlineManager, QueryClientProvider } from "@tanstack/react-query";
 import { act, render } from "@testing-library/react-native";
+import { Stack } from "expo-router";
 import { renderRouter } from "expo-router/testing-library";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { AdaptersContext } from "@/adapters/adapters";
@@ -29,9 +30,15 @@ export function renderComponent(element, { adapters = {} } = {}) {
   return render(element, { wrapper: createWrapper(adapters) });
 }
 
-/** Renders the whole app at `initialUrl`, and enables Jest's fake timers. */
-export function renderApp(initialUrl = "/", { adapters = {} } = {}) {
-  return renderRouter("src/app", { initialUrl, wrapper: createWrapper(adapters) });
+/** Renders `element` as a screen that can open sign-in or the paywall, and enables fake timers. */
+export function renderScreen(element, { adapters = {} } = {}) {
+  const routes = {
+    _layout: () => <Stack screenOptions={{ headerShown: false }} />,
+    index: () => element,
+    paywall: () => null,
+    "sign-in": () => null,
+  };
+  return renderRouter(routes, { wrapper: createWrapper(adapters) });
 }
 
 export function setOnline(isOnline) {

@@ -30,7 +30,7 @@ export default function DiaryScreen() {
           <Row gap={spacing.xs}>
             {seasons.length > 0 && (
               <SelectChip
-                title={t("diary.season")}
+                title={t("common.season")}
                 options={options}
                 value={season}
                 onChange={selectSeason}
@@ -38,7 +38,7 @@ export default function DiaryScreen() {
             )}
             <IconButton
               icon={MedalStarIcon}
-              label={t("diary.achievements")}
+              label={t("achievements.title")}
               variant="filled"
               onPress={() => router.push("/achievements")}
             />

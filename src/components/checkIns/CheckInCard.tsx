@@ -1,6 +1,7 @@
 import { CheckCircleIcon } from "@solar-icons/react-native/bold/check-circle";
 import { MapPointIcon } from "@solar-icons/react-native/bold/map-point";
 import { AltArrowDownIcon } from "@solar-icons/react-native/linear/alt-arrow-down";
+import { MedalStarIcon } from "@solar-icons/react-native/linear/medal-star";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -8,14 +9,17 @@ import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
+import { IconButton } from "@/components/ui/IconButton";
 import { IconCircle } from "@/components/ui/IconCircle";
 import { Row } from "@/components/ui/Row";
 import { Touchable } from "@/components/ui/Touchable";
 import { sizes, spacing } from "@/constants/theme";
 import { useCheckedInGameIds, useCreateCheckIn } from "@/hooks/useCheckIns";
 import { useCurrentUserId } from "@/hooks/useCurrentUser";
+import { useGatedAction, useSignInGate } from "@/hooks/useGatedAction";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useLanguage } from "@/hooks/useLanguage";
+import { useOpenDiaryEditor } from "@/hooks/useOpenDiaryEditor";
 import type { GameSummary } from "@/types/games";
 import { CheckInRefusalSheet } from "./CheckInRefusalSheet";
 import { CheckInSuccessSheet } from "./CheckInSuccessSheet";
@@ -30,6 +34,8 @@ export function CheckInCard({ game, onChangeGame }: Props) {
   const checkedInGameIds = useCheckedInGameIds(game.season);
   const isCheckedIn = checkedInGameIds.includes(game.id);
   const checkIn = useCreateCheckIn();
+  const startCheckIn = useGatedAction(useSignInGate(), () => checkIn.mutate(game.id));
+  const openDiaryEditor = useOpenDiaryEditor();
 
   function getHint(): string {
     if (isCheckedIn)
@@ -37,11 +43,6 @@ export function CheckInCard({ game, onChangeGame }: Props) {
     if (!isOnline) return t("checkIns.offlineHint");
     if (isGuest) return t("checkIns.guestHint");
     return t("checkIns.hint", { number: checkedInGameIds.length + 1 });
-  }
-
-  function startCheckIn() {
-    if (isGuest) router.push("/sign-in");
-    else checkIn.mutate(game.id);
   }
 
   return (
@@ -66,9 +67,9 @@ export function CheckInCard({ game, onChangeGame }: Props) {
         </AppText>
       </Touchable>
       {isCheckedIn ? (
-        <Button
-          small
-          variant="secondary"
+        <IconButton
+          color="accent"
+          icon={MedalStarIcon}
           label={t("achievements.title")}
           onPress={() => router.push("/achievements")}
         />
@@ -82,7 +83,12 @@ export function CheckInCard({ game, onChangeGame }: Props) {
         />
       )}
       {checkIn.isSuccess && (
-        <CheckInSuccessSheet game={game} result={checkIn.data} onClose={checkIn.reset} />
+        <CheckInSuccessSheet
+          game={game}
+          result={checkIn.data}
+          onOpenEntry={() => openDiaryEditor(game)}
+          onClose={checkIn.reset}
+        />
       )}
       {checkIn.isError && (
         <CheckInRefusalSheet

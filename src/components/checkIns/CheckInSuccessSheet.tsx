@@ -6,19 +6,24 @@ import { Row } from "@/components/ui/Row";
 import { Sheet } from "@/components/ui/Sheet";
 import { Tag } from "@/components/ui/Tag";
 import { spacing } from "@/constants/theme";
+import { useDiaryEntryForGame } from "@/hooks/useDiary";
 import { useLanguage } from "@/hooks/useLanguage";
-import { useOpenDiaryEditor } from "@/hooks/useOpenDiaryEditor";
 import type { CheckInResult } from "@/types/checkIns";
 import type { GameSummary } from "@/types/games";
 import { ACHIEVEMENT_ICONS } from "./achievementIcons";
 import { MedalAnnouncement } from "./MedalAnnouncement";
 
-type Props = { game: GameSummary; result: CheckInResult; onClose: () => void };
+type Props = {
+  game: GameSummary;
+  result: CheckInResult;
+  onOpenEntry: () => void;
+  onClose: () => void;
+};
 
-export function CheckInSuccessSheet({ game, result, onClose }: Props) {
+export function CheckInSuccessSheet({ game, result, onOpenEntry, onClose }: Props) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const openDiaryEditor = useOpenDiaryEditor();
+  const hasEntry = useDiaryEntryForGame(game) !== undefined;
   const codes = result.unlocked_achievements;
   const [firstCode] = codes;
 
@@ -30,7 +35,7 @@ export function CheckInSuccessSheet({ game, result, onClose }: Props) {
 
   function openDiaryEntry() {
     onClose();
-    openDiaryEditor(game);
+    onOpenEntry();
   }
 
   return (
@@ -55,7 +60,10 @@ export function CheckInSuccessSheet({ game, result, onClose }: Props) {
           </Row>
         )}
       </MedalAnnouncement>
-      <Button label={t("checkIns.success.writeEntry")} onPress={openDiaryEntry} />
+      <Button
+        label={t(hasEntry ? "checkIns.success.openEntry" : "checkIns.success.writeEntry")}
+        onPress={openDiaryEntry}
+      />
       <Button variant="text" label={t("common.notNow")} onPress={onClose} />
     </Sheet>
   );

@@ -5,6 +5,7 @@ import { ListRow } from "@/components/ui/ListRow";
 import { Tag } from "@/components/ui/Tag";
 import { useAdapters } from "@/hooks/useAdapters";
 import { useDiaryEntries, useHasUnlimitedDiary } from "@/hooks/useDiary";
+import { useGatedAction } from "@/hooks/useGatedAction";
 import { useLanguage } from "@/hooks/useLanguage";
 import { useOpenPaywall } from "@/hooks/useOpenPaywall";
 import { showSnackbar } from "@/stores/snackbarStore";
@@ -30,19 +31,19 @@ export function ExportDiaryRow() {
     onError: () => showSnackbar(t("diary.export.failed"), { tone: "error" }),
   });
 
-  function handlePress() {
-    if (!isPro) openPaywall("export");
-    else if (entries.length === 0) showSnackbar(t("diary.export.empty"), { tone: "info" });
+  const exportGate = { isAllowed: isPro, openScreen: () => openPaywall("export") };
+  const exportDiary = useGatedAction(exportGate, () => {
+    if (entries.length === 0) showSnackbar(t("diary.export.empty"), { tone: "info" });
     else exporting.mutate();
-  }
+  });
 
   return (
     <ListRow
       icon={ExportIcon}
       title={t("diary.export.title")}
-      trailing={!isPro && <Tag label={t("diary.export.proTag")} />}
+      trailing={!isPro && <Tag label={t("common.proTag")} />}
       loading={exporting.isPending}
-      onPress={handlePress}
+      onPress={exportDiary}
     />
   );
 }

@@ -56,7 +56,7 @@ export function NewsForm() {
         label={t("moderator.news.category")}
         options={CATEGORIES.map((value) => ({
           value,
-          label: t(`moderator.news.categories.${value}`),
+          label: t(`news.categories.${value}`),
         }))}
         selectedValues={[category.value]}
         onPress={category.onChange}

@@ -73,7 +73,7 @@ function useRestrictionNotice(listing: Listing): ReactNode {
       tone="accent"
       icon={CrownIcon}
       message={t("swap.comments.proOnly")}
-      action={{ label: t("swap.comments.getPro"), onPress: () => openPaywall("swap") }}
+      action={{ label: t("common.getPro"), onPress: () => openPaywall("swap") }}
     />
   );
 }

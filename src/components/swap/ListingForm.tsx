@@ -17,7 +17,7 @@ import { useIsOnline } from "@/hooks/useIsOnline";
 import { useRulesGate } from "@/hooks/useRulesGate";
 import { useSuspendedUntil } from "@/hooks/useSuspension";
 import { useSaveListing } from "@/hooks/useSwap";
-import { useSwapGate } from "@/hooks/useSwapGate";
+import { useGatedAction, useProGate } from "@/hooks/useGatedAction";
 import { hasErrorCode } from "@/services/apiError";
 import { showSnackbar } from "@/stores/snackbarStore";
 import type { Listing, ListingFormValues } from "@/types/swap";
@@ -33,7 +33,6 @@ export function ListingForm({ listing, onSaved }: Props) {
   const getErrorMessage = useErrorMessage();
   const isOnline = useIsOnline();
   const suspendedUntil = useSuspendedUntil();
-  const runIfPro = useSwapGate();
   const { runAfterAcceptance, rulesSheetProps } = useRulesGate();
   const saving = useSaveListing(listing?.id);
   const { control, formState, handleSubmit, setError } = useForm({
@@ -60,6 +59,8 @@ export function ListingForm({ listing, onSaved }: Props) {
     ),
   );
 
+  const submitAsPro = useGatedAction(useProGate("swap"), () => void submitForm());
+
   const footer = (
     <>
       {suspendedUntil && <SuspendedNotice suspendedUntil={suspendedUntil} />}
@@ -69,7 +70,7 @@ export function ListingForm({ listing, onSaved }: Props) {
         label={t(`swap.form.${mode}.submit`)}
         loading={saving.isPending}
         disabled={!isOnline || suspendedUntil !== null}
-        onPress={() => runIfPro(submitForm)}
+        onPress={submitAsPro}
       />
     </>
   );

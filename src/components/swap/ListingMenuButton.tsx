@@ -11,7 +11,7 @@ import { MutationDialog } from "@/components/ui/MutationDialog";
 import { useCurrentUserId } from "@/hooks/useCurrentUser";
 import { useSuspendedActionProps } from "@/hooks/useSuspension";
 import { useRemoveListing } from "@/hooks/useSwap";
-import { useSwapGate } from "@/hooks/useSwapGate";
+import { useGatedAction, useProGate } from "@/hooks/useGatedAction";
 import { showSnackbar } from "@/stores/snackbarStore";
 import type { ContentMenuRequest } from "@/types/moderation";
 import type { Listing } from "@/types/swap";
@@ -38,7 +38,9 @@ export function ListingMenuButton({ listing }: { listing: Listing }) {
 
 function OwnListingMenuButton({ listing }: { listing: Listing }) {
   const { t } = useTranslation();
-  const runIfPro = useSwapGate();
+  const openEditor = useGatedAction(useProGate("swap"), () =>
+    router.push(`/swap/${listing.id}/edit`),
+  );
   const suspendedActionProps = useSuspendedActionProps();
   const removal = useRemoveListing();
   const [step, setStep] = useState<"actions" | "remove" | null>(null);
@@ -53,7 +55,7 @@ function OwnListingMenuButton({ listing }: { listing: Listing }) {
           {
             label: t("common.edit"),
             icon: PenIcon,
-            onPress: () => runIfPro(() => router.push(`/swap/${listing.id}/edit`)),
+            onPress: openEditor,
             disabled: isHidden,
             subtitle: isHidden ? t("errors.content_hidden") : undefined,
             ...suspendedActionProps,

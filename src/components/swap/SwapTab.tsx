@@ -10,7 +10,7 @@ import { spacing } from "@/constants/theme";
 import { useDebouncedValue } from "@/hooks/useDebouncedValue";
 import { useSuspendedUntil } from "@/hooks/useSuspension";
 import { useListings } from "@/hooks/useSwap";
-import { useSwapGate } from "@/hooks/useSwapGate";
+import { useGatedAction, useProGate } from "@/hooks/useGatedAction";
 import type { ListingSearch } from "@/types/swap";
 import { ListingGrid, ListingGridSkeleton } from "./ListingGrid";
 import { ListingSearchBar } from "./ListingSearchBar";
@@ -22,13 +22,12 @@ const SEARCH_DEBOUNCE_MS = 300;
 export function SwapTab() {
   const { t } = useTranslation();
   const suspendedUntil = useSuspendedUntil();
-  const runIfPro = useSwapGate();
   const [input, setInput] = useState<ListingSearch>({ query: "", filter: null });
   const search = { ...input, query: useDebouncedValue(input.query.trim(), SEARCH_DEBOUNCE_MS) };
   const query = useListings(search);
   // The empty and error states have their own button, which the floating one would cover.
   const hasListings = Boolean(query.data?.length);
-  const openForm = () => runIfPro(() => router.push("/swap/new"));
+  const openForm = useGatedAction(useProGate("swap"), () => router.push("/swap/new"));
 
   return (
     <View style={styles.container}>

@@ -2,7 +2,7 @@ export const chat = {
   lounge: "Lounge",
   gameRooms: "Game Rooms",
   openChat: "Open chat",
-  opensAt: "Chat opens {{time}}",
+  opensAt: "Opens {{time}}",
   deleted: "deleted",
   composer: {
     label: "Message",
@@ -30,7 +30,7 @@ export const chat = {
     open: { title: "No messages yet", message: "Be the first to say something." },
     upcoming: {
       title: "The gates aren't open yet",
-      message: "This room opens two hours before the first pitch.",
+      message: "This room opens 2 hours before first pitch.",
     },
     closed: { title: "A quiet night", message: "Nobody posted here before the room closed." },
   },

@@ -14,6 +14,7 @@ export const checkIns = {
     unlockedSeveral: "Checked in. You unlocked {{total}} achievements",
     detail: "{{venue}} · Game {{number}} this season",
     writeEntry: "Write today's entry",
+    openEntry: "Open today's entry",
   },
   refusal: {
     failed: "Couldn't check in",

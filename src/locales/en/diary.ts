@@ -2,12 +2,8 @@ export const diary = {
   addEntry: "Add entry",
   addToDiary: "Add to diary",
   inDiary: "In diary",
-  achievements: "Achievements",
-  season: "Season",
   neutral: "Neutral",
   nameSeparator: ", ",
-  gameCount_one: "{{count}} game",
-  gameCount_other: "{{count}} games",
   results: { win: "Win", loss: "Loss", tie: "Tie" },
   resultGlyphs: { win: "W", loss: "L", tie: "T" },
   syncStates: {
@@ -51,7 +47,7 @@ export const diary = {
   },
   errors: {
     entry_limit: "Your free entries are used up. Get Pro to save this one.",
-    photo_limit: "Your free photo entries are used up. Remove the photos, or get Pro.",
+    photo_limit: "The free plan can't add photos to another entry. Remove them, or get Pro.",
     storage_failed: "This phone couldn't store the change. Free up some space and try again.",
   },
   notices: {
@@ -63,7 +59,7 @@ export const diary = {
     unreadable_one: "{{count}} entry on this phone can't be read.",
     unreadable_other: "{{count}} entries on this phone can't be read.",
     removeUnreadable: {
-      title: "Remove what can't be read?",
+      title: "Remove the unreadable entries?",
       message:
         "Entries that were backed up come back by themselves. Any others are gone for good, so try updating the app first.",
     },
@@ -73,8 +69,7 @@ export const diary = {
     remaining_other: "{{count}} free entries left",
     reached: "All {{limit}} free entries used",
     usage: "Free entries used",
-    upgrade: "Get Pro",
-    photos: "The free plan has photos on {{limit}} entries: {{remaining}} left.",
+    photos: "The free plan allows photos on {{limit}} entries. You have {{remaining}} left.",
   },
   entry: {
     missing: "This entry is no longer in your diary",
@@ -112,11 +107,8 @@ export const diary = {
   },
   picker: {
     title: "Which game?",
-    team: "Team",
-    allTeams: "All teams",
     month: "Month",
     allMonths: "All months",
-    today: "Today",
     showSeason: "Show {{season}}",
     empty: "No games played yet",
     emptyHint: "Try another season, team or month.",
@@ -164,7 +156,7 @@ export const diary = {
     },
     attendedRate: "With you",
     teamRate: "All season",
-    teamRateOffline: "The club's own rate will load when you're back online.",
+    teamRateOffline: "The team's own rate will load when you're back online.",
     record: "Record",
     showMore: "Show more",
     splits: { opponent: "Opponent", venue: "Ballpark", companion: "Companion" },
@@ -173,7 +165,7 @@ export const diary = {
     streaks: {
       title: "Streaks",
       latest: { win: "Won in a row", loss: "Lost in a row" },
-      longest: { win: "Best streak", loss: "Worst skid" },
+      longest: { win: "Best streak", loss: "Worst streak" },
     },
     averageSpending: "{{amount}} a game",
     noSpending: "Add spending to your entries to see it by month.",
@@ -190,7 +182,6 @@ export const diary = {
   },
   export: {
     title: "Export diary as CSV",
-    proTag: "Pro",
     empty: "Your diary has no entries to export yet.",
     failed: "The file couldn't be created. Free up some space and try again.",
     columns: {

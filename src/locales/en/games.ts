@@ -3,6 +3,7 @@ export const games = {
   liveTag: "LIVE",
   at: "at",
   updatedAt: "Updated {{time}}",
+  outs_zero: "No outs",
   outs_one: "{{count}} out",
   outs_other: "{{count}} outs",
   movedTo: "Moved to {{date}}",

@@ -71,7 +71,6 @@ export const moderator = {
     title: "Publish news",
     summary: "Trades, injuries and postseason news. Fans with the alert on are notified.",
     category: "Category",
-    categories: { trade: "Trade", injury: "Injury", playoffs: "Playoffs", champion: "Champion" },
     team: "Team (optional)",
     title_zh: "Headline in Chinese",
     body_zh: "Details in Chinese (optional)",

@@ -2,13 +2,14 @@ export const onboarding = {
   step: "Step {{number}} of {{total}}",
   team: {
     title: "Who's your team?",
-    message: "Score alerts and your ballpark win rate follow this team.",
+    message: "Your alerts and win rate follow this team.",
     footnote: "An unofficial fan app with no link to the league or its clubs",
   },
   notifications: {
     title: "Never miss a run",
     message: "Scores and big news, as they happen.",
     footnote: "Alerts start once you sign in. Choose which ones in Account.",
+    signInPrompt: "Alerts need an account.",
     allow: "Turn on notifications",
   },
   examples: {

@@ -45,7 +45,6 @@ export const swap = {
     deleteTitle: "Delete this comment?",
     deleted: "Comment deleted",
     proOnly: "Commenting in Swap needs Pro.",
-    getPro: "Get Pro",
     offline: "You're offline. You can comment once you're back online.",
   },
   form: {

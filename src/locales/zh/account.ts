@@ -16,7 +16,7 @@ export const account: Translation<typeof en> = {
     prompt: "登入已過期，日記都還在。",
   },
   backup: {
-    complete_other: "{{count}} 篇日記都已備份",
+    complete_other: "已備份 {{count}} 篇日記",
     incomplete_other: "{{count}} 篇日記尚未備份",
   },
   name: {

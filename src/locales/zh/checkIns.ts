@@ -17,6 +17,7 @@ export const checkIns: Translation<typeof en> = {
     unlockedSeveral: "打卡成功，解鎖 {{total}} 項成就",
     detail: "{{venue}} · 本季第 {{number}} 場",
     writeEntry: "寫今天的日記",
+    openEntry: "看今天的日記",
   },
   refusal: {
     failed: "打卡沒有成功",

@@ -5,17 +5,14 @@ export const diary: Translation<typeof en> = {
   addEntry: "新增日記",
   addToDiary: "寫進日記",
   inDiary: "已寫日記",
-  achievements: "成就",
-  season: "球季",
   neutral: "中立",
   nameSeparator: "、",
-  gameCount_other: "{{count}} 場",
   results: { win: "勝", loss: "敗", tie: "和" },
   resultGlyphs: { win: "勝", loss: "敗", tie: "和" },
   syncStates: {
     local: "只存在這支手機",
-    pending: "等待同步",
-    synced: "已同步",
+    pending: "等待備份",
+    synced: "已備份",
     not_backed_up: "未備份",
   },
   fields: {
@@ -59,7 +56,7 @@ export const diary: Translation<typeof en> = {
     review: "查看",
     unreadable_other: "這支手機上有 {{count}} 篇日記無法讀取。",
     removeUnreadable: {
-      title: "移除無法讀取的日記？",
+      title: "要移除無法讀取的日記嗎？",
       message: "已備份的日記會自動還原，其餘的移除後就救不回來，建議先更新 App 試試。",
     },
   },
@@ -67,7 +64,6 @@ export const diary: Translation<typeof en> = {
     remaining_other: "免費日記還剩 {{count}} 篇",
     reached: "{{limit}} 篇免費日記已寫滿",
     usage: "已使用的免費篇數",
-    upgrade: "升級 Pro",
     photos: "免費方案有 {{limit}} 篇日記可以放照片，還剩 {{remaining}} 篇。",
   },
   entry: {
@@ -91,12 +87,12 @@ export const diary: Translation<typeof en> = {
     saveAsNew: "另存新日記",
     discard: {
       entry: {
-        title: "捨棄這篇日記？",
+        title: "要捨棄這篇日記嗎？",
         message: "這篇只存在這支手機上，捨棄後日記和照片都無法復原。",
         done: "已捨棄日記",
       },
       changes: {
-        title: "捨棄這次修改？",
+        title: "要捨棄這次修改嗎？",
         message: "日記會回到已備份的版本。",
         done: "已還原成備份的版本",
       },
@@ -104,13 +100,10 @@ export const diary: Translation<typeof en> = {
   },
   picker: {
     title: "看了哪一場？",
-    team: "球隊",
-    allTeams: "所有球隊",
     month: "月份",
     allMonths: "所有月份",
-    today: "今天",
     showSeason: "看 {{season}} 球季",
-    empty: "還沒有打過的比賽",
+    empty: "找不到已開打的比賽",
     emptyHint: "換個球季、球隊或月份看看。",
   },
   editor: {
@@ -128,9 +121,9 @@ export const diary: Translation<typeof en> = {
     saved: "已存進日記",
     delete: "刪除日記",
     deleted: "已刪除日記",
-    discard: { title: "捨棄這次修改？", message: "剛才填寫的內容還沒有儲存。" },
+    discard: { title: "要捨棄這次修改嗎？", message: "剛才填寫的內容還沒有儲存。" },
     confirmDeletion: {
-      title: "刪除這篇日記？",
+      title: "要刪除這篇日記嗎？",
       message: "日記和照片會從你所有的手機上刪除，無法復原。",
     },
     errors: {
@@ -147,19 +140,19 @@ export const diary: Translation<typeof en> = {
   insights: {
     title: "我的觀賽數據",
     comparison: {
-      higher: "你在場時，{{team}}贏更多",
+      higher: "有你進場，{{team}}更會贏",
       lower: "{{team}}還欠你幾場勝利",
-      equal: "你在場時，{{team}}表現如常",
+      equal: "有你進場，{{team}}穩定發揮",
       unknown: "你和{{team}}",
     },
-    attendedRate: "你進場",
+    attendedRate: "你進場時",
     teamRate: "球隊全年",
     teamRateOffline: "連上網路後就會顯示球隊全年勝率。",
     record: "戰績",
     showMore: "顯示更多",
     splits: { opponent: "對手", venue: "球場", companion: "同行" },
     noOpponents: "在日記裡選擇應援球隊，就能看到對各隊的戰績。",
-    noCompanions: "在日記裡加上同行的人，看看誰最帶勝。",
+    noCompanions: "在日記裡加上同行的人，看看誰最旺。",
     streaks: {
       title: "連勝與連敗",
       latest: { win: "最近連勝", loss: "最近連敗" },
@@ -180,7 +173,6 @@ export const diary: Translation<typeof en> = {
   },
   export: {
     title: "匯出日記 CSV",
-    proTag: "Pro",
     empty: "還沒有日記可以匯出。",
     failed: "無法建立檔案，請清出一些空間後再試一次。",
     columns: {

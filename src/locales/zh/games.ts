@@ -6,6 +6,7 @@ export const games: Translation<typeof en> = {
   liveTag: "LIVE",
   at: "vs",
   updatedAt: "{{time}} 更新",
+  outs_zero: "無人出局",
   outs_other: "{{count}} 出局",
   movedTo: "改至 {{date}}",
   status: {

@@ -73,7 +73,6 @@ export const moderator: Translation<typeof en> = {
     title: "發布消息",
     summary: "交易、傷兵與季後賽消息，會通知有開啟該類通知的球迷。",
     category: "類別",
-    categories: { trade: "球員交易", injury: "傷兵消息", playoffs: "季後賽", champion: "總冠軍" },
     team: "球隊（選填）",
     title_zh: "中文標題",
     body_zh: "中文內文（選填）",

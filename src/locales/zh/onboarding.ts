@@ -12,6 +12,7 @@ export const onboarding: Translation<typeof en> = {
     title: "每一分都不錯過",
     message: "得分、逆轉和重大消息，第一時間通知你。",
     footnote: "登入後才會收到通知，可以到「帳號」分項開關。",
+    signInPrompt: "還差一步：登入後就會收到通知。",
     allow: "開啟通知",
   },
   examples: {

@@ -22,7 +22,7 @@ export const signIn: Translation<typeof en> = {
   },
   code: {
     title: "請查看信箱",
-    message: "驗證碼已寄到 <email/>，10 分鐘內有效。",
+    message: "驗證碼已寄到 <email/>\n請在 10 分鐘內輸入。",
     label: "6 位數驗證碼",
     incomplete: "請輸入完整的 6 位數。",
     incorrect_other: "驗證碼不正確，還可以再試 {{count}} 次。",

@@ -47,7 +47,6 @@ export const swap: Translation<typeof en> = {
     deleteTitle: "要刪除這則留言嗎？",
     deleted: "已刪除留言",
     proOnly: "升級 Pro 就能在交換區留言。",
-    getPro: "升級 Pro",
     offline: "目前離線，連上網路後就能留言。",
   },
   form: {

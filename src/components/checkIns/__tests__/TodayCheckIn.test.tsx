@@ -1,18 +1,21 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { router } from "expo-router";
 import { LocationError } from "@/adapters/locationProvider";
 import { TodayCheckIn } from "@/components/checkIns/TodayCheckIn";
 import { signInTestUser } from "@/testing/accounts";
+import { buildDiaryEntry } from "@/testing/builders/diary";
 import { buildGameSummary, buildVenue } from "@/testing/builders/games";
+import { storeDiaryEntries } from "@/testing/diary";
 import { mockRefusal, mockRoute } from "@/testing/mockServer";
-import { renderComponent, setOnline } from "@/testing/render";
+import { renderScreen, setOnline } from "@/testing/render";
 
-beforeEach(async () => {
+beforeEach(() => {
   mockRoute("get", "/seasons/:season/check-ins", { game_ids: ["2026-A-1"] });
-  await signInTestUser();
 });
 
 async function renderCheckIn(adapters = {}) {
-  renderComponent(<TodayCheckIn games={[buildGameSummary()]} />, { adapters });
+  await signInTestUser();
+  renderScreen(<TodayCheckIn games={[buildGameSummary()]} />, { adapters });
   await screen.findByText("Make it game 2 of your season");
 }
 
@@ -47,6 +50,27 @@ test.each([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
+test("a check-in offers to open the game's existing entry", async () => {
+  mockRoute("post", "/check-ins", { season_check_in_count: 2, unlocked_achievements: [] });
+  await signInTestUser();
+  await storeDiaryEntries([buildDiaryEntry()]);
+
+  await pressCheckIn();
+
+  expect(await screen.findByRole("button", { name: "Open today's entry" })).toBeOnTheScreen();
+});
+
+test("a guest's check-in continues after sign-in", async () => {
+  mockRoute("post", "/check-ins", { season_check_in_count: 2, unlocked_achievements: [] });
+  renderScreen(<TodayCheckIn games={[buildGameSummary()]} />);
+  fireEvent.press(screen.getByRole("button", { name: "Check in" }));
+
+  await signInTestUser();
+  act(() => router.back());
+
+  expect(await screen.findByText("You're checked in")).toBeOnTheScreen();
+});
+
 test("a denied permission links to the phone's settings", async () => {
   const systemSettings = { openAppSettings: jest.fn() };
   const getCurrentPosition = () => Promise.reject(new LocationError("permission_denied"));
@@ -73,7 +97,7 @@ test.each([
     { start_time: "2099-01-01T10:35:00Z", ended_at: "2099-01-01T02:00:00Z" },
   ],
 ])("%s has no check-in", (_name, overrides) => {
-  renderComponent(<TodayCheckIn games={[buildGameSummary(overrides)]} />);
+  renderScreen(<TodayCheckIn games={[buildGameSummary(overrides)]} />);
 
   expect(screen.queryByRole("button", { name: "Check in" })).not.toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
+import { signInTestUser, subscribeAndReturn } from "@/testing/accounts";
 import { buildDiaryEntries, buildDiaryEntry } from "@/testing/builders/diary";
 import { getDiaryEntries, storeDiaryEntries } from "@/testing/diary";
 import { pressControl, renderDiaryScreens, saveForm, typeText } from "./diaryScreens";
@@ -150,6 +151,15 @@ describe("free limits", () => {
     const app = await pressAddToDiary(buildDiaryEntries(20));
 
     expect(app.getPathnameWithParams()).toBe("/paywall?reason=diary_entries");
+  });
+
+  test("a 21st entry opens the editor after the fan subscribes", async () => {
+    await signInTestUser();
+    const app = await pressAddToDiary(buildDiaryEntries(20));
+
+    await subscribeAndReturn();
+
+    expect(app.getPathname()).toBe("/diary/new");
   });
 
   test("photos on a fourth entry open the paywall instead of the picker", async () => {

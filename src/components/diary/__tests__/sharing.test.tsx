@@ -1,7 +1,7 @@
 import { screen, within } from "@testing-library/react-native";
 import { PhotoImage } from "@/components/photos/PhotoImage";
 import { useSnackbarStore } from "@/stores/snackbarStore";
-import { signInTestUser } from "@/testing/accounts";
+import { signInTestUser, subscribeAndReturn } from "@/testing/accounts";
 import { buildDiaryEntry } from "@/testing/builders/diary";
 import { pressControl, renderDiaryScreens } from "./diaryScreens";
 
@@ -63,6 +63,16 @@ describe("CSV export", () => {
 
     expect(app.getPathnameWithParams()).toBe("/paywall?reason=export");
     expect(shareFile).not.toHaveBeenCalled();
+  });
+
+  test("continues after the fan subscribes", async () => {
+    const shareFile = jest.fn();
+    await signInTestUser();
+    await exportDiary(shareFile);
+
+    await subscribeAndReturn();
+
+    expect(shareFile).toHaveBeenCalledTimes(1);
   });
 
   test("reports a file that cannot be written", async () => {

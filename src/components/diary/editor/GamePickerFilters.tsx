@@ -16,15 +16,15 @@ export function GamePickerFilters({ picker }: { picker: GamePickerState }) {
   return (
     <ChipRow>
       <SelectChip
-        title={t("diary.season")}
+        title={t("common.season")}
         options={seasons.map((value) => ({ value, label: String(value) }))}
         value={filter.season}
         onChange={(season) => updateFilter({ season, monthStart: null })}
       />
       <SelectChip
-        title={t("diary.picker.team")}
+        title={t("common.team")}
         options={[
-          { value: null, label: t("diary.picker.allTeams") },
+          { value: null, label: t("common.allTeams") },
           ...TEAMS.map(({ id, name }) => ({
             value: id,
             label: name[language],

@@ -22,7 +22,7 @@ export function GamePickerRow({ game, isSelected, hasEntry, onPress }: Props) {
   const { t } = useTranslation();
   const language = useLanguage();
   const isToday = game.date === getTaipeiDate();
-  const date = isToday ? t("diary.picker.today") : formatShortDate(game.date, language);
+  const date = isToday ? t("common.today") : formatShortDate(game.date, language);
   const venue = game.venue.short_name[language];
   const labelParts = [
     date,

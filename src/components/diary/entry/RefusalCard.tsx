@@ -65,9 +65,9 @@ function FixButton({ entry, refusal }: Props) {
   function getAction() {
     switch (refusal.reason) {
       case "entry_limit":
-        return { label: t("diary.limits.upgrade"), onPress: () => openPaywall("diary_entries") };
+        return { label: t("common.getPro"), onPress: () => openPaywall("diary_entries") };
       case "photo_limit":
-        return { label: t("diary.limits.upgrade"), onPress: () => openPaywall("diary_photos") };
+        return { label: t("common.getPro"), onPress: () => openPaywall("diary_photos") };
       case "deleted":
         return { label: t("diary.refusal.saveAsNew"), onPress: () => copying.mutate(entry) };
       default:

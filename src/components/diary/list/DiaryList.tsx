@@ -69,7 +69,7 @@ function renderItem({ item }: ListRenderItemInfo<DiaryListItem>) {
 function MonthHeader({ monthStart, entries }: { monthStart: string; entries: DiaryEntry[] }) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const gameCount = t("diary.gameCount", { count: calculateRecord(entries).gameCount });
+  const gameCount = t("common.gameCount", { count: calculateRecord(entries).gameCount });
   const totalTwd = sumSpending(entries);
   return (
     <SectionHeader

@@ -35,7 +35,7 @@ export function FreeLimitCard() {
         />
       </View>
       <AppText compact variant="secondaryBold" color="accent">
-        {t("diary.limits.upgrade")}
+        {t("common.getPro")}
       </AppText>
     </Card>
   );

@@ -5,6 +5,7 @@ import { Text } from "react-native";
 import OnboardingLayout from "@/app/onboarding/_layout";
 import TeamStepScreen from "@/app/onboarding/index";
 import NotificationsStepScreen from "@/app/onboarding/notifications";
+import { SnackbarHost } from "@/components/ui/SnackbarHost";
 import { updatePreferences, usePreferencesStore } from "@/stores/preferencesStore";
 import { createWrapper } from "@/testing/render";
 import { OnboardingGate } from "../OnboardingGate";
@@ -12,7 +13,12 @@ import { OnboardingGate } from "../OnboardingGate";
 function launchApp({ initialUrl = "/", requestPermission = jest.fn(async () => "granted") } = {}) {
   updatePreferences({ hasCompletedOnboarding: false });
   const routes = {
-    _layout: () => <Stack screenOptions={{ headerShown: false }} />,
+    _layout: () => (
+      <>
+        <Stack screenOptions={{ headerShown: false }} />
+        <SnackbarHost />
+      </>
+    ),
     "(tabs)/_layout": () => (
       <OnboardingGate>
         <Slot />
@@ -60,6 +66,23 @@ test.each([
 
   expect(await screen.findByText("Today screen")).toBeOnTheScreen();
   expect(requestPermission).toHaveBeenCalledTimes(1);
+});
+
+test("a guest who grants the permission is asked to sign in", async () => {
+  launchApp();
+
+  fireEvent.press(await completeTeamStep());
+
+  expect(await screen.findByText("Alerts need an account.")).toBeOnTheScreen();
+});
+
+test("a guest who denies the permission is not asked to sign in", async () => {
+  launchApp({ requestPermission: jest.fn(async () => "denied") });
+
+  fireEvent.press(await completeTeamStep());
+
+  await screen.findByText("Today screen");
+  expect(screen.queryByText("Alerts need an account.")).toBeNull();
 });
 
 test("Skip completes onboarding without a favorite team", async () => {

@@ -2,14 +2,12 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { signInTestUser } from "@/testing/accounts";
 import { buildListing } from "@/testing/builders/swap";
 import { mockRoute } from "@/testing/mockServer";
-import { renderComponent } from "@/testing/render";
+import { renderScreen } from "@/testing/render";
 import { SwapTab } from "../SwapTab";
-
-beforeEach(() => jest.useFakeTimers());
 
 function renderListings(items) {
   const requests = mockRoute("get", "/swap/listings", { items, next_cursor: null });
-  renderComponent(<SwapTab />);
+  renderScreen(<SwapTab />);
   return requests;
 }
 
