@@ -6,7 +6,8 @@ from uuid import UUID
 from fastapi import Depends, Request
 
 from homestand.accounts.models import Role, User
-from homestand.accounts.service import get_account, lock_account
+from homestand.accounts.service import get_account
+from homestand.core.database import FOR_KEY_SHARE
 from homestand.core.dependencies import Claims, CurrentTime, Session
 from homestand.core.errors import ApiError, ErrorCode
 from homestand.core.tokens import AccessClaims
@@ -19,8 +20,9 @@ def get_token_user_id(claims: AccessClaims) -> UUID:
 
 
 async def get_current_user(request: Request, claims: Claims, session: Session) -> User:
-    load_user = get_account if request.method == "GET" else lock_account
-    return await load_user(session, user_id=get_token_user_id(claims))
+    # A request that writes delays the account's deletion until its transaction ends.
+    lock = None if request.method == "GET" else FOR_KEY_SHARE
+    return await get_account(session, user_id=get_token_user_id(claims), lock=lock)
 
 
 CurrentUser = Annotated[User, Depends(get_current_user)]

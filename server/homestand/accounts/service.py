@@ -42,14 +42,14 @@ def generate_display_name(language: Language) -> str:
     return f"{DEFAULT_NAME_PREFIXES[language]} {secrets.randbelow(10_000):04}"
 
 
-async def get_account(session: AsyncSession, *, user_id: UUID) -> User:
-    return _require_user(await session.get(User, user_id), user_id)
-
-
-async def lock_account(session: AsyncSession, *, user_id: UUID) -> User:
-    """Delay the account's deletion until the transaction ends. Other writes are not blocked."""
-    user = await session.get(User, user_id, with_for_update={"read": True, "key_share": True})
-    return _require_user(user, user_id)
+async def get_account(
+    session: AsyncSession, *, user_id: UUID, lock: dict[str, bool] | None = None
+) -> User:
+    """Raise INVALID_TOKEN if the account was deleted after its token was issued."""
+    user = await session.get(User, user_id, with_for_update=lock)
+    if user is None:
+        raise ApiError(ErrorCode.INVALID_TOKEN, f"user_id={user_id} does not exist")
+    return user
 
 
 async def find_user_by_email(session: AsyncSession, *, email: str) -> User:
@@ -108,13 +108,6 @@ async def delete_user(
             RetainedSuspension(email_hash=email_hash, expires_at=user.suspended_until)
         )
     await session.delete(user)
-
-
-def _require_user(user: User | None, user_id: UUID) -> User:
-    """An account can be deleted after its token was issued."""
-    if user is None:
-        raise ApiError(ErrorCode.INVALID_TOKEN, f"user_id={user_id} does not exist")
-    return user
 
 
 def _validate_display_name_change(user: User, display_name: str, *, now: datetime) -> None:

@@ -18,6 +18,7 @@ from homestand.billing.subscription_updates import (
     merge_transaction,
 )
 from homestand.billing.verifier import StoreNotification, StoreTransaction
+from homestand.core.database import FOR_NO_KEY_UPDATE
 from homestand.core.errors import ApiError, ErrorCode
 
 
@@ -101,7 +102,7 @@ async def _bind_to_purchaser(
 async def _update_pro_until(session: AsyncSession, user_id: UUID) -> None:
     # The row lock serializes updates that come from different subscriptions of one user.
     user = await session.get_one(
-        User, user_id, with_for_update={"key_share": True}, populate_existing=True
+        User, user_id, with_for_update=FOR_NO_KEY_UPDATE, populate_existing=True
     )
     latest = find_latest_subscription(await list_subscriptions(session, user_id=user_id))
     user.pro_until = latest.pro_until if latest else None

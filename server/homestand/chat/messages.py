@@ -5,12 +5,13 @@ from uuid import UUID
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from homestand.accounts.models import User
+from homestand.accounts.service import get_account
 from homestand.chat.channels import MESSAGE_CREATED_CHANNEL
 from homestand.chat.models import Message
 from homestand.chat.quota import consume_quota, load_quota
 from homestand.chat.rooms import get_room_game, require_open_room
 from homestand.chat.schemas import MessageResponse, NewMessage, SendReceipt
+from homestand.core.database import FOR_NO_KEY_UPDATE
 from homestand.core.errors import ApiError, ErrorCode
 from homestand.core.notifications import send_notification
 from homestand.core.pagination import encode_cursor, load_page
@@ -50,9 +51,7 @@ async def send_message(
 ) -> SendReceipt:
     """A repeated `draft.id` returns the stored message, and counts toward no limit."""
     # The lock orders this send with its own retries, a suspension and the account's deletion.
-    user = await session.get(User, user_id, with_for_update={"key_share": True})
-    if user is None:
-        raise ApiError(ErrorCode.INVALID_TOKEN, f"user_id={user_id} does not exist")
+    user = await get_account(session, user_id=user_id, lock=FOR_NO_KEY_UPDATE)
 
     message = await session.get(Message, draft.id)
     if message is None:

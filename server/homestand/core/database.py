@@ -19,6 +19,12 @@ CONNECTION_TIMEOUTS = {
     "tcp_user_timeout": 10_000,
 }
 
+# Values of `with_for_update`, named after the PostgreSQL row locks that they select.
+# Blocks only the row's deletion.
+FOR_KEY_SHARE = {"read": True, "key_share": True}
+# Also blocks updates, but not the insertion of rows that refer to the row.
+FOR_NO_KEY_UPDATE = {"key_share": True}
+
 
 class Database:
     """`async with database.begin() as session` commits on exit and rolls back on an exception."""

@@ -9,7 +9,8 @@ from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from homestand.accounts.models import User
-from homestand.core.errors import ApiError, ErrorCode
+from homestand.accounts.service import get_account
+from homestand.core.database import FOR_NO_KEY_UPDATE
 from homestand.diary.batch import WriteBatch
 from homestand.diary.merge import collect_photo_keys
 from homestand.diary.models import Diary, DiaryEntry, DiaryTombstone
@@ -52,9 +53,7 @@ async def push_changes(
 
 async def _lock_diary(session: AsyncSession, user_id: UUID) -> Diary:
     """Serialize a user's pushes, so that limits hold and revisions commit in order."""
-    statement = select(User.id).where(User.id == user_id).with_for_update(key_share=True)
-    if (await session.exec(statement)).first() is None:
-        raise ApiError(ErrorCode.INVALID_TOKEN, f"user_id={user_id} was deleted during the request")
+    await get_account(session, user_id=user_id, lock=FOR_NO_KEY_UPDATE)
     diary = await session.get(Diary, user_id) or Diary(user_id=user_id)
     session.add(diary)
     return diary

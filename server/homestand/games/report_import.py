@@ -6,6 +6,7 @@ from datetime import datetime
 from sqlmodel import col, delete
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from homestand.core.database import FOR_NO_KEY_UPDATE
 from homestand.games import transitions
 from homestand.games.models import BattingTotal, Game, StoredReport
 from homestand.games.read_plan import get_next_read_time
@@ -21,7 +22,7 @@ async def import_report(
 ) -> GameUpdate | None:
     """Return None if nothing changed. The game must have been imported from the schedule."""
     await store_header_references(session, headers=[report.header])
-    game = await session.get_one(Game, str(report.header.id), with_for_update={"key_share": True})
+    game = await session.get_one(Game, str(report.header.id), with_for_update=FOR_NO_KEY_UPDATE)
     is_superseded = transitions.is_header_superseded(game, report.header)
     update = None if is_superseded else await _replace_report(session, game, report, now)
     game.read_at = now

@@ -8,8 +8,8 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from homestand.accounts.service import lock_account
-from homestand.core.database import Database
+from homestand.accounts.service import get_account
+from homestand.core.database import FOR_KEY_SHARE, Database
 from homestand.core.errors import ApiError, ErrorCode
 from homestand.health.errors import DependencyError
 from homestand.health.models import Dependency
@@ -36,7 +36,7 @@ async def store_upload(
     """A repeated `key` replaces an unattached upload and leaves an attached photo unchanged."""
     async with database.begin() as session:
         # The account can be deleted while the file is being received.
-        await lock_account(session, user_id=user_id)
+        await get_account(session, user_id=user_id, lock=FOR_KEY_SHARE)
         state = await _reserve_key(session, user_id=user_id, key=key, now=now)
     if state is PhotoState.ATTACHED:
         return

@@ -6,6 +6,7 @@ from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from homestand.accounts.models import User
+from homestand.core.database import FOR_KEY_SHARE
 from homestand.core.errors import ApiError, ErrorCode
 from homestand.moderation.authors import Author, build_author
 from homestand.moderation.models import Block
@@ -29,8 +30,7 @@ async def block_user(
     if blocked_user_id == user_id:
         raise ApiError(ErrorCode.INVALID_REQUEST, "blocked_user_id is the caller's own id")
     # The lock delays a deletion of that account, which would violate the foreign key.
-    lock = {"read": True, "key_share": True}
-    if await session.get(User, blocked_user_id, with_for_update=lock) is None:
+    if await session.get(User, blocked_user_id, with_for_update=FOR_KEY_SHARE) is None:
         raise ApiError(ErrorCode.NOT_FOUND, f"blocked_user_id={blocked_user_id} does not exist")
     await session.exec(
         insert(Block)

@@ -7,6 +7,7 @@ from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from homestand.accounts.models import User
+from homestand.core.database import FOR_NO_KEY_UPDATE
 from homestand.core.errors import ApiError, ErrorCode
 from homestand.core.pagination import load_page
 from homestand.core.schemas import Page
@@ -55,7 +56,7 @@ async def undo_action(
     session: AsyncSession, *, moderator: User, action_id: UUID, now: datetime
 ) -> None:
     """Undoing an action a second time has no effect."""
-    action = await session.get(ModeratorAction, action_id, with_for_update={"key_share": True})
+    action = await session.get(ModeratorAction, action_id, with_for_update=FOR_NO_KEY_UPDATE)
     if action is None:
         raise ApiError(ErrorCode.NOT_FOUND, f"action_id={action_id} does not exist")
     if action.undone_at:

@@ -11,6 +11,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from homestand.accounts.models import User
 from homestand.chat.models import Message, Thread
+from homestand.core.database import FOR_NO_KEY_UPDATE
 from homestand.moderation.content import ModeratedContent, Target, TargetType
 from homestand.swap.models import ListingStatus, SwapComment, SwapListing
 
@@ -34,11 +35,7 @@ async def lock_target(session: AsyncSession, target: Target) -> TargetRow | None
         statement = select(User.id).where(User.id == author_id)
         await session.exec(statement.with_for_update(read=True, key_share=True))
     return await session.get(
-        table,
-        target.target_id,
-        # FOR NO KEY UPDATE does not block inserts that refer to the row.
-        with_for_update={"key_share": True},
-        populate_existing=True,
+        table, target.target_id, with_for_update=FOR_NO_KEY_UPDATE, populate_existing=True
     )
 
 

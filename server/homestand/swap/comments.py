@@ -5,6 +5,7 @@ from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from homestand.accounts.models import User
+from homestand.core.database import FOR_KEY_SHARE
 from homestand.core.errors import ApiError, ErrorCode
 from homestand.core.pagination import load_page
 from homestand.core.schemas import Page
@@ -67,7 +68,7 @@ async def _insert_comment(
     session: AsyncSession, *, user: User, listing_id: UUID, draft: NewComment, now: datetime
 ) -> SwapComment:
     # The lock orders this comment with the listing's removal and its author's account deletion.
-    await session.get(SwapListing, listing_id, with_for_update={"read": True, "key_share": True})
+    await session.get(SwapListing, listing_id, with_for_update=FOR_KEY_SHARE)
     listing = await get_visible_listing(session, listing_id=listing_id, viewer_id=user.id)
     if listing.status is not ListingStatus.OPEN:
         raise ApiError(
