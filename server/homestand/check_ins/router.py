@@ -14,9 +14,9 @@ router = APIRouter(tags=["check-ins"])
 
 @router.post("/check-ins", status_code=HTTPStatus.CREATED)
 async def create_check_in(
-    request: CheckInRequest, user: CurrentUser, session: Session, now: CurrentTime
+    body: CheckInRequest, user: CurrentUser, session: Session, now: CurrentTime
 ) -> CheckInResult:
-    return await service.create_check_in(session, user=user, request=request, now=now)
+    return await service.create_check_in(session, user=user, request=body, now=now)
 
 
 @router.get("/seasons/{season}/check-ins")

@@ -10,7 +10,7 @@ from homestand.games.models import Game, GameDate, Venue
 OPENS_BEFORE_START = timedelta(hours=2)
 CLOSES_AFTER_END = timedelta(hours=1)
 # Closes the check-in of a game whose end the league never reported.
-MAX_GAME_DURATION = timedelta(hours=8)
+FALLBACK_GAME_DURATION = timedelta(hours=8)
 
 CHECK_IN_RADIUS_METERS = 500
 MAX_TRUSTED_ACCURACY_METERS = 200
@@ -21,7 +21,7 @@ def get_open_date(game: Game, *, now: datetime) -> GameDate:
     """Return the date of `game` whose check-in is open, or raise the reason that none is."""
     for game_date in game.all_dates:
         opens_at = game_date.start_time - OPENS_BEFORE_START
-        ended_at = game_date.ended_at or game_date.start_time + MAX_GAME_DURATION
+        ended_at = game_date.ended_at or game_date.start_time + FALLBACK_GAME_DURATION
         # A date that is called off early closes before it would have opened.
         if max(now, opens_at) > ended_at + CLOSES_AFTER_END:
             continue

@@ -1,12 +1,11 @@
 """Keyset pagination of lists that are ordered newest first."""
 
 from datetime import UTC, datetime, timedelta
-from typing import Annotated, Any, Protocol, TypeVar
+from typing import Annotated, Protocol, TypeVar
 from uuid import UUID
 
 from fastapi import Query
-from sqlalchemy import Select, literal, tuple_
-from sqlalchemy.orm import Mapped
+from sqlalchemy import literal, tuple_
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
 
@@ -20,29 +19,11 @@ class IdentifiedRow(Protocol):
 
 
 RowT = TypeVar("RowT", bound=IdentifiedRow)
-SelectT = TypeVar("SelectT", bound=Select[Any])
 CursorParameter = Annotated[str | None, Query(pattern=r"^[0-9]{1,17}-[0-9a-f]{32}$")]
 
 
 def encode_cursor(timestamp: datetime, row_id: UUID) -> str:
     return f"{(timestamp - EPOCH) // MICROSECOND}-{row_id.hex}"
-
-
-def select_page(
-    statement: SelectT,
-    *,
-    timestamp_column: Mapped[datetime],
-    id_column: Mapped[UUID],
-    cursor: str | None,
-    page_size: int,
-) -> SelectT:
-    """Limit `statement` to the `page_size` newest rows that are older than `cursor`."""
-    if cursor:
-        microseconds, row_id = cursor.split("-")
-        timestamp = EPOCH + int(microseconds) * MICROSECOND
-        cursor_key = tuple_(literal(timestamp), literal(UUID(row_id)))
-        statement = statement.where(tuple_(timestamp_column, id_column) < cursor_key)
-    return statement.order_by(timestamp_column.desc(), id_column.desc()).limit(page_size)
 
 
 async def load_page(
@@ -55,14 +36,14 @@ async def load_page(
 ) -> tuple[list[RowT], str | None]:
     """Return one page of the table that `statement` selects, and the next page's cursor."""
     table = statement.column_descriptions[0]["entity"]
-    page_statement = select_page(
-        statement,
-        timestamp_column=getattr(table, timestamp_field),
-        id_column=table.id,
-        cursor=cursor,
-        page_size=page_size + 1,
-    )
-    rows = list(await session.exec(page_statement))
+    timestamp_column = getattr(table, timestamp_field)
+    if cursor:
+        microseconds, row_id = cursor.split("-")
+        timestamp = EPOCH + int(microseconds) * MICROSECOND
+        cursor_key = tuple_(literal(timestamp), literal(UUID(row_id)))
+        statement = statement.where(tuple_(timestamp_column, table.id) < cursor_key)
+    statement = statement.order_by(timestamp_column.desc(), table.id.desc())
+    rows = list(await session.exec(statement.limit(page_size + 1)))
     if len(rows) <= page_size:
         return rows, None
     last_row = rows[page_size - 1]

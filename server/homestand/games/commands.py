@@ -7,10 +7,9 @@ from pathlib import Path
 from typing import Annotated
 
 import typer
-from sqlalchemy.exc import OperationalError
 
 from homestand.core.clock import SystemClock, get_taipei_date
-from homestand.core.commands import run_transaction
+from homestand.core.commands import exit_on_database_error, run_transaction
 from homestand.core.database import Database
 from homestand.core.season import MAX_SEASON, MIN_SEASON
 from homestand.core.settings import load_settings
@@ -27,11 +26,10 @@ commands = typer.Typer()
 def import_season(year: Annotated[int, typer.Argument(min=MIN_SEASON, max=MAX_SEASON)]) -> None:
     """Import a season's games and standings. The worker then backfills each game's details."""
     try:
-        game_count = asyncio.run(_import_season(load_settings(LeagueSettings), year))
+        with exit_on_database_error():
+            game_count = asyncio.run(_import_season(load_settings(LeagueSettings), year))
     except LeagueError as error:
         raise SystemExit(f"Cannot read the schedule of {year}: {error}") from None
-    except OperationalError as error:
-        raise SystemExit(f"Cannot use the database at DATABASE_URL: {error.orig}") from None
     if game_count == 0:
         raise SystemExit(f"The league lists no games for {year}.")
     typer.echo(f"Imported {game_count} games of {year}.")

@@ -113,6 +113,17 @@ class Game(SQLModel, table=True):
     def all_dates(self) -> tuple[GameDate, ...]:
         return (*self.earlier_dates, self.current_date)
 
+    @property
+    def team_ids(self) -> tuple[str, str]:
+        return self.away_team_id, self.home_team_id
+
+    @property
+    def winner_id(self) -> str | None:
+        """None for a tie, and until the game is final."""
+        if self.status is not GameStatus.FINAL or self.away_score == self.home_score:
+            return None
+        return self.away_team_id if self.away_score > self.home_score else self.home_team_id
+
 
 class StoredReport(SQLModel, table=True):
     """A game's lineups, log, line score and box score, which each read replaces whole.

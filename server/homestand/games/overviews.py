@@ -67,16 +67,13 @@ async def _load_final_games(session: AsyncSession, games: Sequence[Game]) -> Seq
 
 
 def _count_record(team_id: str, game: Game, final_games: Sequence[Game]) -> TeamRecord:
-    run_margins = [
-        (other.home_score - other.away_score) * (1 if other.home_team_id == team_id else -1)
+    winner_ids = [
+        other.winner_id
         for other in final_games
-        if team_id in (other.away_team_id, other.home_team_id)
+        if team_id in other.team_ids
         and (other.season, other.kind, other.season_half)
         == (game.season, game.kind, game.season_half)
         and other.start_time <= game.start_time
     ]
-    return TeamRecord(
-        wins=sum(margin > 0 for margin in run_margins),
-        losses=sum(margin < 0 for margin in run_margins),
-        ties=run_margins.count(0),
-    )
+    wins, ties = winner_ids.count(team_id), winner_ids.count(None)
+    return TeamRecord(wins=wins, losses=len(winner_ids) - wins - ties, ties=ties)

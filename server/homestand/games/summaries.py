@@ -41,7 +41,7 @@ async def load_game_summaries(
 
 
 async def load_references(session: AsyncSession, *, games: Sequence[Game]) -> GameReferences:
-    team_ids = {team_id for game in games for team_id in (game.away_team_id, game.home_team_id)}
+    team_ids = {team_id for game in games for team_id in game.team_ids}
     game_dates = [game_date for game in games for game_date in game.all_dates]
     venue_ids = {game_date.venue_id for game_date in game_dates}
     dates = {game_date.date for game_date in game_dates}

@@ -4,7 +4,7 @@ import csv
 import io
 import re
 import unicodedata
-from datetime import date
+from datetime import date, timedelta
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -12,7 +12,8 @@ from homestand.core.errors import ApiError, ErrorCode
 from homestand.games.models import ThemeDay
 from homestand.games.teams import find_team_id
 from homestand.games.theme_days import (
-    build_theme_days,
+    MAX_THEME_DAY_COUNT,
+    MAX_THEME_TITLE_LENGTH,
     load_home_dates,
     require_home_games,
     store_theme_days,
@@ -102,7 +103,23 @@ def _parse_row(columns: list[str], cells: list[str]) -> list[ThemeDay]:
     dates = [*_parse_dates(row["date"]), *_parse_dates(row.get("end_date", ""))]
     if len(dates) > 2:
         raise ValueError(f"expected one date or a range, got {len(dates)} dates")
-    return build_theme_days(team_id, dates[0], dates[-1], row["title"])
+    return _build_theme_days(team_id, dates[0], dates[-1], row["title"])
+
+
+def _build_theme_days(
+    team_id: str, first_date: date, last_date: date, title: str
+) -> list[ThemeDay]:
+    day_count = (last_date - first_date).days + 1
+    if not 1 <= day_count <= MAX_THEME_DAY_COUNT:
+        raise ValueError(
+            f"date range {first_date} to {last_date} must cover 1 to {MAX_THEME_DAY_COUNT} days"
+        )
+    if len(title) > MAX_THEME_TITLE_LENGTH:
+        raise ValueError(
+            f"title has {len(title)} characters, expected 1 to {MAX_THEME_TITLE_LENGTH}"
+        )
+    dates = (first_date + timedelta(days=offset) for offset in range(day_count))
+    return [ThemeDay(date=theme_date, team_id=team_id, title=title) for theme_date in dates]
 
 
 def _parse_dates(cell: str) -> list[date]:

@@ -34,5 +34,4 @@ class LeagueBlockedError(LeagueError):
 
     def __init__(self, reason: str, retry_at: datetime) -> None:
         super().__init__(f"blocked ({reason}); retry_at={retry_at.isoformat(timespec='seconds')}")
-        self.reason = reason
         self.retry_at = retry_at

@@ -1,10 +1,11 @@
 """Routes for moderators."""
 
 from datetime import date
+from http import HTTPStatus
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Query, status
+from fastapi import APIRouter, Depends, Query
 
 from homestand.accounts.dependencies import Moderator
 from homestand.accounts.schemas import TeamId
@@ -61,9 +62,9 @@ async def get_review_context(
 
 @router.post("/decisions")
 async def apply_decision(
-    request: DecisionRequest, moderator: Moderator, session: Session, now: CurrentTime
+    body: DecisionRequest, moderator: Moderator, session: Session, now: CurrentTime
 ) -> ActionReceipt:
-    action = await decisions.apply_decision(session, moderator=moderator, request=request, now=now)
+    action = await decisions.apply_decision(session, moderator=moderator, request=body, now=now)
     return ActionReceipt(action_id=action.id)
 
 
@@ -100,7 +101,7 @@ async def list_moderator_actions(
     return await history.list_actions(session, cursor=cursor, now=now)
 
 
-@router.post("/actions/{action_id}/undo", status_code=status.HTTP_204_NO_CONTENT)
+@router.post("/actions/{action_id}/undo", status_code=HTTPStatus.NO_CONTENT)
 async def undo_moderator_action(
     action_id: UUID, moderator: Moderator, session: Session, now: CurrentTime
 ) -> None:

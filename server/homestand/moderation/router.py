@@ -1,8 +1,9 @@
 """Routes for every signed-in fan."""
 
+from http import HTTPStatus
 from uuid import UUID
 
-from fastapi import APIRouter, status
+from fastapi import APIRouter
 
 from homestand.accounts.dependencies import CurrentUser
 from homestand.core.dependencies import CurrentTime, Session
@@ -15,11 +16,11 @@ router = APIRouter(tags=["moderation"])
 router.include_router(moderator_router)
 
 
-@router.post("/reports", status_code=status.HTTP_204_NO_CONTENT)
+@router.post("/reports", status_code=HTTPStatus.NO_CONTENT)
 async def create_report(
-    request: ReportRequest, user: CurrentUser, session: Session, now: CurrentTime
+    body: ReportRequest, user: CurrentUser, session: Session, now: CurrentTime
 ) -> None:
-    await reports.create_report(session, reporter=user, request=request, now=now)
+    await reports.create_report(session, reporter=user, request=body, now=now)
 
 
 @router.get("/blocks")
@@ -27,11 +28,11 @@ async def list_blocked_users(user: CurrentUser, session: Session, now: CurrentTi
     return await blocks.list_blocked_users(session, user_id=user.id, now=now)
 
 
-@router.put("/blocks/{user_id}", status_code=status.HTTP_204_NO_CONTENT)
+@router.put("/blocks/{user_id}", status_code=HTTPStatus.NO_CONTENT)
 async def block_user(user_id: UUID, user: CurrentUser, session: Session, now: CurrentTime) -> None:
     await blocks.block_user(session, user_id=user.id, blocked_user_id=user_id, now=now)
 
 
-@router.delete("/blocks/{user_id}", status_code=status.HTTP_204_NO_CONTENT)
+@router.delete("/blocks/{user_id}", status_code=HTTPStatus.NO_CONTENT)
 async def unblock_user(user_id: UUID, user: CurrentUser, session: Session) -> None:
     await blocks.unblock_user(session, user_id=user.id, blocked_user_id=user_id)

@@ -11,16 +11,10 @@ from homestand.core.schemas import Page
 from homestand.news.models import NewsItem
 from homestand.news.schemas import NewsDraft, NewsItemResponse, NewsText
 
-PAGE_SIZE = 20
-
 
 async def list_news_items(session: AsyncSession, *, cursor: str | None) -> Page[NewsItemResponse]:
     items, next_cursor = await load_page(
-        session,
-        select(NewsItem),
-        cursor=cursor,
-        timestamp_field="published_at",
-        page_size=PAGE_SIZE,
+        session, select(NewsItem), cursor=cursor, timestamp_field="published_at"
     )
     return Page(items=[build_news_response(item) for item in items], next_cursor=next_cursor)
 

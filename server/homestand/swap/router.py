@@ -1,7 +1,8 @@
+from http import HTTPStatus
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query, status
+from fastapi import APIRouter, Query
 
 from homestand.accounts.dependencies import CurrentUser, ProUser
 from homestand.core.dependencies import Claims, CurrentTime, Session
@@ -93,7 +94,7 @@ async def set_listing_status(
     return await build_listing_response(session, storage, listing, viewer_id=user.id, now=now)
 
 
-@router.delete("/listings/{listing_id}", status_code=status.HTTP_204_NO_CONTENT)
+@router.delete("/listings/{listing_id}", status_code=HTTPStatus.NO_CONTENT)
 async def remove_listing(
     listing_id: UUID, user: CurrentUser, session: Session, now: CurrentTime
 ) -> None:
@@ -122,7 +123,7 @@ async def create_comment(
     )
 
 
-@router.delete("/comments/{comment_id}", status_code=status.HTTP_204_NO_CONTENT)
+@router.delete("/comments/{comment_id}", status_code=HTTPStatus.NO_CONTENT)
 async def delete_comment(
     comment_id: UUID, user: CurrentUser, session: Session, now: CurrentTime
 ) -> None:

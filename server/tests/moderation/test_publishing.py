@@ -5,7 +5,7 @@ import pytest
 
 from homestand.games.models import ThemeDay
 from tests.support.database import select_rows
-from tests.support.games import DRAGONS, TODAY, create_game
+from tests.support.games import DRAGONS, GUARDIANS, TODAY, build_earlier_date, create_game
 from tests.support.moderation import fetch_actions, post_undo
 
 NEWS_DRAFT = {"action_id": str(uuid4()), "category": "trade", "title_zh": "兩隊完成一換一交易"}
@@ -68,6 +68,22 @@ async def test_date_without_a_home_game_is_refused(home_games, moderator_client)
     error = await post_theme_days(moderator_client, "復古之夜", [TODAY + timedelta(days=1)])
 
     assert error["code"] == "no_home_game"
+
+
+async def test_date_of_an_away_game_is_refused(database, moderator_client):
+    await create_game(database, away_team_id=DRAGONS, home_team_id=GUARDIANS)
+
+    error = await post_theme_days(moderator_client, "復古之夜", [TODAY])
+
+    assert error["code"] == "no_home_game"
+
+
+async def test_date_of_a_postponed_home_game_is_accepted(database, moderator_client):
+    await create_game(database, date=LATER_DATE, earlier_dates=(build_earlier_date(TODAY),))
+
+    await post_theme_days(moderator_client, "復古之夜", [TODAY])
+
+    assert await load_titles(database) == {TODAY: "復古之夜"}
 
 
 async def test_undo_restores_replaced_and_absent_themes(database, home_games, moderator_client):

@@ -3,8 +3,9 @@ from uuid import uuid4
 import pytest
 from pydantic import ValidationError
 
+from homestand.core.pagination import DEFAULT_PAGE_SIZE
 from homestand.news.schemas import NewsDraft
-from homestand.news.service import PAGE_SIZE, delete_news_item, publish_news_item
+from homestand.news.service import delete_news_item, publish_news_item
 
 
 def build_draft(**overrides):
@@ -39,7 +40,7 @@ async def test_list_is_newest_first(guest_client, publish_item, clock):
 
 
 async def test_cursor_returns_each_item_once_when_timestamps_are_equal(guest_client, publish_item):
-    expected_ids = [str((await publish_item()).id) for _ in range(PAGE_SIZE + 1)]
+    expected_ids = [str((await publish_item()).id) for _ in range(DEFAULT_PAGE_SIZE + 1)]
 
     first_page = (await guest_client.get("/news")).json()
     last_page = (
