@@ -88,7 +88,7 @@ test("game room", async ({ page, t }) => {
 
   await sendAsUser(user, buildTexts(HELD_TEXT, 8));
   await page.reload();
-  await page.getByText(t("chat.composer.getPro")).waitFor();
+  await page.getByText(t("common.getPro")).waitFor();
   await captureScreen(page, "game-room-limit");
 });
 

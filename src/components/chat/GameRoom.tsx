@@ -34,9 +34,11 @@ export function GameRoom({ game }: { game: GameDetail }) {
     <Screen edges={["bottom"]}>
       <GameRoomHeader game={game}>
         <ThreadChips threads={threads} selectedId={thread?.id ?? null} onSelect={setThreadId}>
-          {schedule?.status === "open" && (
-            <NewThreadChip gameId={game.id} onCreated={setThreadId} />
-          )}
+          <NewThreadChip
+            gameId={game.id}
+            isRoomOpen={schedule?.status === "open"}
+            onCreated={setThreadId}
+          />
         </ThreadChips>
       </GameRoomHeader>
       {thread && <ThreadByline thread={thread} />}

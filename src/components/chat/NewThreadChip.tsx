@@ -1,6 +1,5 @@
 import { AddIcon } from "@solar-icons/react-native/linear/add";
 import { randomUUID } from "expo-crypto";
-import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { RulesSheet } from "@/components/community/RulesSheet";
@@ -10,25 +9,29 @@ import { OfflineNotice } from "@/components/ui/OfflineNotice";
 import { Sheet } from "@/components/ui/Sheet";
 import { TextField } from "@/components/ui/TextField";
 import { MAX_THREAD_TITLE_LENGTH } from "@/constants/chat";
-import { useCurrentUserId } from "@/hooks/useCurrentUser";
 import { useErrorMessage } from "@/hooks/useErrorMessage";
+import { useGatedAction, useSignInGate } from "@/hooks/useGatedAction";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useRulesGate } from "@/hooks/useRulesGate";
 import { useSuspendedUntil } from "@/hooks/useSuspension";
 import { useCreateThread } from "@/hooks/useThreads";
 import type { NewThread } from "@/types/chat";
 
-type Props = { gameId: string; onCreated: (threadId: string) => void };
+type Props = {
+  gameId: string;
+  /** Sign-in reloads the room's schedule, and the chip must stay mounted to resume afterwards. */
+  isRoomOpen: boolean;
+  onCreated: (threadId: string) => void;
+};
 
 /** Each title has its own id, so that submitting it again after a failure creates one thread. */
 function createDraft(title = ""): NewThread {
   return { id: randomUUID(), title };
 }
 
-export function NewThreadChip({ gameId, onCreated }: Props) {
+export function NewThreadChip({ gameId, isRoomOpen, onCreated }: Props) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
-  const isGuest = useCurrentUserId() === null;
   const isSuspended = useSuspendedUntil() !== null;
   const isOnline = useIsOnline();
   const { runAfterAcceptance, rulesSheetProps } = useRulesGate();
@@ -36,11 +39,10 @@ export function NewThreadChip({ gameId, onCreated }: Props) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [draft, setDraft] = useState(createDraft);
 
-  function openSheet(): void {
+  const openSheet = useGatedAction(useSignInGate(), () => {
     creation.reset();
-    if (isGuest) router.push("/sign-in");
-    else runAfterAcceptance(() => setIsSheetOpen(true));
-  }
+    runAfterAcceptance(() => setIsSheetOpen(true));
+  });
 
   function submitDraft(): void {
     creation.mutate(draft, {
@@ -52,7 +54,7 @@ export function NewThreadChip({ gameId, onCreated }: Props) {
     });
   }
 
-  if (isSuspended) return null;
+  if (!isRoomOpen || isSuspended) return null;
   return (
     <>
       <Chip

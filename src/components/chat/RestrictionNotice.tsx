@@ -33,7 +33,7 @@ export function RestrictionNotice({ restriction }: { restriction: ComposerRestri
           tone="accent"
           icon={CrownIcon}
           message={t("chat.composer.limit")}
-          action={{ label: t("chat.composer.getPro"), onPress: () => openPaywall("messages") }}
+          action={{ label: t("common.getPro"), onPress: () => openPaywall("messages") }}
         />
       );
     case "upcoming":

@@ -93,7 +93,7 @@ export const account = {
     offline: "You're offline. Connect to delete your account.",
     signInRequired: "Sign in to delete your account",
     confirmTitle: "Delete your account for good?",
-    confirmMessage: "{{email}} will be deleted. This can't be undone.",
+    confirmMessage: "The Homestand account for {{email}} will be deleted. This can't be undone.",
     confirm: "Delete permanently",
     done: "Your account was deleted",
   },

@@ -2,7 +2,7 @@ export const chat = {
   lounge: "Lounge",
   gameRooms: "Game Rooms",
   openChat: "Open chat",
-  opensAt: "Opens {{time}}",
+  opensAt: "Open chat at {{time}}",
   deleted: "deleted",
   composer: {
     label: "Message",
@@ -11,7 +11,6 @@ export const chat = {
     remaining_other: "{{count}} messages left today",
     limit: "No free messages left until midnight",
     closed: "This room has closed",
-    getPro: "Get Pro",
     guest: "Sign in to join the conversation",
     upcoming: "Chat opens at {{time}}",
     offline: "You're offline. Chat resumes when you reconnect.",

@@ -1,7 +1,7 @@
 export const checkIns = {
   action: "Check in",
   prompt: "At {{venue}}?",
-  hint: "Make it game {{number}} of your season",
+  hint: "Check-in No. {{number}} this season",
   guestHint: "Sign in to unlock achievements",
   offlineHint: "Check-in needs a connection",
   selectGame: "Which ballpark are you at?",
@@ -12,7 +12,7 @@ export const checkIns = {
     title: "You're checked in",
     unlocked: "Checked in. You unlocked “{{name}}”",
     unlockedSeveral: "Checked in. You unlocked {{total}} achievements",
-    detail: "{{venue}} · Game {{number}} this season",
+    detail: "{{venue}} · No. {{number}} this season",
     writeEntry: "Write today's entry",
     openEntry: "Open today's entry",
   },

@@ -87,7 +87,7 @@ export const account: Translation<typeof en> = {
     offline: "目前離線，連上網路後才能刪除帳號。",
     signInRequired: "登入後才能刪除帳號",
     confirmTitle: "要永久刪除帳號嗎？",
-    confirmMessage: "即將刪除 {{email}}，刪除後就無法復原。",
+    confirmMessage: "即將刪除 {{email}} 的看台日和帳號，刪除後就無法復原。",
     confirm: "永久刪除",
     done: "帳號已刪除",
   },

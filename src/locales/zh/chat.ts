@@ -13,7 +13,6 @@ export const chat: Translation<typeof en> = {
     remaining_other: "今天還可以發 {{count}} 則",
     limit: "今天的免費訊息用完了，午夜 12 點重置",
     closed: "聊天室已關閉，只能回顧訊息",
-    getPro: "升級 Pro",
     guest: "登入後就能一起聊",
     upcoming: "聊天室 {{time}} 開放",
     offline: "目前離線，連上網路後就能繼續聊。",

@@ -4,7 +4,7 @@ import type { Translation } from "@/locales/translation";
 export const checkIns: Translation<typeof en> = {
   action: "打卡",
   prompt: "人在{{venue}}嗎？",
-  hint: "打卡記下本季第 {{number}} 場",
+  hint: "這會是本季第 {{number}} 次打卡",
   guestHint: "登入後打卡，解鎖成就",
   offlineHint: "連上網路後才能打卡",
   selectGame: "你在哪座球場？",
@@ -15,7 +15,7 @@ export const checkIns: Translation<typeof en> = {
     title: "打卡成功",
     unlocked: "打卡成功，解鎖「{{name}}」",
     unlockedSeveral: "打卡成功，解鎖 {{total}} 項成就",
-    detail: "{{venue}} · 本季第 {{number}} 場",
+    detail: "{{venue}} · 本季第 {{number}} 次打卡",
     writeEntry: "寫今天的日記",
     openEntry: "看今天的日記",
   },

@@ -20,7 +20,7 @@ export const plays: Translation<typeof en> = {
   batterResult: "{{batter}} {{result}}",
   resultWithDirection: "{{direction}}方向{{result}}",
   direction: "{{direction}}方向",
-  runsScored_other: "得 {{count}} 分",
+  runsScored_other: "得\u00A0{{count}}\u00A0分",
   runCount_other: "得 {{count}} 分",
   pitchCount_other: "{{count}} 球",
   endedOnBases: "跑者出局，攻守交換",

@@ -1,6 +1,8 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { router } from "expo-router";
 import GameRoomScreen from "@/app/rooms/[id]";
 import { GameRoomsTab } from "@/components/chat/GameRoomsTab";
+import { NewThreadChip } from "@/components/chat/NewThreadChip";
 import { OpenChatButton } from "@/components/chat/OpenChatButton";
 import { signInTestUser } from "@/testing/accounts";
 import {
@@ -16,7 +18,7 @@ import {
   GAME_ID,
 } from "@/testing/builders/games";
 import { mockRefusal, mockRoute } from "@/testing/mockServer";
-import { setOnline } from "@/testing/render";
+import { renderScreen, setOnline } from "@/testing/render";
 import {
   emitServerEvent,
   emitStateEvent,
@@ -174,6 +176,16 @@ test("a new thread opens", async () => {
   await submitThread("Bullpen");
 
   expect(await screen.findByRole("heading", { name: "Bullpen" })).toBeOnTheScreen();
+});
+
+test("a guest's new thread continues after sign-in", async () => {
+  renderScreen(<NewThreadChip isRoomOpen gameId={GAME_ID} onCreated={jest.fn()} />);
+  await pressButton("Start a topic");
+
+  await signInTestUser();
+  act(() => router.back());
+
+  expect(screen.getByLabelText("Topic title")).toBeOnTheScreen();
 });
 
 test("a refused thread keeps its title and gives the reason", async () => {

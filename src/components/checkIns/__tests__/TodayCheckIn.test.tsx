@@ -16,7 +16,7 @@ beforeEach(() => {
 async function renderCheckIn(adapters = {}) {
   await signInTestUser();
   renderScreen(<TodayCheckIn games={[buildGameSummary()]} />, { adapters });
-  await screen.findByText("Make it game 2 of your season");
+  await screen.findByText("Check-in No. 2 this season");
 }
 
 async function pressCheckIn(adapters = {}) {
