@@ -1,4 +1,4 @@
-export type SharedFile = {
+type SharedFile = {
   name: string;
   mimeType: "text/csv" | "image/png";
   content: string;

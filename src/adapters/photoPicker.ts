@@ -3,7 +3,7 @@ import type { PickedPhoto } from "@/types/photos";
 export type PhotoPickerSource = "camera" | "library";
 
 /** `photos` is empty if the fan cancelled. Only the camera needs a permission. */
-export type PhotoPickerResult =
+type PhotoPickerResult =
   { status: "picked"; photos: PickedPhoto[] } | { status: "permission_denied" };
 
 export type PhotoPicker = {

@@ -3,11 +3,11 @@ import { AchievementGrid } from "@/components/checkIns/AchievementGrid";
 import { GuestAchievements } from "@/components/checkIns/GuestAchievements";
 import { Screen } from "@/components/ui/Screen";
 import { StackHeader } from "@/components/ui/StackHeader";
-import { useCurrentUserId } from "@/hooks/useCurrentUser";
+import { useIsGuest } from "@/hooks/useCurrentUser";
 
 export default function AchievementsScreen() {
   const { t } = useTranslation();
-  const isGuest = useCurrentUserId() === null;
+  const isGuest = useIsGuest();
 
   return (
     <Screen edgeToEdge>

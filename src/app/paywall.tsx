@@ -2,10 +2,10 @@ import { useLocalSearchParams } from "expo-router";
 import { PaywallOffer } from "@/components/pro/PaywallOffer";
 import { PaywallSuccess } from "@/components/pro/PaywallSuccess";
 import { PAYWALL_REASONS } from "@/constants/paywall";
-import { useCurrentUser } from "@/hooks/useCurrentUser";
+import { useIsPro } from "@/hooks/useCurrentUser";
 
 export default function PaywallScreen() {
   const params = useLocalSearchParams<{ reason?: string }>();
   const reason = PAYWALL_REASONS.find((knownReason) => knownReason === params.reason);
-  return useCurrentUser()?.is_pro ? <PaywallSuccess /> : <PaywallOffer reason={reason} />;
+  return useIsPro() ? <PaywallSuccess /> : <PaywallOffer reason={reason} />;
 }

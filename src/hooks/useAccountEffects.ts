@@ -1,11 +1,11 @@
 import { type Query, useQuery, useQueryClient } from "@tanstack/react-query";
-import { router } from "expo-router";
 import { useEffect, useEffectEvent, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { refreshCurrentUser, uploadPreferences } from "@/services/accountService";
 import { revokePendingTokens } from "@/services/authService";
 import { useAuthStore } from "@/stores/authStore";
 import { showSnackbar } from "@/stores/snackbarStore";
+import { openSignIn } from "@/utils/navigation";
 import { useEraseLocalAccount } from "./useAccount";
 import { useCurrentUserId } from "./useCurrentUser";
 import { useFavoriteTeamId } from "./useFavoriteTeam";
@@ -64,7 +64,7 @@ function useSessionExpiryPrompt(): void {
   const showPrompt = useEffectEvent(() =>
     showSnackbar(t("account.expired.prompt"), {
       tone: "info",
-      action: { label: t("common.signIn"), onPress: () => router.push("/sign-in") },
+      action: { label: t("common.signIn"), onPress: openSignIn },
     }),
   );
   useEffect(() => {

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { fetchAlertPreferences, saveAlertPreference } from "@/services/alertService";
 import { showSnackbar } from "@/stores/snackbarStore";
 import type { AlertPreferences, PreferenceChange } from "@/types/alerts";
-import { useCurrentUserId } from "./useCurrentUser";
+import { useIsGuest } from "./useCurrentUser";
 import { useErrorMessage } from "./useErrorMessage";
 
 const PREFERENCES_KEY = ["alert-preferences"];
@@ -21,7 +21,7 @@ export function useAlertPreferences() {
   return useQuery({
     queryKey: PREFERENCES_KEY,
     queryFn: fetchAlertPreferences,
-    enabled: useCurrentUserId() !== null,
+    enabled: !useIsGuest(),
     select: (preferences) => pendingChanges.reduce(applyChange, preferences),
   });
 }

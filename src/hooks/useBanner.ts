@@ -1,13 +1,13 @@
 import { useQuery } from "@tanstack/react-query";
 import { fetchBanner } from "@/services/adService";
 import type { Banner } from "@/types/ads";
-import { useCurrentUser } from "./useCurrentUser";
+import { useIsPro } from "./useCurrentUser";
 
 const BANNER_STALE_TIME_MS = 5 * 60_000;
 
 /** Returns null for a Pro user, and until the banner has loaded. */
 export function useBanner(): Banner | null {
-  const isPro = useCurrentUser()?.is_pro ?? false;
+  const isPro = useIsPro();
   const { data } = useQuery({
     queryKey: ["banner"],
     queryFn: fetchBanner,

@@ -3,13 +3,13 @@ import { useMemo } from "react";
 import { COMMUNITY_QUERY_KEY } from "@/constants/community";
 import { blockUser, fetchBlockedUsers, unblockUser } from "@/services/blockService";
 import type { Author } from "@/types/moderation";
-import { useCurrentUserId } from "./useCurrentUser";
+import { useIsGuest } from "./useCurrentUser";
 
 const BLOCKS_QUERY_KEY = ["blocks"];
 
 export function useBlockedUsers() {
-  const isSignedIn = useCurrentUserId() !== null;
-  return useQuery({ queryKey: BLOCKS_QUERY_KEY, queryFn: fetchBlockedUsers, enabled: isSignedIn });
+  const isGuest = useIsGuest();
+  return useQuery({ queryKey: BLOCKS_QUERY_KEY, queryFn: fetchBlockedUsers, enabled: !isGuest });
 }
 
 /** The server omits blocked users' content. This set hides what was loaded before the block. */

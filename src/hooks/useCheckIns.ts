@@ -2,7 +2,7 @@ import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import { createCheckIn, fetchAchievements, fetchCheckedInGameIds } from "@/services/checkInService";
 import { useAdapters } from "./useAdapters";
-import { useCurrentUserId } from "./useCurrentUser";
+import { useIsGuest } from "./useCurrentUser";
 
 const CHECK_INS_KEY = "check-ins";
 
@@ -11,7 +11,7 @@ export function useCheckedInGameIds(season: number): string[] {
   const { data = [] } = useQuery({
     queryKey: [CHECK_INS_KEY, season],
     queryFn: () => fetchCheckedInGameIds(season),
-    enabled: useCurrentUserId() !== null,
+    enabled: !useIsGuest(),
   });
   return data;
 }

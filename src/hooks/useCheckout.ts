@@ -1,5 +1,4 @@
 import { useMutation } from "@tanstack/react-query";
-import { useRouter } from "expo-router";
 import {
   type CheckoutOutcome,
   purchasePlan,
@@ -7,6 +6,7 @@ import {
   sendEntitlement,
 } from "@/services/checkout";
 import type { Plan } from "@/types/billing";
+import { openSignIn } from "@/utils/navigation";
 import { useAdapters } from "./useAdapters";
 import { useCurrentUser } from "./useCurrentUser";
 
@@ -28,7 +28,6 @@ export type Checkout = {
 
 export function useCheckout(callbacks: Callbacks = {}): Checkout {
   const { billing } = useAdapters();
-  const router = useRouter();
   const user = useCurrentUser();
   const mutation = useMutation({
     mutationFn: ({ action, userId }: { action: CheckoutAction; userId: string }) => {
@@ -42,7 +41,7 @@ export function useCheckout(callbacks: Callbacks = {}): Checkout {
   return {
     startAction(action) {
       if (user) mutation.mutate({ action, userId: user.id });
-      else router.push("/sign-in");
+      else openSignIn();
     },
     runningAction: mutation.isPending ? mutation.variables.action : null,
     outcome: mutation.data,

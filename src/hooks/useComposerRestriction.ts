@@ -3,7 +3,7 @@ import { QUOTA_QUERY_KEY } from "@/constants/chat";
 import { fetchMessageQuota } from "@/services/chat/chatApi";
 import type { ComposerRestriction, RoomSchedule } from "@/types/chat";
 import { getRefetchDelay } from "@/utils/refetchDelay";
-import { useCurrentUser, useCurrentUserId } from "./useCurrentUser";
+import { useCurrentUser, useIsGuest } from "./useCurrentUser";
 import { useIsOnline } from "./useIsOnline";
 import { useIsSocketConnected } from "./useSocket";
 import { useSuspendedUntil } from "./useSuspension";
@@ -22,7 +22,7 @@ export function useRemainingMessageCount(): number | null {
 
 /** Returns null when the user can write. The lounge has no `schedule`. */
 export function useComposerRestriction(schedule?: RoomSchedule): ComposerRestriction | null {
-  const isGuest = useCurrentUserId() === null;
+  const isGuest = useIsGuest();
   const suspendedUntil = useSuspendedUntil();
   const remainingCount = useRemainingMessageCount();
   const isOnline = useIsOnline();

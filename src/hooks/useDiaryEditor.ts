@@ -8,9 +8,8 @@ import { DiaryError } from "@/services/diary/diaryError";
 import { showSnackbar } from "@/stores/snackbarStore";
 import type { DiaryDraft, DiaryEntry } from "@/types/diary";
 import { convertToDraft, convertToFormValues, type DiaryFormValues } from "@/utils/diaryForm";
-import { goBack } from "@/utils/navigation";
+import { goBack, openPaywall } from "@/utils/navigation";
 import { useDiaryActions } from "./useDiaryActions";
-import { useOpenPaywall } from "./useOpenPaywall";
 
 const PAYWALL_REASONS = { entry_limit: "diary_entries", photo_limit: "diary_photos" } as const;
 
@@ -18,7 +17,6 @@ const PAYWALL_REASONS = { entry_limit: "diary_entries", photo_limit: "diary_phot
 export function useDiaryEditor(initialDraft: DiaryDraft, original: DiaryEntry | undefined) {
   const { t } = useTranslation();
   const { saveEntry, deleteEntry } = useDiaryActions();
-  const openPaywall = useOpenPaywall();
   const form = useForm<DiaryFormValues>({ defaultValues: convertToFormValues(initialDraft) });
 
   const saving = useMutation({

@@ -1,11 +1,12 @@
 import { queryOptions, useQuery } from "@tanstack/react-query";
+import { millisecondsInDay } from "date-fns/constants";
 import { fetchBoxScore, fetchGame, fetchLineups, fetchTodayGames } from "@/services/gamesService";
 import { queryClient } from "@/services/queryClient";
-import type { Snapshot } from "@/services/snapshotService";
+import { selectContent, type Snapshot } from "@/services/snapshotService";
 import type { GameDetail, GameOverview, TodayGames } from "@/types/games";
 
-const DAY_MS = 24 * 60 * 60 * 1000;
-const TODAY_PERSIST_MS = 7 * DAY_MS;
+const GAME_PERSIST_MS = millisecondsInDay;
+const TODAY_PERSIST_MS = 7 * millisecondsInDay;
 const OUTDATED_RESOURCE_RETRY_MS = 15_000;
 
 export const todayQuery = queryOptions({
@@ -28,12 +29,11 @@ export function buildGameQuery(gameId: string) {
     queryFn: ({ client, queryKey }) =>
       fetchGame(gameId, client.getQueryData<Snapshot<GameDetail>>(queryKey)),
     // A full log is about 100 KB, so only Today's games are stored on the phone.
-    ...(getCachedOverview(gameId) && { gcTime: DAY_MS, meta: { persistMs: DAY_MS } }),
+    ...(getCachedOverview(gameId) && {
+      gcTime: GAME_PERSIST_MS,
+      meta: { persistMs: GAME_PERSIST_MS },
+    }),
   });
-}
-
-function selectContent<Content>(snapshot: Snapshot<Content>): Content {
-  return snapshot.content;
 }
 
 /** Reads today's games. A screen keeps them current with `useTodayPolling`. */
@@ -83,7 +83,7 @@ function useGameResource<Content>(
     enabled: ({ state }) => isVisible && version !== null && !state.data?.etag?.includes(version),
     staleTime: 0,
     refetchInterval: OUTDATED_RESOURCE_RETRY_MS,
-    gcTime: DAY_MS,
-    meta: { persistMs: DAY_MS },
+    gcTime: GAME_PERSIST_MS,
+    meta: { persistMs: GAME_PERSIST_MS },
   });
 }

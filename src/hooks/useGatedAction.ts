@@ -1,8 +1,8 @@
-import { router, useIsFocused } from "expo-router";
+import { useIsFocused } from "expo-router";
 import { useEffect, useEffectEvent, useRef } from "react";
 import type { PaywallReason } from "@/constants/paywall";
-import { useCurrentUser, useCurrentUserId } from "./useCurrentUser";
-import { useOpenPaywall } from "./useOpenPaywall";
+import { openPaywall, openSignIn } from "@/utils/navigation";
+import { useIsGuest, useIsPro } from "./useCurrentUser";
 
 /** A requirement for an action, and the screen on which the user can meet it. */
 type Gate = { isAllowed: boolean; openScreen: () => void };
@@ -35,10 +35,9 @@ export function useGatedAction<Args extends unknown[]>(
 }
 
 export function useSignInGate(): Gate {
-  return { isAllowed: useCurrentUserId() !== null, openScreen: () => router.push("/sign-in") };
+  return { isAllowed: !useIsGuest(), openScreen: openSignIn };
 }
 
 export function useProGate(reason: PaywallReason): Gate {
-  const openPaywall = useOpenPaywall();
-  return { isAllowed: useCurrentUser()?.is_pro ?? false, openScreen: () => openPaywall(reason) };
+  return { isAllowed: useIsPro(), openScreen: () => openPaywall(reason) };
 }

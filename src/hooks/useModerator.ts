@@ -8,7 +8,7 @@ import { showSnackbar } from "@/stores/snackbarStore";
 import type { ActionKind, NewsDraft, ReviewItem, ReviewQueueName } from "@/types/moderation";
 import { createPaginationOptions } from "@/utils/pagination";
 import { useCurrentUser } from "./useCurrentUser";
-import { useErrorMessage } from "./useErrorMessage";
+import { useErrorSnackbar } from "./useErrorMessage";
 import { refreshProfileAfterRefusal } from "./useSuspension";
 
 const MODERATION_KEY = [...COMMUNITY_QUERY_KEY, "moderation"];
@@ -59,9 +59,8 @@ export function useModeratorActions() {
 /** Reports the result in a snackbar with Undo, which outlives the card of the decided item. */
 export function useDecision() {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
   const onSettled = useActionSettledHandler();
-  const onError = (error: unknown) => showSnackbar(getErrorMessage(error), { tone: "error" });
+  const onError = useErrorSnackbar();
   const { mutate: undoAction } = useMutation({
     mutationFn: moderatorService.undoAction,
     onSuccess: () => showSnackbar(t("moderator.history.undone")),

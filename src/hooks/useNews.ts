@@ -6,17 +6,17 @@ import {
   useQueryClient,
 } from "@tanstack/react-query";
 import { fetchNews, fetchNewsItem } from "@/services/newsService";
+import { buildPersistenceOptions } from "@/services/queryClient";
 import type { NewsItem } from "@/types/news";
 import { createPaginationOptions } from "@/utils/pagination";
 
-const PERSIST_MS = 30 * 24 * 60 * 60 * 1000;
+const PERSIST_DAYS = 30;
 
 /** Only the first page is kept: a kept list would grow, and each refetch requests all its pages. */
 const firstPageQuery = queryOptions({
   queryKey: ["news", "first-page"],
   queryFn: () => fetchNews(null),
-  gcTime: Infinity,
-  meta: { persistMs: PERSIST_MS },
+  ...buildPersistenceOptions(PERSIST_DAYS),
 });
 
 export function useLatestNews(): NewsItem[] {

@@ -3,8 +3,9 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { updatePreferences } from "@/stores/preferencesStore";
 import { showSnackbar } from "@/stores/snackbarStore";
+import { openSignIn } from "@/utils/navigation";
 import { useAdapters } from "./useAdapters";
-import { useCurrentUserId } from "./useCurrentUser";
+import { useIsGuest } from "./useCurrentUser";
 
 export function completeOnboarding(): void {
   updatePreferences({ hasCompletedOnboarding: true });
@@ -15,14 +16,14 @@ export function completeOnboarding(): void {
 export function useAllowNotifications() {
   const { t } = useTranslation();
   const { push } = useAdapters();
-  const isGuest = useCurrentUserId() === null;
+  const isGuest = useIsGuest();
   return useMutation({
     mutationFn: () => push.requestPermission(),
     onSuccess(permission) {
       if (permission !== "granted" || !isGuest) return;
       showSnackbar(t("onboarding.notifications.signInPrompt"), {
         tone: "info",
-        action: { label: t("common.signIn"), onPress: () => router.push("/sign-in") },
+        action: { label: t("common.signIn"), onPress: openSignIn },
       });
     },
     onSettled: completeOnboarding,

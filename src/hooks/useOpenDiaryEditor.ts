@@ -3,9 +3,9 @@ import { useDiaryEditorStore } from "@/stores/diaryEditorStore";
 import type { GameSummary } from "@/types/games";
 import { findEntryForGame } from "@/utils/diaryEntries";
 import { convertToDiaryGame } from "@/utils/diaryGames";
+import { openPaywall } from "@/utils/navigation";
 import { useDiaryEntries, useDiaryLimits } from "./useDiary";
 import { useGatedAction } from "./useGatedAction";
-import { useOpenPaywall } from "./useOpenPaywall";
 
 /**
  * Returns a function that opens the entry for `game`, or starts one; at the free limit it opens the
@@ -14,7 +14,6 @@ import { useOpenPaywall } from "./useOpenPaywall";
 export function useOpenDiaryEditor(): (game?: GameSummary) => void {
   const entries = useDiaryEntries();
   const { canAddEntry } = useDiaryLimits();
-  const openPaywall = useOpenPaywall();
 
   const entryGate = { isAllowed: canAddEntry, openScreen: () => openPaywall("diary_entries") };
   const startEntry = useGatedAction(entryGate, (game?: GameSummary) => {

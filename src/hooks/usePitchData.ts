@@ -2,9 +2,9 @@ import { useQuery, useQueryClient } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { fetchPitchData } from "@/services/pitchDataService";
 import type { GameDetail } from "@/types/games";
+import { getErrorRefetchDelay } from "@/utils/refetchDelay";
 
 const PITCH_DATA_KEY = "pitch-data";
-const RETRY_INTERVAL_MS = 15_000;
 
 /** Loads a game's tracked plate appearances while `isVisible`, and again when the game changes. */
 export function usePitchData({ id, updated_at }: GameDetail, isVisible: boolean) {
@@ -18,6 +18,6 @@ export function usePitchData({ id, updated_at }: GameDetail, isVisible: boolean)
     queryFn: ({ client, queryKey }) => fetchPitchData(id, client.getQueryData(queryKey)),
     select: (snapshot) => snapshot.content.plate_appearances,
     enabled: isVisible,
-    refetchInterval: ({ state }) => state.status === "error" && RETRY_INTERVAL_MS,
+    refetchInterval: getErrorRefetchDelay,
   });
 }

@@ -1,11 +1,12 @@
 import { queryOptions, skipToken, useQuery } from "@tanstack/react-query";
+import { millisecondsInHour } from "date-fns/constants";
+import { buildPersistenceOptions } from "@/services/queryClient";
 import { fetchSchedule, fetchSeasons } from "@/services/scheduleService";
-import type { Snapshot } from "@/services/snapshotService";
+import { selectContent, type Snapshot } from "@/services/snapshotService";
 import type { SeasonList, SeasonSchedule } from "@/types/schedule";
 
-const HOUR_MS = 60 * 60 * 1000;
-const PERSIST_OPTIONS = { gcTime: Infinity, meta: { persistMs: 365 * 24 * HOUR_MS } };
-const PREFETCH_OPTIONS = { staleTime: 6 * HOUR_MS };
+const PERSIST_DAYS = 365;
+const PREFETCH_OPTIONS = { staleTime: 6 * millisecondsInHour };
 // A season is about 100 KB, and the stored query cache must stay under 2 MB.
 const PERSISTED_SEASON_COUNT = 5;
 
@@ -13,13 +14,9 @@ const seasonsQuery = queryOptions({
   queryKey: ["seasons"],
   queryFn: ({ client, queryKey }) =>
     fetchSeasons(client.getQueryData<Snapshot<SeasonList>>(queryKey)),
-  select: (snapshot) => snapshot.content,
-  ...PERSIST_OPTIONS,
+  select: selectContent<SeasonList>,
+  ...buildPersistenceOptions(PERSIST_DAYS),
 });
-
-function selectSchedule(snapshot: Snapshot<SeasonSchedule>): SeasonSchedule {
-  return snapshot.content;
-}
 
 export function buildScheduleQuery(season: number | null | undefined) {
   const isRecent = season != null && new Date().getFullYear() - season < PERSISTED_SEASON_COUNT;
@@ -29,8 +26,8 @@ export function buildScheduleQuery(season: number | null | undefined) {
       ? ({ client, queryKey }) =>
           fetchSchedule(season, client.getQueryData<Snapshot<SeasonSchedule>>(queryKey))
       : skipToken,
-    select: selectSchedule,
-    ...(isRecent && PERSIST_OPTIONS),
+    select: selectContent<SeasonSchedule>,
+    ...(isRecent && buildPersistenceOptions(PERSIST_DAYS)),
   });
 }
 

@@ -1,9 +1,9 @@
 import { useQuery } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
-import { queryClient } from "@/services/queryClient";
+import { buildPersistenceOptions, queryClient } from "@/services/queryClient";
 import { fetchLeaderboards, fetchStandings, fetchTeamStats } from "@/services/statsService";
 
-const PERSIST_MS = 30 * 24 * 60 * 60 * 1000;
+const PERSIST_DAYS = 30;
 
 /** A tab stays mounted, so `enabled` makes a stale query refetch when the fan returns to it. */
 function useStatsQuery<Data>(
@@ -15,8 +15,7 @@ function useStatsQuery<Data>(
     queryKey: ["stats", resource, season],
     queryFn,
     enabled: useIsFocused(),
-    gcTime: Infinity,
-    meta: { persistMs: PERSIST_MS },
+    ...buildPersistenceOptions(PERSIST_DAYS),
   });
 }
 

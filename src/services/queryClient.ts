@@ -7,6 +7,7 @@ import {
   type PersistQueryClientOptions,
   removeOldestQuery,
 } from "@tanstack/react-query-persist-client";
+import { millisecondsInDay } from "date-fns/constants";
 import Constants from "expo-constants";
 import { AppState } from "react-native";
 import { isTransientError } from "./apiError";
@@ -36,6 +37,11 @@ export const queryClient = new QueryClient({
     mutations: { networkMode: "always" },
   },
 });
+
+/** Returns the options of a public query that is kept for `dayCount` days after its last fetch. */
+export function buildPersistenceOptions(dayCount: number) {
+  return { gcTime: Infinity, meta: { persistMs: dayCount * millisecondsInDay } };
+}
 
 function shouldPersistQuery({ meta, state }: Query): boolean {
   if (meta?.persistMs === undefined || state.data === undefined) return false;

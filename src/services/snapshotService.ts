@@ -26,3 +26,7 @@ export async function fetchSnapshot<Content>(
   if (previous && status === HttpStatusCode.NotModified) return { ...previous, ...sourceStatus };
   return { content: data, etag: headers.etag ?? null, ...sourceStatus };
 }
+
+export function selectContent<Content>(snapshot: Snapshot<Content>): Content {
+  return snapshot.content;
+}

@@ -52,7 +52,7 @@ export type DiaryEntry = DiaryContent &
   };
 
 /** A deletion that the server has not acknowledged. */
-export type PendingDeletion = { id: string; sync_state: "pending_deletion" };
+type PendingDeletion = { id: string; sync_state: "pending_deletion" };
 
 /** What the phone stores under one entry's id. */
 export type DiaryRecord = DiaryEntry | PendingDeletion;

@@ -4,7 +4,7 @@ import type { PhotoReference } from "./photos";
 export type Listing = Schemas["ListingResponse"];
 export type ListingPage = Schemas["Page_ListingResponse_"];
 export type ListingDraft = Schemas["ListingDraft"];
-export type ListingFilter = Schemas["ListingFilter"];
+type ListingFilter = Schemas["ListingFilter"];
 export type ListingStatusUpdate = Schemas["ListingStatusUpdate"];
 export type ListingComment = Schemas["CommentResponse"];
 export type CommentPage = Schemas["Page_CommentResponse_"];

@@ -1,3 +1,4 @@
+import { millisecondsInHour, minutesInDay, minutesInHour } from "date-fns/constants";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import { enUS } from "date-fns/locale/en-US";
@@ -11,9 +12,7 @@ export type DateInput = Date | number | string;
 
 // Taiwan has no daylight saving time, and a fixed offset needs no `Intl` support from Hermes.
 const TAIPEI_OFFSET = "+08:00";
-const TAIPEI_OFFSET_MS = 8 * 60 * 60 * 1000;
-const MINUTES_PER_HOUR = 60;
-const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
+const TAIPEI_OFFSET_MS = 8 * millisecondsInHour;
 const RELATIVE_TIME_LIMIT_DAYS = 7;
 
 const LOCALES = { en: enUS, zh: zhTW };
@@ -34,13 +33,13 @@ function formatLocalized(
 }
 
 // `formatInTimeZone` is one hour late for a clock time inside the device's own DST gap.
-function toTaipeiIsoString(value: DateInput): string {
+function formatTaipeiIsoString(value: DateInput): string {
   return new Date(new Date(value).getTime() + TAIPEI_OFFSET_MS).toISOString();
 }
 
 /** Returns the date in Taipei as `yyyy-MM-dd`; today's by default. */
 export function getTaipeiDate(value: DateInput = Date.now()): string {
-  return toTaipeiIsoString(value).slice(0, 10);
+  return formatTaipeiIsoString(value).slice(0, 10);
 }
 
 /** Returns the number of Taipei calendar days from `start` to `end`. */
@@ -50,12 +49,12 @@ export function countDaysBetween(start: DateInput, end: DateInput): number {
 
 /** `18:35` */
 export function formatTime(value: DateInput): string {
-  return toTaipeiIsoString(value).slice(11, 16);
+  return formatTaipeiIsoString(value).slice(11, 16);
 }
 
 /** `18:35:07` */
 export function formatTimeWithSeconds(value: DateInput): string {
-  return toTaipeiIsoString(value).slice(11, 19);
+  return formatTaipeiIsoString(value).slice(11, 19);
 }
 
 /** `Sat, Sep 12` or `9月12日 週六` */
@@ -98,9 +97,9 @@ export function formatRelativeTime(value: DateInput, now: DateInput, language: L
   const text = RELATIVE_TIME_TEXT[language];
   const minutes = differenceInMinutes(new Date(now), new Date(value));
   if (minutes < 1) return text.now;
-  if (minutes < MINUTES_PER_HOUR) return `${minutes} ${text.minutes}`;
-  if (minutes < MINUTES_PER_DAY) return `${Math.floor(minutes / MINUTES_PER_HOUR)} ${text.hours}`;
-  const days = Math.floor(minutes / MINUTES_PER_DAY);
+  if (minutes < minutesInHour) return `${minutes} ${text.minutes}`;
+  if (minutes < minutesInDay) return `${Math.floor(minutes / minutesInHour)} ${text.hours}`;
+  const days = Math.floor(minutes / minutesInDay);
   if (days < RELATIVE_TIME_LIMIT_DAYS) return `${days} ${text.days}`;
   return formatMonthDay(value, language);
 }

@@ -5,9 +5,8 @@ import type { SeasonSchedule } from "@/types/schedule";
 import { listDiaryGames } from "./diaryGames";
 import { getMonthStart } from "./diaryList";
 import { calculateRecord, deduplicateByGame, getOutcome } from "./diaryOutcome";
+import { GAME_KINDS } from "./gameState";
 import { groupBy } from "./groupBy";
-
-const REGULAR_SEASON_KIND = "A";
 
 export type GameResult = Exclude<DiaryOutcome, "none">;
 
@@ -105,7 +104,7 @@ export function calculateTeamWinRate(
 ): number | null {
   const decisions = schedules
     .flatMap(listDiaryGames)
-    .filter((game) => game.kind === REGULAR_SEASON_KIND)
+    .filter((game) => game.kind === GAME_KINDS.regularSeason)
     .map((game) => getOutcome({ game, supported_team_id: teamId }))
     .filter((outcome) => outcome === "win" || outcome === "loss");
   if (decisions.length === 0) return null;

@@ -12,6 +12,9 @@ export const SIDES = ["away", "home"] as const;
 export const OUTS_PER_HALF_INNING = 3;
 export const REGULATION_INNING_COUNT = 9;
 
+/** The league's codes for a game's `kind`. */
+export const GAME_KINDS = { regularSeason: "A", playoff: "E", taiwanSeries: "C" } as const;
+
 const STATUS_ORDER: GameStatus[] = [
   "live",
   "scheduled",

@@ -12,14 +12,13 @@ import type {
 import type { Language } from "@/types/language";
 import { formatTime } from "./dateTime";
 import {
+  GAME_KINDS,
   getActiveSituation,
   hasScore,
   OUTS_PER_HALF_INNING,
   REGULATION_INNING_COUNT,
 } from "./gameState";
 
-const PLAYOFF_KIND = "E";
-const TAIWAN_SERIES_KIND = "C";
 const BASE_NAMES = ["first", "second", "third"] as const;
 
 /** Returns the bundled name of a current club, or the server's name for a former one. */
@@ -37,8 +36,8 @@ export function formatGameNumber(
   t: TFunction,
   { kind, number }: Pick<GameSummary, "kind" | "number">,
 ): string {
-  if (kind === TAIWAN_SERIES_KIND) return t("games.kind.series", { number });
-  return t(kind === PLAYOFF_KIND ? "games.kind.playoff" : "games.kind.regular", { number });
+  if (kind === GAME_KINDS.taiwanSeries) return t("games.kind.series", { number });
+  return t(kind === GAME_KINDS.playoff ? "games.kind.playoff" : "games.kind.regular", { number });
 }
 
 function getInningValues(inning: number) {

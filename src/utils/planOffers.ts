@@ -1,7 +1,6 @@
+import { monthsInYear } from "date-fns/constants";
 import type { BillingProduct } from "@/adapters/billing";
 import { PLANS } from "@/constants/paywall";
-
-const MONTHS_PER_YEAR = 12;
 
 export type PlanOffer = BillingProduct & {
   /** The saving over paying monthly, rounded down; null when there is none. */
@@ -23,7 +22,7 @@ export function buildPlanOffers(products: BillingProduct[], isTrialEligible: boo
 }
 
 function calculateSavingPercent(yearlyPrice: number, monthlyPrice: number): number | null {
-  const fullPrice = monthlyPrice * MONTHS_PER_YEAR;
+  const fullPrice = monthlyPrice * monthsInYear;
   const savingPercent = Math.floor(((fullPrice - yearlyPrice) * 100) / fullPrice);
   return savingPercent > 0 ? savingPercent : null;
 }

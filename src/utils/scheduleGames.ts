@@ -3,7 +3,8 @@ import type { TodayGames } from "@/types/games";
 import type { ScheduleFilters, ScheduleGame, SeasonSchedule } from "@/types/schedule";
 import { findTeamSide, isTrailing } from "./gameState";
 
-function getGameDateKey({ id, date }: { id: string; date: string }): string {
+/** A rescheduled game is listed once for each of its dates. */
+export function getGameDateKey({ id, date }: { id: string; date: string }): string {
   return `${id}/${date}`;
 }
 

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
@@ -8,7 +7,7 @@ import { useDeleteAccount } from "@/hooks/useAccount";
 import { useCurrentUser } from "@/hooks/useCurrentUser";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { showSnackbar } from "@/stores/snackbarStore";
-import { goBack } from "@/utils/navigation";
+import { goBack, openSignIn } from "@/utils/navigation";
 
 export function DeleteAccountButton() {
   const { t } = useTranslation();
@@ -20,14 +19,15 @@ export function DeleteAccountButton() {
     showSnackbar(t("account.deletion.done"));
   });
 
-  function openSignIn() {
+  function handleSignInPress() {
     // The session can expire while the dialog is open, and it must not reopen after the sign-in.
     setIsConfirming(false);
     deletion.reset();
-    router.push("/sign-in");
+    openSignIn();
   }
 
-  if (!user) return <Button label={t("account.deletion.signInRequired")} onPress={openSignIn} />;
+  if (!user)
+    return <Button label={t("account.deletion.signInRequired")} onPress={handleSignInPress} />;
   return (
     <>
       <OfflineNotice message={t("account.deletion.offline")} />

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
@@ -9,6 +8,7 @@ import { Icon, type IconComponent } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/Row";
 import { colors, spacing } from "@/constants/theme";
 import { useFavoriteTeamId } from "@/hooks/useFavoriteTeam";
+import { openSignIn } from "@/utils/navigation";
 
 type Props = { icon: IconComponent; title: string; message: string };
 
@@ -28,7 +28,7 @@ export function SignInCard({ icon, title, message }: Props) {
           </AppText>
         </View>
       </Row>
-      <Button label={t("common.signIn")} onPress={() => router.push("/sign-in")} />
+      <Button label={t("common.signIn")} onPress={openSignIn} />
     </GradientCard>
   );
 }

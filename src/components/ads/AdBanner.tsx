@@ -4,8 +4,8 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useBanner } from "@/hooks/useBanner";
 import { usePlanOffers } from "@/hooks/useBilling";
-import { useOpenPaywall } from "@/hooks/useOpenPaywall";
 import { useOpenUrl } from "@/hooks/useOpenUrl";
+import { openPaywall } from "@/utils/navigation";
 import { AdMenu } from "./AdMenu";
 import { BannerCard } from "./BannerCard";
 
@@ -38,7 +38,6 @@ export function AdBanner() {
 
 function ProPromotion({ onOpenMenu }: { onOpenMenu: () => void }) {
   const { t } = useTranslation();
-  const openPaywall = useOpenPaywall();
   const dayCount = usePlanOffers().data?.find((offer) => offer.trialDayCount)?.trialDayCount;
   return (
     <BannerCard

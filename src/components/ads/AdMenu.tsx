@@ -3,15 +3,14 @@ import { FlagIcon } from "@solar-icons/react-native/linear/flag";
 import { useTranslation } from "react-i18next";
 import { ActionSheet } from "@/components/ui/ActionSheet";
 import { useContactEmail } from "@/hooks/useContactEmail";
-import { useOpenPaywall } from "@/hooks/useOpenPaywall";
 import { useOpenUrl } from "@/hooks/useOpenUrl";
 import type { SponsorAd } from "@/types/ads";
+import { openPaywall } from "@/utils/navigation";
 
 type Props = { sponsor: SponsorAd | null; visible: boolean; onClose: () => void };
 
 export function AdMenu({ sponsor, ...sheetProps }: Props) {
   const { t } = useTranslation();
-  const openPaywall = useOpenPaywall();
   const openUrl = useOpenUrl();
   const contactEmail = useContactEmail().data;
 

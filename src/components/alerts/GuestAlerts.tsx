@@ -1,6 +1,5 @@
 import { BellIcon } from "@solar-icons/react-native/bold/bell";
 import { SmartphoneIcon } from "@solar-icons/react-native/linear/smartphone";
-import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/Button";
@@ -8,6 +7,7 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { NoticeStrip } from "@/components/ui/NoticeStrip";
 import { Tag } from "@/components/ui/Tag";
 import { spacing } from "@/constants/theme";
+import { openSignIn } from "@/utils/navigation";
 import { CATEGORY_ICONS } from "./categoryIcons";
 
 const FEATURED_CATEGORIES = ["team_score", "lead_change", "game_end", "trades"] as const;
@@ -31,11 +31,7 @@ export function GuestAlerts() {
             />
           ))}
         </View>
-        <Button
-          label={t("common.signIn")}
-          style={styles.button}
-          onPress={() => router.push("/sign-in")}
-        />
+        <Button label={t("common.signIn")} style={styles.button} onPress={openSignIn} />
       </EmptyState>
       <NoticeStrip icon={SmartphoneIcon} message={t("alerts.guest.liveActivityHint")} />
     </>

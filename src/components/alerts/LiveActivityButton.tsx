@@ -3,7 +3,7 @@ import { SmartphoneIcon } from "@solar-icons/react-native/linear/smartphone";
 import { useTranslation } from "react-i18next";
 import { GameActionButton } from "@/components/games/GameActionButton";
 import { useAdapters } from "@/hooks/useAdapters";
-import { useErrorMessage } from "@/hooks/useErrorMessage";
+import { useErrorSnackbar } from "@/hooks/useErrorMessage";
 import { type LiveActivityToggleResult, useLiveActivity } from "@/hooks/useLiveActivity";
 import { showSnackbar } from "@/stores/snackbarStore";
 import type { GameOverview } from "@/types/games";
@@ -11,17 +11,13 @@ import type { GameOverview } from "@/types/games";
 export function LiveActivityButton({ game }: { game: GameOverview }) {
   const { t } = useTranslation();
   const { systemSettings } = useAdapters();
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorSnackbar();
   const { isRunning, toggle } = useLiveActivity(game.id);
 
   function showResult(result: LiveActivityToggleResult) {
     const action = { label: t("common.openSettings"), onPress: systemSettings.openAppSettings };
     const options = result === "permission_denied" ? ({ tone: "info", action } as const) : {};
     showSnackbar(t(`alerts.liveActivity.${result}`), options);
-  }
-
-  function showError(error: unknown) {
-    showSnackbar(getErrorMessage(error), { tone: "error" });
   }
 
   if (game.ended_at !== null) return null;

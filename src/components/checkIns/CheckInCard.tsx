@@ -15,7 +15,7 @@ import { Row } from "@/components/ui/Row";
 import { Touchable } from "@/components/ui/Touchable";
 import { sizes, spacing } from "@/constants/theme";
 import { useCheckedInGameIds, useCreateCheckIn } from "@/hooks/useCheckIns";
-import { useCurrentUserId } from "@/hooks/useCurrentUser";
+import { useIsGuest } from "@/hooks/useCurrentUser";
 import { useGatedAction, useSignInGate } from "@/hooks/useGatedAction";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useLanguage } from "@/hooks/useLanguage";
@@ -29,7 +29,7 @@ type Props = { game: GameSummary; onChangeGame: () => void };
 export function CheckInCard({ game, onChangeGame }: Props) {
   const { t } = useTranslation();
   const venue = game.venue.short_name[useLanguage()];
-  const isGuest = useCurrentUserId() === null;
+  const isGuest = useIsGuest();
   const isOnline = useIsOnline();
   const checkedInGameIds = useCheckedInGameIds(game.season);
   const isCheckedIn = checkedInGameIds.includes(game.id);

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -6,6 +5,7 @@ import { Medal } from "@/components/ui/Medal";
 import { Row } from "@/components/ui/Row";
 import { ScrollContent } from "@/components/ui/ScrollContent";
 import { spacing } from "@/constants/theme";
+import { openSignIn } from "@/utils/navigation";
 import { ACHIEVEMENT_ICONS } from "./achievementIcons";
 
 export function GuestAchievements() {
@@ -22,7 +22,7 @@ export function GuestAchievements() {
         }
         title={t("achievements.guestTitle")}
         message={t("achievements.guestMessage")}
-        action={{ label: t("common.signIn"), onPress: () => router.push("/sign-in") }}
+        action={{ label: t("common.signIn"), onPress: openSignIn }}
       />
     </ScrollContent>
   );

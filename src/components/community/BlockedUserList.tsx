@@ -1,5 +1,4 @@
 import { UserBlockIcon } from "@solar-icons/react-native/bold/user-block";
-import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
@@ -10,16 +9,17 @@ import { ListRow } from "@/components/ui/ListRow";
 import { QueryState } from "@/components/ui/QueryState";
 import { ScrollContent } from "@/components/ui/ScrollContent";
 import { useBlockedUsers, useSetBlocked } from "@/hooks/useBlocks";
-import { useCurrentUserId } from "@/hooks/useCurrentUser";
-import { useErrorMessage } from "@/hooks/useErrorMessage";
+import { useIsGuest } from "@/hooks/useCurrentUser";
+import { useErrorSnackbar } from "@/hooks/useErrorMessage";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { showSnackbar } from "@/stores/snackbarStore";
 import type { Author } from "@/types/moderation";
+import { openSignIn } from "@/utils/navigation";
 import { AuthorAvatar } from "./AuthorAvatar";
 
 export function BlockedUserList() {
   const { t } = useTranslation();
-  const isGuest = useCurrentUserId() === null;
+  const isGuest = useIsGuest();
   const query = useBlockedUsers();
   if (isGuest) {
     return (
@@ -27,7 +27,7 @@ export function BlockedUserList() {
         icon={UserBlockIcon}
         title={t("community.menu.signInTitle")}
         message={t("community.menu.signInMessage")}
-        action={{ label: t("common.signIn"), onPress: () => router.push("/sign-in") }}
+        action={{ label: t("common.signIn"), onPress: openSignIn }}
       />
     );
   }
@@ -73,7 +73,7 @@ function UserRows({ users }: { users: Author[] }) {
 
 function UnblockButton({ user }: { user: Author }) {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorSnackbar();
   const isOnline = useIsOnline();
   const { mutateAsync: setBlocked, isPending } = useSetBlocked();
   const name = user.display_name;
@@ -83,7 +83,7 @@ function UnblockButton({ user }: { user: Author }) {
       await setBlocked({ user, isBlocked: false });
       showSnackbar(t("community.blockedUsers.unblocked", { name }));
     } catch (error) {
-      showSnackbar(getErrorMessage(error), { tone: "error" });
+      showError(error);
     }
   }
 

@@ -1,13 +1,13 @@
 import { FlagIcon } from "@solar-icons/react-native/linear/flag";
 import { ShieldUserIcon } from "@solar-icons/react-native/linear/shield-user";
 import { UserBlockIcon } from "@solar-icons/react-native/linear/user-block";
-import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { ActionSheet } from "@/components/ui/ActionSheet";
 import { ConfirmDialog } from "@/components/ui/ConfirmDialog";
-import { useCurrentUserId } from "@/hooks/useCurrentUser";
+import { useIsGuest } from "@/hooks/useCurrentUser";
 import { useSuspendedActionProps } from "@/hooks/useSuspension";
 import type { ContentMenuRequest, ContentTarget } from "@/types/moderation";
+import { openSignIn } from "@/utils/navigation";
 import { BlockDialog } from "./BlockDialog";
 import { ReportSheet } from "./ReportSheet";
 
@@ -18,7 +18,7 @@ type Props = {
 
 /** The Report and Block flow. A screen renders one, for all of its `ContentTouchable` rows. */
 export function ContentMenu({ request, onChange }: Props) {
-  const isGuest = useCurrentUserId() === null;
+  const isGuest = useIsGuest();
   if (!request) return null;
 
   const { target, step } = request;
@@ -79,7 +79,7 @@ function SignInDialog({ onClose }: { onClose: () => void }) {
       onCancel={onClose}
       onConfirm={() => {
         onClose();
-        router.push("/sign-in");
+        openSignIn();
       }}
     />
   );

@@ -7,10 +7,10 @@ import { useAdapters } from "@/hooks/useAdapters";
 import { useDiaryEntries, useHasUnlimitedDiary } from "@/hooks/useDiary";
 import { useGatedAction } from "@/hooks/useGatedAction";
 import { useLanguage } from "@/hooks/useLanguage";
-import { useOpenPaywall } from "@/hooks/useOpenPaywall";
 import { showSnackbar } from "@/stores/snackbarStore";
 import { getTaipeiDate } from "@/utils/dateTime";
 import { buildDiaryCsv } from "@/utils/diaryCsv";
+import { openPaywall } from "@/utils/navigation";
 
 /** Exports the phone's copy of the diary, which includes the entries that have not synced. */
 export function ExportDiaryRow() {
@@ -19,7 +19,6 @@ export function ExportDiaryRow() {
   const { fileSharing } = useAdapters();
   const entries = useDiaryEntries();
   const isPro = useHasUnlimitedDiary();
-  const openPaywall = useOpenPaywall();
   const exporting = useMutation({
     mutationFn: () =>
       fileSharing.shareFile({

@@ -10,7 +10,7 @@ import { Medal } from "@/components/ui/Medal";
 import { Row } from "@/components/ui/Row";
 import { Tag } from "@/components/ui/Tag";
 import { spacing } from "@/constants/theme";
-import { useOpenPaywall } from "@/hooks/useOpenPaywall";
+import { openPaywall } from "@/utils/navigation";
 import { MeasuredValue } from "./MeasuredValue";
 import { StrikeZone } from "./StrikeZone";
 
@@ -25,7 +25,6 @@ const EXAMPLE_MARKERS = [
 
 export function LockedPitchData() {
   const { t } = useTranslation();
-  const openPaywall = useOpenPaywall();
   return (
     <>
       <Card variant="highlight" style={styles.offer}>

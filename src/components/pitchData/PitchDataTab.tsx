@@ -1,12 +1,12 @@
 import type { GameTabProps } from "@/components/games/GameTabs";
 import { ScrollContent } from "@/components/ui/ScrollContent";
-import { useCurrentUser } from "@/hooks/useCurrentUser";
+import { useIsPro } from "@/hooks/useCurrentUser";
 import { LockedPitchData } from "./LockedPitchData";
 import { NoPitchData } from "./NoPitchData";
 import { PitchDataBrowser } from "./PitchDataBrowser";
 
 export function PitchDataTab({ game, isVisible, ...scrollProps }: GameTabProps) {
-  const isPro = useCurrentUser()?.is_pro;
+  const isPro = useIsPro();
 
   function renderContent() {
     // Pro would unlock nothing in a game without tracking, so it is not offered there.

@@ -2,20 +2,20 @@ import { RefreshIcon } from "@solar-icons/react-native/linear/refresh";
 import { useTranslation } from "react-i18next";
 import { ListRow } from "@/components/ui/ListRow";
 import { useCheckout } from "@/hooks/useCheckout";
-import { useErrorMessage } from "@/hooks/useErrorMessage";
+import { useErrorSnackbar } from "@/hooks/useErrorMessage";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { showSnackbar } from "@/stores/snackbarStore";
 
 export function RestorePurchasesRow() {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorSnackbar();
   const isOnline = useIsOnline();
   const { runningAction, startAction } = useCheckout({
     onSuccess(outcome) {
       if (outcome === "completed") showSnackbar(t("pro.restored"));
       else showSnackbar(t(`pro.outcomes.${outcome}`), { tone: "info" });
     },
-    onError: (error) => showSnackbar(getErrorMessage(error), { tone: "error" }),
+    onError: showError,
   });
   return (
     <ListRow

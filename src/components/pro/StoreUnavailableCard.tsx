@@ -1,5 +1,4 @@
 import { SmartphoneIcon } from "@solar-icons/react-native/bold/smartphone";
-import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { AppText } from "@/components/ui/AppText";
@@ -8,6 +7,7 @@ import { Card } from "@/components/ui/Card";
 import { IconCircle } from "@/components/ui/IconCircle";
 import { spacing } from "@/constants/theme";
 import { useCurrentUser } from "@/hooks/useCurrentUser";
+import { openSignIn } from "@/utils/navigation";
 
 export function StoreUnavailableCard() {
   const { t } = useTranslation();
@@ -21,13 +21,7 @@ export function StoreUnavailableCard() {
       <AppText variant="secondary" color="textSecondary" align="center">
         {t("pro.unavailable.message")}
       </AppText>
-      {!user && (
-        <Button
-          label={t("common.signIn")}
-          onPress={() => router.push("/sign-in")}
-          style={styles.button}
-        />
-      )}
+      {!user && <Button label={t("common.signIn")} onPress={openSignIn} style={styles.button} />}
     </Card>
   );
 }

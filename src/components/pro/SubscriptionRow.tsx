@@ -4,10 +4,10 @@ import { useTranslation } from "react-i18next";
 import { ListRow } from "@/components/ui/ListRow";
 import { Tag } from "@/components/ui/Tag";
 import { useBillingStatus } from "@/hooks/useBilling";
-import { useCurrentUser } from "@/hooks/useCurrentUser";
+import { useIsPro } from "@/hooks/useCurrentUser";
 import { useLanguage } from "@/hooks/useLanguage";
-import { useOpenPaywall } from "@/hooks/useOpenPaywall";
 import { formatNumericDate } from "@/utils/dateTime";
+import { openPaywall } from "@/utils/navigation";
 import { getSubscriptionPhase } from "@/utils/subscriptionPhase";
 import { SubscriptionSheet } from "./SubscriptionSheet";
 
@@ -15,8 +15,7 @@ import { SubscriptionSheet } from "./SubscriptionSheet";
 export function SubscriptionRow() {
   const { t } = useTranslation();
   const language = useLanguage();
-  const openPaywall = useOpenPaywall();
-  const isPro = useCurrentUser()?.is_pro;
+  const isPro = useIsPro();
   const subscription = useBillingStatus().data?.subscription;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 

@@ -15,10 +15,8 @@ import { useFavoriteTeamId } from "@/hooks/useFavoriteTeam";
 import { useLanguage } from "@/hooks/useLanguage";
 import type { ScheduleGame } from "@/types/schedule";
 import { formatShortDate } from "@/utils/dateTime";
-import { sortGames } from "@/utils/gameState";
+import { GAME_KINDS, sortGames } from "@/utils/gameState";
 import { formatGameNumber } from "@/utils/gameText";
-
-const REGULAR_SEASON_KIND = "A";
 
 type Props = {
   date: string;
@@ -65,7 +63,7 @@ export function SelectedDayGames({ date, games = [], nearestGameDate, onSelectDa
 
 function GameTags({ game }: { game: ScheduleGame }) {
   const { t } = useTranslation();
-  const isPostseason = game.kind !== REGULAR_SEASON_KIND;
+  const isPostseason = game.kind !== GAME_KINDS.regularSeason;
   if (!isPostseason && !game.hasDiaryEntry) return null;
   return (
     <Row style={styles.tags}>

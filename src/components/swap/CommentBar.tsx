@@ -10,15 +10,15 @@ import { NoticeStrip } from "@/components/ui/NoticeStrip";
 import { OfflineNotice } from "@/components/ui/OfflineNotice";
 import { FieldError } from "@/components/ui/TextField";
 import { MAX_SWAP_TEXT_LENGTH } from "@/constants/swap";
-import { useCurrentUser } from "@/hooks/useCurrentUser";
+import { useIsPro } from "@/hooks/useCurrentUser";
 import { useErrorMessage } from "@/hooks/useErrorMessage";
 import { useIsOnline } from "@/hooks/useIsOnline";
-import { useOpenPaywall } from "@/hooks/useOpenPaywall";
 import { useRulesGate } from "@/hooks/useRulesGate";
 import { useSuspendedUntil } from "@/hooks/useSuspension";
 import { useCreateComment } from "@/hooks/useSwap";
 import { setCommentDraft, useCommentDraftStore } from "@/stores/commentDraftStore";
 import type { Listing } from "@/types/swap";
+import { openPaywall } from "@/utils/navigation";
 
 /** The comment composer, or the reason why the current user cannot comment. */
 export function CommentBar({ listing, onSent }: { listing: Listing; onSent: () => void }) {
@@ -60,9 +60,8 @@ export function CommentBar({ listing, onSent }: { listing: Listing; onSent: () =
 
 function useRestrictionNotice(listing: Listing): ReactNode {
   const { t } = useTranslation();
-  const isPro = useCurrentUser()?.is_pro ?? false;
+  const isPro = useIsPro();
   const suspendedUntil = useSuspendedUntil();
-  const openPaywall = useOpenPaywall();
   if (suspendedUntil) return <SuspendedNotice suspendedUntil={suspendedUntil} />;
   if (listing.status !== "open") {
     return <NoticeStrip icon={CheckCircleIcon} message={t("errors.listing_closed")} />;

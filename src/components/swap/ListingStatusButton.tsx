@@ -2,7 +2,7 @@ import { CheckCircleIcon } from "@solar-icons/react-native/linear/check-circle";
 import { RestartIcon } from "@solar-icons/react-native/linear/restart";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
-import { useErrorMessage } from "@/hooks/useErrorMessage";
+import { useErrorSnackbar } from "@/hooks/useErrorMessage";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useSuspendedUntil } from "@/hooks/useSuspension";
 import { useSetListingStatus } from "@/hooks/useSwap";
@@ -11,7 +11,7 @@ import type { Listing } from "@/types/swap";
 
 export function ListingStatusButton({ listing }: { listing: Listing }) {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorSnackbar();
   const isOnline = useIsOnline();
   const isSuspended = useSuspendedUntil() !== null;
   const { mutate: setStatus, isPending } = useSetListingStatus(listing.id);
@@ -22,7 +22,7 @@ export function ListingStatusButton({ listing }: { listing: Listing }) {
       { status: nextStatus },
       {
         onSuccess: () => showSnackbar(t(`swap.detail.marked.${nextStatus}`)),
-        onError: (error) => showSnackbar(getErrorMessage(error), { tone: "error" }),
+        onError: showError,
       },
     );
   }

@@ -1,11 +1,12 @@
 import type { AxiosInstance } from "axios";
+import { millisecondsInDay } from "date-fns/constants";
 import type { Diary } from "@/stores/diaryStore";
 import type { DiaryGame } from "@/types/diary";
 import { splitIntoBatches } from "@/utils/batches";
 import { convertToDiaryGame, isAwaitingResult } from "@/utils/diaryGames";
 import { fetchDiaryGames, MAX_BATCH_SIZE } from "./diaryApi";
 
-const CORRECTION_PERIOD_MS = 3 * 24 * 60 * 60 * 1000;
+const CORRECTION_PERIOD_MS = 3 * millisecondsInDay;
 
 /** Returns every entry's game once per app start, and afterward those likely to change. */
 export function listStaleGameIds(diary: Diary): string[] {

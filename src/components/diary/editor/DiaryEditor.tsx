@@ -4,15 +4,15 @@ import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
-import { ConfirmDialog } from "@/components/ui/ConfirmDialog";
 import { DiscardChangesGuard } from "@/components/ui/DiscardChangesGuard";
 import { FormScreen } from "@/components/ui/FormScreen";
 import { IconButton } from "@/components/ui/IconButton";
 import { ListGroup } from "@/components/ui/ListGroup";
+import { MutationDialog } from "@/components/ui/MutationDialog";
 import { NoticeStrip } from "@/components/ui/NoticeStrip";
 import { StackHeader } from "@/components/ui/StackHeader";
 import { useDiaryEditor } from "@/hooks/useDiaryEditor";
-import { useDiaryErrorMessage } from "@/hooks/useDiaryErrorMessage";
+import { useErrorMessage } from "@/hooks/useErrorMessage";
 import type { DiaryDraft, DiaryEntry } from "@/types/diary";
 import { getLengthError } from "@/utils/diaryForm";
 import { CompanionsField } from "./CompanionsField";
@@ -29,7 +29,7 @@ type Props = {
 
 export function DiaryEditor({ initialDraft, original }: Props) {
   const { t } = useTranslation();
-  const getErrorMessage = useDiaryErrorMessage();
+  const getErrorMessage = useErrorMessage();
   const { form, deletion, submitForm, isSaving, saveError, hasUnsavedChanges } = useDiaryEditor(
     initialDraft,
     original,
@@ -87,19 +87,15 @@ export function DiaryEditor({ initialDraft, original }: Props) {
         title={t("diary.editor.discard.title")}
         message={t("diary.editor.discard.message")}
       />
-      {original && (
-        <ConfirmDialog
+      {original && isConfirmingDeletion && (
+        <MutationDialog
           danger
-          visible={isConfirmingDeletion}
           title={t("diary.editor.confirmDeletion.title")}
           message={t("diary.editor.confirmDeletion.message")}
           confirmLabel={t("common.delete")}
-          loading={deletion.isPending}
-          error={deletion.isError ? getErrorMessage(deletion.error) : undefined}
-          onConfirm={() =>
-            deletion.mutate(original.id, { onSuccess: () => setIsConfirmingDeletion(false) })
-          }
-          onCancel={() => setIsConfirmingDeletion(false)}
+          mutation={deletion}
+          variables={original.id}
+          onClose={() => setIsConfirmingDeletion(false)}
         />
       )}
     </FormScreen>

@@ -12,6 +12,7 @@ import { useDiaryEntries } from "@/hooks/useDiary";
 import { type GamePickerState, useGamePicker } from "@/hooks/useGamePicker";
 import type { DiaryGame } from "@/types/diary";
 import { findEntryForGame } from "@/utils/diaryEntries";
+import { getGameDateKey } from "@/utils/scheduleGames";
 import { GamePickerFilters } from "./GamePickerFilters";
 import { GamePickerRow } from "./GamePickerRow";
 
@@ -27,7 +28,7 @@ export function GamePicker({ selectedGame, entryId, onSelect, onClose }: Props) 
   const picker = useGamePicker(selectedGame);
   const bottomInset = useBottomContentInset();
   const otherEntries = useDiaryEntries().filter(({ id }) => id !== entryId);
-  const selectedKey = selectedGame && getGameKey(selectedGame);
+  const selectedKey = selectedGame && getGameDateKey(selectedGame);
 
   function handlePress(game: DiaryGame) {
     onClose?.();
@@ -47,11 +48,11 @@ export function GamePicker({ selectedGame, entryId, onSelect, onClose }: Props) 
           <FlashList
             key={JSON.stringify(picker.filter)}
             data={games}
-            keyExtractor={getGameKey}
+            keyExtractor={getGameDateKey}
             renderItem={({ item: game }) => (
               <GamePickerRow
                 game={game}
-                isSelected={getGameKey(game) === selectedKey}
+                isSelected={getGameDateKey(game) === selectedKey}
                 hasEntry={findEntryForGame(otherEntries, game) !== undefined}
                 onPress={() => handlePress(game)}
               />
@@ -64,11 +65,6 @@ export function GamePicker({ selectedGame, entryId, onSelect, onClose }: Props) 
       </QueryState>
     </>
   );
-}
-
-/** A rescheduled game is listed once for each of its dates. */
-function getGameKey({ id, date }: DiaryGame): string {
-  return `${id}/${date}`;
 }
 
 function NoGames({ picker: { seasons, filter, updateFilter } }: { picker: GamePickerState }) {

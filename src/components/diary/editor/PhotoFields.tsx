@@ -6,14 +6,13 @@ import { AppText } from "@/components/ui/AppText";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { FREE_PHOTO_ENTRY_LIMIT, MAX_PHOTO_COUNT } from "@/constants/diary";
 import { useDiaryLimits } from "@/hooks/useDiary";
-import { useOpenPaywall } from "@/hooks/useOpenPaywall";
 import { getPhotosError } from "@/utils/diaryForm";
+import { openPaywall } from "@/utils/navigation";
 import type { FieldProps } from "./FieldRow";
 
 export function PhotoFields({ control, entryId }: FieldProps & { entryId: string | undefined }) {
   const { t } = useTranslation();
   const { canAddPhotos, remainingPhotoEntryCount } = useDiaryLimits(entryId);
-  const openPaywall = useOpenPaywall();
   const { field: ticket } = useController({ control, name: "ticket_photo" });
   const { field: photos } = useController({
     control,

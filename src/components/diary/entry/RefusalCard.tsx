@@ -7,17 +7,16 @@ import { StyleSheet } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
-import { ConfirmDialog } from "@/components/ui/ConfirmDialog";
 import { Icon } from "@/components/ui/Icon";
+import { MutationDialog } from "@/components/ui/MutationDialog";
 import { Row } from "@/components/ui/Row";
 import { FREE_ENTRY_LIMIT, FREE_PHOTO_ENTRY_LIMIT, MAX_PHOTO_COUNT } from "@/constants/diary";
 import { colors, spacing } from "@/constants/theme";
 import { useDiaryActions } from "@/hooks/useDiaryActions";
-import { useDiaryErrorMessage } from "@/hooks/useDiaryErrorMessage";
-import { useOpenPaywall } from "@/hooks/useOpenPaywall";
+import { useErrorSnackbar } from "@/hooks/useErrorMessage";
 import { showSnackbar } from "@/stores/snackbarStore";
 import type { DiaryEntry, DiaryRefusal } from "@/types/diary";
-import { goBack } from "@/utils/navigation";
+import { goBack, openPaywall } from "@/utils/navigation";
 
 const LIMITS = {
   entryLimit: FREE_ENTRY_LIMIT,
@@ -51,15 +50,14 @@ export function RefusalCard(props: Props) {
 
 function FixButton({ entry, refusal }: Props) {
   const { t } = useTranslation();
-  const getErrorMessage = useDiaryErrorMessage();
-  const openPaywall = useOpenPaywall();
+  const showError = useErrorSnackbar();
   const copying = useMutation({
     mutationFn: useDiaryActions().saveEntryAsNew,
     onSuccess(id) {
       router.setParams({ id });
       showSnackbar(t("diary.editor.saved"));
     },
-    onError: (error) => showSnackbar(getErrorMessage(error), { tone: "error" }),
+    onError: showError,
   });
 
   function getAction() {
@@ -83,7 +81,6 @@ function FixButton({ entry, refusal }: Props) {
 
 function DiscardButton({ entry, refusal }: Props) {
   const { t } = useTranslation();
-  const getErrorMessage = useDiaryErrorMessage();
   const [isConfirming, setIsConfirming] = useState(false);
   const scope = refusal.server_entry ? "changes" : "entry";
   const discarding = useMutation({
@@ -103,17 +100,17 @@ function DiscardButton({ entry, refusal }: Props) {
         onPress={() => setIsConfirming(true)}
         style={styles.button}
       />
-      <ConfirmDialog
-        danger
-        visible={isConfirming}
-        title={t(`diary.refusal.discard.${scope}.title`)}
-        message={t(`diary.refusal.discard.${scope}.message`)}
-        confirmLabel={t("common.discard")}
-        loading={discarding.isPending}
-        error={discarding.isError ? getErrorMessage(discarding.error) : undefined}
-        onConfirm={() => discarding.mutate(entry.id)}
-        onCancel={() => setIsConfirming(false)}
-      />
+      {isConfirming && (
+        <MutationDialog
+          danger
+          title={t(`diary.refusal.discard.${scope}.title`)}
+          message={t(`diary.refusal.discard.${scope}.message`)}
+          confirmLabel={t("common.discard")}
+          mutation={discarding}
+          variables={entry.id}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
     </>
   );
 }

@@ -5,19 +5,20 @@ import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ConfirmDialog } from "@/components/ui/ConfirmDialog";
+import { MutationDialog } from "@/components/ui/MutationDialog";
 import { NoticeStrip } from "@/components/ui/NoticeStrip";
-import { useCurrentUserId } from "@/hooks/useCurrentUser";
+import { useIsGuest } from "@/hooks/useCurrentUser";
 import { useDiaryEntries, useDiaryStatus } from "@/hooks/useDiary";
 import { useDiaryActions } from "@/hooks/useDiaryActions";
-import { useDiaryErrorMessage } from "@/hooks/useDiaryErrorMessage";
 import { useRefreshDiary } from "@/hooks/useDiarySync";
+import { useErrorMessage } from "@/hooks/useErrorMessage";
+import { openSignIn } from "@/utils/navigation";
 
 /** One strip for each reason why a part of the diary is not backed up. */
 export function DiaryNotices() {
   const { t } = useTranslation();
-  const getErrorMessage = useDiaryErrorMessage();
-  const isSignedIn = useCurrentUserId() !== null;
+  const getErrorMessage = useErrorMessage();
+  const isGuest = useIsGuest();
   const entries = useDiaryEntries();
   const { syncError, unreadableCount } = useDiaryStatus();
   const refreshDiary = useRefreshDiary();
@@ -27,7 +28,7 @@ export function DiaryNotices() {
   return (
     <>
       {unreadableCount > 0 && <UnreadableEntriesNotice count={unreadableCount} />}
-      {isSignedIn && syncError !== null && (
+      {!isGuest && syncError !== null && (
         <NoticeStrip
           tone="danger"
           icon={CloudCrossIcon}
@@ -46,12 +47,12 @@ export function DiaryNotices() {
           }}
         />
       )}
-      {!isSignedIn && entries.length > 0 && (
+      {isGuest && entries.length > 0 && (
         <NoticeStrip
           tone="accent"
           icon={CloudUploadIcon}
           message={t("diary.notices.signedOut")}
-          action={{ label: t("common.signIn"), onPress: () => router.push("/sign-in") }}
+          action={{ label: t("common.signIn"), onPress: openSignIn }}
         />
       )}
     </>
@@ -60,7 +61,6 @@ export function DiaryNotices() {
 
 function UnreadableEntriesNotice({ count }: { count: number }) {
   const { t } = useTranslation();
-  const getErrorMessage = useDiaryErrorMessage();
   const [isConfirming, setIsConfirming] = useState(false);
   const removal = useMutation({ mutationFn: useDiaryActions().discardUnreadableEntries });
   return (
@@ -71,17 +71,17 @@ function UnreadableEntriesNotice({ count }: { count: number }) {
         message={t("diary.notices.unreadable", { count })}
         action={{ label: t("common.remove"), onPress: () => setIsConfirming(true) }}
       />
-      <ConfirmDialog
-        danger
-        visible={isConfirming}
-        title={t("diary.notices.removeUnreadable.title")}
-        message={t("diary.notices.removeUnreadable.message")}
-        confirmLabel={t("common.remove")}
-        loading={removal.isPending}
-        error={removal.isError ? getErrorMessage(removal.error) : undefined}
-        onConfirm={() => removal.mutate()}
-        onCancel={() => setIsConfirming(false)}
-      />
+      {isConfirming && (
+        <MutationDialog
+          danger
+          title={t("diary.notices.removeUnreadable.title")}
+          message={t("diary.notices.removeUnreadable.message")}
+          confirmLabel={t("common.remove")}
+          mutation={removal}
+          variables={undefined}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
     </>
   );
 }

@@ -8,7 +8,7 @@ import { ProgressBar } from "@/components/ui/ProgressBar";
 import { FREE_ENTRY_LIMIT } from "@/constants/diary";
 import { spacing } from "@/constants/theme";
 import { useDiaryLimits } from "@/hooks/useDiary";
-import { useOpenPaywall } from "@/hooks/useOpenPaywall";
+import { openPaywall } from "@/utils/navigation";
 
 const WARNING_THRESHOLD = 5;
 
@@ -16,7 +16,6 @@ const WARNING_THRESHOLD = 5;
 export function FreeLimitCard() {
   const { t } = useTranslation();
   const { remainingEntryCount: count } = useDiaryLimits();
-  const openPaywall = useOpenPaywall();
   if (count === null || count > WARNING_THRESHOLD) return null;
 
   const message =
