@@ -38,5 +38,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.accentTint,
   },
   description: { flexShrink: 1 },
-  score: { flexShrink: 0 },
+  score: { flexShrink: 0, marginLeft: spacing.xs },
 });

@@ -78,6 +78,8 @@ const styles = StyleSheet.create({
     alignItems: "center",
     paddingHorizontal: spacing.xs,
     borderRadius: radii.button,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
     backgroundColor: colors.surfaceRaised,
     boxShadow: shadows.floating,
     pointerEvents: "box-none",
