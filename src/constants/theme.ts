@@ -43,6 +43,7 @@ export const colors = {
   inPlay: "#66AAF9",
 
   /** Translucent fills for controls and strips on a gradient or a photo. */
+  overlayFaint: "#FFFFFF10",
   overlayLight: "#FFFFFF24",
   overlayDark: "#00000047",
   scrim: "#000000A6",

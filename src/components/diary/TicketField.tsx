@@ -18,5 +18,5 @@ export function TicketField({ label, value }: { label: string; value: string | u
 }
 
 const styles = StyleSheet.create({
-  field: { flex: 1, gap: spacing.xxs },
+  field: { flex: 1, gap: spacing.xxs, paddingRight: spacing.xs },
 });

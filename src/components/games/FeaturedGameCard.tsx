@@ -45,12 +45,12 @@ export function FeaturedGameCard({ game }: { game: GameOverview }) {
             <Tag icon={StarIcon} label={game.theme_day} tone="overlay" style={styles.shrink} />
           )}
           {game.status !== "live" && !game.theme_day && (
-            <AppText compact variant="secondary" color="textOnGradient">
+            <AppText compact variant="secondary" color="textOnGradient" style={styles.shrink}>
               {formatGameNumber(t, game)}
             </AppText>
           )}
           <AppText compact variant="secondary" align="right" style={styles.venue}>
-            {game.venue.name[language]}
+            {(game.theme_day ? game.venue.short_name : game.venue.name)[language]}
           </AppText>
         </Row>
         <Scoreboard game={game} />
@@ -91,7 +91,7 @@ function getHighlight(t: TFunction, game: GameOverview, language: Language) {
 const styles = StyleSheet.create({
   body: { gap: spacing.md, paddingHorizontal: spacing.sm, paddingVertical: 14 },
   heading: { paddingHorizontal: spacing.sm },
-  venue: { flexGrow: 1, flexShrink: 1 },
+  venue: { flexGrow: 1, flexShrink: 0 },
   shrink: { flexShrink: 1 },
   highlight: {
     paddingHorizontal: spacing.lg,

@@ -6,7 +6,8 @@ import { Card } from "@/components/ui/Card";
 import { colors, radii, spacing } from "@/constants/theme";
 import type { LineupEntry, Position } from "@/types/games";
 
-const LABEL_WIDTH = 84;
+/** Less than the 25% between the closest centers, so that long names do not overlap. */
+const LABEL_WIDTH_PERCENT = 24;
 const LABEL_HEIGHT = 24;
 
 const LABEL_CENTERS: Partial<Record<Position, ViewStyle>> = {
@@ -59,13 +60,13 @@ const styles = StyleSheet.create({
   field: { aspectRatio: 360 / 250, backgroundColor: colors.fieldFoulTerritory },
   labelBox: {
     position: "absolute",
-    width: LABEL_WIDTH,
-    marginLeft: -LABEL_WIDTH / 2,
+    width: `${LABEL_WIDTH_PERCENT}%`,
+    marginLeft: `${-LABEL_WIDTH_PERCENT / 2}%`,
     marginTop: -LABEL_HEIGHT / 2,
     alignItems: "center",
   },
   label: {
-    maxWidth: LABEL_WIDTH,
+    maxWidth: "100%",
     height: LABEL_HEIGHT,
     justifyContent: "center",
     paddingHorizontal: spacing.sm,

@@ -63,7 +63,7 @@ function LeaderRow({ entry, stat }: RowProps) {
     <Row accessible gap={spacing.md}>
       <TeamBadge teamId={entry.team_id} size={44} />
       <View style={styles.fill}>
-        <AppText compact variant="subtitle">
+        <AppText compact variant="subtitle" numberOfLines={2}>
           {entry.player_name}
         </AppText>
         <AppText compact variant="secondary" color="textOnGradient">

@@ -9,7 +9,7 @@ type Props = { icon: IconComponent; size?: number; locked?: boolean };
 /** A gold stamp, or a gray one while `locked`. */
 export function Medal({ icon, size = 80, locked = false }: Props) {
   return (
-    <Circle size={size} backgroundColor={colors.surface}>
+    <Circle size={size} backgroundColor={colors.overlayFaint}>
       {!locked && (
         <LinearGradient
           colors={[colors.accentLight, colors.accentDark]}

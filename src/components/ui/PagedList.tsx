@@ -10,8 +10,9 @@ import { useBottomContentInset } from "./Screen";
 type Props<Item> = FlashListProps<Item> & { query: UseInfiniteQueryResult };
 
 /** A list that refetches `query` on a pull, and fetches its next page near the end. */
-export function PagedList<Item>({ query, ...props }: Props<Item>) {
+export function PagedList<Item>({ query, contentContainerStyle, ...props }: Props<Item>) {
   const bottomInset = useBottomContentInset();
+  const isEmpty = props.data?.length === 0;
   return (
     <FlashList
       refreshControl={<PullToRefresh onRefresh={query.refetch} />}
@@ -22,6 +23,7 @@ export function PagedList<Item>({ query, ...props }: Props<Item>) {
       }}
       ListFooterComponent={<NextPageStatus query={query} />}
       ListFooterComponentStyle={{ paddingBottom: bottomInset }}
+      contentContainerStyle={StyleSheet.flatten([contentContainerStyle, isEmpty && styles.fill])}
       {...props}
     />
   );
@@ -43,5 +45,6 @@ function NextPageStatus({ query }: { query: UseInfiniteQueryResult }) {
 }
 
 const styles = StyleSheet.create({
+  fill: { flexGrow: 1 },
   spinner: { padding: spacing.lg },
 });

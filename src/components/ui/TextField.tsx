@@ -93,7 +93,7 @@ const styles = StyleSheet.create({
     outlineStyle: "solid",
     outlineWidth: 0,
   },
-  field: { gap: spacing.sm },
+  field: { gap: spacing.sm, marginBottom: spacing.xs },
   frame: {
     minHeight: sizes.button,
     paddingHorizontal: spacing.lg,
