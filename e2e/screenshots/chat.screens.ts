@@ -10,6 +10,16 @@ import { captureScreen, test } from "./capture";
 const HELD_TEXT = "加賴領明牌，穩贏";
 const HISTORY_URL = "**/chat/rooms/*/messages*";
 
+/** The projects share one server, so each sends its own text to keep a room free of repeats. */
+function getProjectText() {
+  return {
+    "zh-390": "今天這場值回票價",
+    "zh-320": "才差一分，下半局追回來",
+    "en-390": "Worth the trip already",
+    "en-320": "One run down, plenty of game left",
+  }[test.info().project.name];
+}
+
 async function sendMessage(page: Page, t: TFunction, text: string) {
   await page.getByRole("textbox", { name: t("chat.composer.label") }).fill(text);
   await page.getByRole("button", { name: t("community.send"), exact: true }).click();
@@ -26,12 +36,12 @@ test("lounge", async ({ page, context, t }) => {
   await page.getByRole("log").hover();
   await page.mouse.wheel(0, -300);
   await page.getByText(t("chat.timeline.latest")).waitFor();
-  await sendAsUser(await createApiUser(page, "fan"), ["有人要一起去看週末的主題日嗎？"]);
+  await sendAsUser(await createApiUser(page, "fan"), [getProjectText()]);
   await captureScreen(page, "lounge-new-messages");
   await page.getByText(t("chat.timeline.unseen", { count: 1 })).click();
   await context.setOffline(true);
   await captureScreen(page, "lounge-offline");
-  await longPress(page.getByText("有人要一起去看週末的主題日嗎？").last());
+  await longPress(page.getByText(getProjectText()).last());
   await captureScreen(page, "lounge-menu");
 });
 
@@ -75,10 +85,12 @@ test("game room", async ({ page, t }) => {
   // Held messages use up the daily count without appearing in other pictures.
   await sendAsUser(user, buildTexts(HELD_TEXT, 20));
   await openApp(page, `/rooms/${(await getLeagueState()).live_game_id}`);
-  await sendMessage(page, t, "今天這場值回票價");
+  await sendMessage(page, t, getProjectText());
+  await page.getByText(t("chat.outgoing.sending")).waitFor({ state: "hidden" });
+  await captureScreen(page, "game-room");
   await sendMessage(page, t, HELD_TEXT);
   await page.getByText(t("community.state.held")).waitFor();
-  await captureScreen(page, "game-room");
+  await captureScreen(page, "game-room-held");
 
   await page.getByRole("button", { name: "# 牛棚調度" }).click();
   await page.getByRole("textbox").fill("我覺得可以再讓他投一局");

@@ -1,5 +1,5 @@
-import { ChatRoundDotsIcon } from "@solar-icons/react-native/linear/chat-round-dots";
-import { ClockCircleIcon } from "@solar-icons/react-native/linear/clock-circle";
+import { ChatRoundDotsIcon } from "@solar-icons/react-native/bold/chat-round-dots";
+import { ClockCircleIcon } from "@solar-icons/react-native/bold/clock-circle";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";

@@ -1,4 +1,4 @@
-import { DialogIcon } from "@solar-icons/react-native/linear/dialog";
+import { DialogIcon } from "@solar-icons/react-native/bold/dialog";
 import { useTranslation } from "react-i18next";
 import { GamesSkeleton } from "@/components/games/GamesSkeleton";
 import { EmptyState } from "@/components/ui/EmptyState";

@@ -1,4 +1,4 @@
-import { DangerTriangleIcon } from "@solar-icons/react-native/linear/danger-triangle";
+import { DangerTriangleIcon } from "@solar-icons/react-native/bold/danger-triangle";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "@/components/ui/EmptyState";

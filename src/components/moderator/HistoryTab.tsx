@@ -1,4 +1,4 @@
-import { HistoryIcon } from "@solar-icons/react-native/linear/history";
+import { HistoryIcon } from "@solar-icons/react-native/bold/history";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";

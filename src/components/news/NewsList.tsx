@@ -1,4 +1,4 @@
-import { DocumentTextIcon } from "@solar-icons/react-native/linear/document-text";
+import { DocumentTextIcon } from "@solar-icons/react-native/bold/document-text";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { EmptyState } from "@/components/ui/EmptyState";

@@ -1,4 +1,4 @@
-import { CalendarIcon } from "@solar-icons/react-native/linear/calendar";
+import { CalendarIcon } from "@solar-icons/react-native/bold/calendar";
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "@/components/ui/EmptyState";
 

@@ -1,4 +1,4 @@
-import { CalendarSearchIcon } from "@solar-icons/react-native/linear/calendar-search";
+import { CalendarSearchIcon } from "@solar-icons/react-native/bold/calendar-search";
 import { type RefObject, useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import type { ScrollView } from "react-native";

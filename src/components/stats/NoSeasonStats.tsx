@@ -1,4 +1,4 @@
-import { RankingIcon } from "@solar-icons/react-native/linear/ranking";
+import { RankingIcon } from "@solar-icons/react-native/bold/ranking";
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "@/components/ui/EmptyState";
 

@@ -1,5 +1,5 @@
 import { HistoryIcon } from "@solar-icons/react-native/linear/history";
-import { RankingIcon } from "@solar-icons/react-native/linear/ranking";
+import { RankingIcon } from "@solar-icons/react-native/bold/ranking";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";

@@ -1,4 +1,4 @@
-import { EyeClosedIcon } from "@solar-icons/react-native/linear/eye-closed";
+import { EyeClosedIcon } from "@solar-icons/react-native/bold/eye-closed";
 import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";

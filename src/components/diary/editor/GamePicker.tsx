@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import { CalendarIcon } from "@solar-icons/react-native/linear/calendar";
+import { CalendarIcon } from "@solar-icons/react-native/bold/calendar";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { Divider } from "@/components/ui/Divider";

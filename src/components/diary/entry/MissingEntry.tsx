@@ -1,4 +1,4 @@
-import { TicketIcon } from "@solar-icons/react-native/linear/ticket";
+import { TicketIcon } from "@solar-icons/react-native/bold/ticket";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "@/components/ui/EmptyState";
