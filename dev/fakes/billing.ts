@@ -3,6 +3,7 @@ import { create } from "zustand";
 import type { Billing, BillingProduct } from "@/adapters/billing";
 import { apiClient } from "@/services/apiClient";
 import type { Plan } from "@/types/billing";
+import { createListenerSet } from "@/utils/listenerSet";
 
 const PROOF_STORAGE_KEY = "fake-store-proof";
 
@@ -19,7 +20,7 @@ type FakeStoreState = { mode: StoreMode; pendingPlan: Plan | null };
 
 export const useFakeStore = create<FakeStoreState>(() => ({ mode: "grant", pendingPlan: null }));
 
-const entitlementListeners = new Set<() => void>();
+const entitlementListeners = createListenerSet();
 
 /** The phone's side of the fake store. The dev server issues the proofs. */
 export const fakeBilling: Billing = {
@@ -49,10 +50,7 @@ export const fakeBilling: Billing = {
 
   entitlement: () => AsyncStorage.getItem(PROOF_STORAGE_KEY),
 
-  onEntitlementChange(listener) {
-    entitlementListeners.add(listener);
-    return () => entitlementListeners.delete(listener);
-  },
+  onEntitlementChange: entitlementListeners.subscribe,
 };
 
 export async function approvePendingPurchase(): Promise<void> {
@@ -60,7 +58,7 @@ export async function approvePendingPurchase(): Promise<void> {
   if (!pendingPlan) throw new Error("no purchase is pending");
   await issueProof(pendingPlan);
   useFakeStore.setState({ pendingPlan: null });
-  entitlementListeners.forEach((listener) => listener());
+  entitlementListeners.emit();
 }
 
 async function issueProof(plan: Plan): Promise<string> {

@@ -1,4 +1,4 @@
-import { type Query, useQuery, useQueryClient } from "@tanstack/react-query";
+import { type Query, useQueryClient } from "@tanstack/react-query";
 import { useEffect, useEffectEvent, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { refreshCurrentUser, uploadPreferences } from "@/services/accountService";
@@ -7,13 +7,13 @@ import { useAuthStore } from "@/stores/authStore";
 import { showSnackbar } from "@/stores/snackbarStore";
 import { openSignIn } from "@/utils/navigation";
 import { useEraseLocalAccount } from "./useAccount";
+import { useBackgroundSync } from "./useBackgroundSync";
 import { useCurrentUserId } from "./useCurrentUser";
 import { useFavoriteTeamId } from "./useFavoriteTeam";
 import { useLanguage } from "./useLanguage";
 
 const ACCOUNT_SYNC_KEY = "account-sync";
 const SYNC_INTERVAL_MS = 5 * 60_000;
-const SYNC_RETRY_INTERVAL_MS = 30_000;
 
 export function useAccountEffects(): void {
   useQueryResetOnUserChange();
@@ -38,24 +38,19 @@ function useQueryResetOnUserChange(): void {
   }, [queryClient, userId]);
 }
 
-/** As a query, the sync also runs on reconnect, on foreground and when a value in its key changes. */
 function useAccountSync(): void {
   const userId = useCurrentUserId();
   const favoriteTeamId = useFavoriteTeamId();
   const language = useLanguage();
-  useQuery({
-    queryKey: [ACCOUNT_SYNC_KEY, userId, favoriteTeamId, language],
-    queryFn: async () => {
+  useBackgroundSync(
+    [ACCOUNT_SYNC_KEY, userId, favoriteTeamId, language],
+    async () => {
       await refreshCurrentUser();
       await uploadPreferences(language);
       await revokePendingTokens();
-      return null;
     },
-    staleTime: 0,
-    gcTime: 0,
-    refetchInterval: ({ state }) => (state.error ? SYNC_RETRY_INTERVAL_MS : SYNC_INTERVAL_MS),
-    notifyOnChangeProps: [],
-  });
+    { staleTime: 0, intervalMs: SYNC_INTERVAL_MS },
+  );
 }
 
 function useSessionExpiryPrompt(): void {

@@ -18,7 +18,7 @@ export function useAlertEffects(): void {
   useBackgroundSync(
     [DEVICE_SYNC_KEY, userId, permission],
     async () => permission && syncDeviceLink(push),
-    LINK_RENEWAL_INTERVAL_MS,
+    { staleTime: LINK_RENEWAL_INTERVAL_MS },
   );
   useEffect(() => push.onTokenChange(() => restartBackgroundSync(DEVICE_SYNC_KEY)), [push]);
   useEffect(() => push.onOpen(openAlertTarget), [push]);

@@ -17,7 +17,7 @@ export function useLiveActivitySync(): void {
   useBackgroundSync(
     [ACTIVITY_SYNC_KEY, language],
     () => syncLiveActivities(liveActivity, language),
-    RENEWAL_INTERVAL_MS,
+    { staleTime: RENEWAL_INTERVAL_MS },
   );
   useEffect(
     () => liveActivity.onTokenChange(() => restartBackgroundSync(ACTIVITY_SYNC_KEY)),

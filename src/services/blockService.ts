@@ -2,8 +2,7 @@ import type { Author } from "@/types/moderation";
 import { apiClient } from "./apiClient";
 
 export async function fetchBlockedUsers(): Promise<Author[]> {
-  const { data } = await apiClient.get<Author[]>("/blocks");
-  return data;
+  return (await apiClient.get<Author[]>("/blocks")).data;
 }
 
 export async function blockUser(userId: string): Promise<void> {

@@ -13,28 +13,26 @@ import type {
 import { apiClient } from "./apiClient";
 
 export async function fetchReviewCounts(): Promise<ReviewCounts> {
-  const { data } = await apiClient.get<ReviewCounts>("/moderation/counts");
-  return data;
+  return (await apiClient.get<ReviewCounts>("/moderation/counts")).data;
 }
 
 export async function fetchReviewQueue(name: ReviewQueueName): Promise<ReviewItem[]> {
-  const { data } = await apiClient.get<ReviewItem[]>(`/moderation/${name}`);
-  return data;
+  return (await apiClient.get<ReviewItem[]>(`/moderation/${name}`)).data;
 }
 
 export async function fetchReviewContext(
   targetType: TargetType,
   targetId: string,
 ): Promise<ContextEntry[]> {
-  const { data } = await apiClient.get<ContextEntry[]>("/moderation/context", {
-    params: { target_type: targetType, target_id: targetId },
-  });
-  return data;
+  return (
+    await apiClient.get<ContextEntry[]>("/moderation/context", {
+      params: { target_type: targetType, target_id: targetId },
+    })
+  ).data;
 }
 
 export async function applyDecision(request: DecisionRequest): Promise<ActionReceipt> {
-  const { data } = await apiClient.post<ActionReceipt>("/moderation/decisions", request);
-  return data;
+  return (await apiClient.post<ActionReceipt>("/moderation/decisions", request)).data;
 }
 
 export async function publishNews(publication: NewsPublication): Promise<void> {
@@ -56,10 +54,8 @@ export async function removeThemeDay({
 }
 
 export async function fetchActions(cursor: string | null): Promise<ModeratorActionPage> {
-  const { data } = await apiClient.get<ModeratorActionPage>("/moderation/actions", {
-    params: { cursor },
-  });
-  return data;
+  const params = { cursor };
+  return (await apiClient.get<ModeratorActionPage>("/moderation/actions", { params })).data;
 }
 
 export async function undoAction(actionId: string): Promise<void> {

@@ -3,16 +3,13 @@ import { apiClient } from "./apiClient";
 
 /** A null `season` selects the latest season in which a game has been played. */
 export async function fetchStandings(season: number | null): Promise<Standings> {
-  const { data } = await apiClient.get<Standings>("/standings", { params: { season } });
-  return data;
+  return (await apiClient.get<Standings>("/standings", { params: { season } })).data;
 }
 
 export async function fetchTeamStats(season: number): Promise<TeamStats> {
-  const { data } = await apiClient.get<TeamStats>("/team-stats", { params: { season } });
-  return data;
+  return (await apiClient.get<TeamStats>("/team-stats", { params: { season } })).data;
 }
 
 export async function fetchLeaderboards(season: number): Promise<Leaderboards> {
-  const { data } = await apiClient.get<Leaderboards>("/leaderboards", { params: { season } });
-  return data;
+  return (await apiClient.get<Leaderboards>("/leaderboards", { params: { season } })).data;
 }

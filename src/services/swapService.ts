@@ -13,30 +13,24 @@ export async function fetchListings(
   search: ListingSearch,
   cursor: string | null,
 ): Promise<ListingPage> {
-  const { data } = await apiClient.get<ListingPage>("/swap/listings", {
-    params: { ...search, cursor },
-  });
-  return data;
+  const params = { ...search, cursor };
+  return (await apiClient.get<ListingPage>("/swap/listings", { params })).data;
 }
 
 export async function fetchListing(id: string): Promise<Listing> {
-  const { data } = await apiClient.get<Listing>(getListingPath(id));
-  return data;
+  return (await apiClient.get<Listing>(getListingPath(id))).data;
 }
 
 export async function createListing(id: string, draft: ListingDraft): Promise<Listing> {
-  const { data } = await apiClient.post<Listing>("/swap/listings", { id, ...draft });
-  return data;
+  return (await apiClient.post<Listing>("/swap/listings", { id, ...draft })).data;
 }
 
 export async function editListing(id: string, draft: ListingDraft): Promise<Listing> {
-  const { data } = await apiClient.put<Listing>(getListingPath(id), draft);
-  return data;
+  return (await apiClient.put<Listing>(getListingPath(id), draft)).data;
 }
 
 export async function setListingStatus(id: string, update: ListingStatusUpdate): Promise<Listing> {
-  const { data } = await apiClient.put<Listing>(`${getListingPath(id)}/status`, update);
-  return data;
+  return (await apiClient.put<Listing>(`${getListingPath(id)}/status`, update)).data;
 }
 
 export async function removeListing(id: string): Promise<void> {
@@ -47,10 +41,8 @@ export async function fetchComments(
   listingId: string,
   cursor: string | null,
 ): Promise<CommentPage> {
-  const { data } = await apiClient.get<CommentPage>(`${getListingPath(listingId)}/comments`, {
-    params: { cursor },
-  });
-  return data;
+  const path = `${getListingPath(listingId)}/comments`;
+  return (await apiClient.get<CommentPage>(path, { params: { cursor } })).data;
 }
 
 export async function createComment(listingId: string, comment: NewComment): Promise<void> {

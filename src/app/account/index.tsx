@@ -18,11 +18,13 @@ import { ListRow } from "@/components/ui/ListRow";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollContent } from "@/components/ui/ScrollContent";
 import { StackHeader } from "@/components/ui/StackHeader";
-import { useCurrentUser } from "@/hooks/useCurrentUser";
+import { useIsGuest } from "@/hooks/useCurrentUser";
+import { useIsModerator } from "@/hooks/useModerator";
 
 export default function AccountScreen() {
   const { t } = useTranslation();
-  const user = useCurrentUser();
+  const isGuest = useIsGuest();
+  const isModerator = useIsModerator();
   return (
     <Screen edgeToEdge>
       <StackHeader title={t("common.account")} />
@@ -37,8 +39,8 @@ export default function AccountScreen() {
           <FavoriteTeamRow />
           <AlertsRow />
           <LanguageRow />
-          {user && <BlockedUsersRow />}
-          {user?.role === "moderator" && <ModerationRow />}
+          {!isGuest && <BlockedUsersRow />}
+          {isModerator && <ModerationRow />}
           <ListRow
             icon={InfoCircleIcon}
             title={t("account.about.title")}

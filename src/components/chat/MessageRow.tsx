@@ -3,13 +3,13 @@ import { StyleSheet, View } from "react-native";
 import { AuthorAvatar } from "@/components/community/AuthorAvatar";
 import { AuthorName } from "@/components/community/AuthorName";
 import { ContentTouchable } from "@/components/community/ContentTouchable";
+import { MessageBubble } from "@/components/community/MessageBubble";
 import { AppText } from "@/components/ui/AppText";
 import { Row } from "@/components/ui/Row";
 import { spacing } from "@/constants/theme";
 import type { ChatMessage } from "@/types/chat";
 import type { ContentMenuRequest } from "@/types/moderation";
 import { formatTime } from "@/utils/dateTime";
-import { MessageBubble } from "./MessageBubble";
 
 const AVATAR_SIZE = 32;
 

@@ -3,6 +3,7 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ContentStateLabel } from "@/components/community/ContentStateLabel";
+import { MessageBubble } from "@/components/community/MessageBubble";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Icon } from "@/components/ui/Icon";
@@ -12,7 +13,6 @@ import { retryMessage } from "@/services/chat/messageSending";
 import { removeOutgoingMessage } from "@/stores/outboxStore";
 import type { ChatMessage, OutgoingMessage } from "@/types/chat";
 import { formatTime } from "@/utils/dateTime";
-import { MessageBubble } from "./MessageBubble";
 
 export const SentMessageRow = memo(function SentMessageRow({ message }: { message: ChatMessage }) {
   const { text, state, created_at } = message;

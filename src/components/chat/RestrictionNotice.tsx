@@ -3,20 +3,18 @@ import { ChatRoundDotsIcon } from "@solar-icons/react-native/linear/chat-round-d
 import { ClockCircleIcon } from "@solar-icons/react-native/linear/clock-circle";
 import { CloudCrossIcon } from "@solar-icons/react-native/linear/cloud-cross";
 import { LockKeyholeIcon } from "@solar-icons/react-native/linear/lock-keyhole";
-import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { SuspendedNotice } from "@/components/community/SuspendedNotice";
 import { AppText } from "@/components/ui/AppText";
 import { NoticeStrip } from "@/components/ui/NoticeStrip";
 import { useLanguage } from "@/hooks/useLanguage";
-import { useOpenPaywall } from "@/hooks/useOpenPaywall";
 import type { ComposerRestriction } from "@/types/chat";
 import { formatTimeOrDateTime } from "@/utils/dateTime";
+import { openPaywall, openSignIn } from "@/utils/navigation";
 
 export function RestrictionNotice({ restriction }: { restriction: ComposerRestriction }) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const openPaywall = useOpenPaywall();
   switch (restriction.type) {
     case "guest":
       return (
@@ -24,7 +22,7 @@ export function RestrictionNotice({ restriction }: { restriction: ComposerRestri
           tone="accent"
           icon={ChatRoundDotsIcon}
           message={t("chat.composer.guest")}
-          action={{ label: t("common.signIn"), onPress: () => router.push("/sign-in") }}
+          action={{ label: t("common.signIn"), onPress: openSignIn }}
         />
       );
     case "limit":

@@ -14,7 +14,7 @@ import type { PlateAppearance } from "@/types/games";
 import { formatHalfInning } from "@/utils/gameText";
 import { GameUpdateTime } from "./GameFreshness";
 import type { GameTabProps } from "./GameTabs";
-import { PlateAppearanceCard } from "./PlateAppearanceCard";
+import { PlayLogCard } from "./PlayLogCard";
 
 /** Past this offset the newest play is off screen, so new rows must not move the visible ones. */
 const KEEP_POSITION_SCROLL_OFFSET = 400;
@@ -45,7 +45,7 @@ export function PlayLog({ game, header, footer, onScroll, onRefresh }: Props) {
     ({ item }) => {
       if (typeof item === "string") return <SectionHeader title={item} style={styles.halfInning} />;
       return (
-        <PlateAppearanceCard
+        <PlayLogCard
           appearance={item}
           battingTeamId={item.half === "top" ? awayTeam.id : homeTeam.id}
         />

@@ -26,7 +26,7 @@ export function OnboardingStep({ step, button, children }: Props) {
     <Screen>
       <LinearGradient colors={[backdropColor, colors.background]} style={styles.backdrop} />
       <Row justify="space-between" style={styles.header}>
-        <StepIndicator currentStep={step} />
+        <StepDots currentStep={step} />
         <Touchable onPress={completeOnboarding} style={styles.skipButton}>
           <AppText>{t("common.skip")}</AppText>
         </Touchable>
@@ -50,7 +50,7 @@ export function OnboardingStep({ step, button, children }: Props) {
   );
 }
 
-function StepIndicator({ currentStep }: { currentStep: Step }) {
+function StepDots({ currentStep }: { currentStep: Step }) {
   const { t } = useTranslation();
   const position = { number: STEPS.indexOf(currentStep) + 1, total: STEPS.length };
   return (

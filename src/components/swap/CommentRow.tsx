@@ -5,12 +5,13 @@ import { AuthorAvatar } from "@/components/community/AuthorAvatar";
 import { AuthorName } from "@/components/community/AuthorName";
 import { ContentStateLabel } from "@/components/community/ContentStateLabel";
 import { ContentTouchable } from "@/components/community/ContentTouchable";
+import { MessageBubble } from "@/components/community/MessageBubble";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/Row";
 import { Tag } from "@/components/ui/Tag";
 import { Touchable } from "@/components/ui/Touchable";
-import { colors, radii, sizes, spacing } from "@/constants/theme";
+import { sizes, spacing } from "@/constants/theme";
 import { useCurrentUserId } from "@/hooks/useCurrentUser";
 import type { ContentMenuRequest } from "@/types/moderation";
 import type { ListingComment } from "@/types/swap";
@@ -43,9 +44,7 @@ export function CommentRow({ comment, age, isByOwner, onOpenMenu, onDelete }: Pr
               {age}
             </AppText>
           </Row>
-          <View style={[styles.bubble, state === "visible" ? styles.visible : styles.withheld]}>
-            <AppText color={state === "visible" ? "text" : "textSecondary"}>{comment.text}</AppText>
-          </View>
+          <MessageBubble text={comment.text} isOutlined={state !== "visible"} />
           <ContentStateLabel state={state} />
         </View>
       </ContentTouchable>
@@ -66,15 +65,6 @@ const styles = StyleSheet.create({
   comment: { flex: 1, flexDirection: "row", gap: spacing.sm },
   body: { flex: 1, alignItems: "flex-start", gap: spacing.xs },
   byline: { maxWidth: "100%" },
-  bubble: {
-    maxWidth: "100%",
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-    borderRadius: radii.card,
-    borderTopLeftRadius: spacing.xs,
-  },
-  visible: { backgroundColor: colors.surface },
-  withheld: { borderWidth: 1, borderStyle: "dashed", borderColor: colors.neutral },
   deleteButton: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

@@ -17,8 +17,8 @@ import {
   splitRecordByOpponent,
   splitRecordByVenue,
 } from "@/utils/diaryInsights";
-import { InsightCard } from "./InsightCard";
 import { RecordSplitRow, type RecordSplitRowProps } from "./RecordSplitRow";
+import { TitledCard } from "./TitledCard";
 
 const DIMENSIONS = ["opponent", "venue", "companion"] as const;
 const COLLAPSED_ROW_COUNT = 6;
@@ -35,7 +35,7 @@ export function RecordSplitsCard({ entries }: { entries: readonly DiaryEntry[] }
   const visibleRows = isExpanded ? rows : rows.slice(0, COLLAPSED_ROW_COUNT);
 
   return (
-    <InsightCard title={t("diary.insights.record")} detail={t("diary.figures.record")}>
+    <TitledCard title={t("diary.insights.record")} detail={t("diary.figures.record")}>
       <ChipRow bleed>
         {DIMENSIONS.map((value) => (
           <Chip
@@ -64,7 +64,7 @@ export function RecordSplitsCard({ entries }: { entries: readonly DiaryEntry[] }
             : t("diary.insights.noOpponents")}
         </AppText>
       )}
-    </InsightCard>
+    </TitledCard>
   );
 }
 

@@ -5,24 +5,24 @@ import { spacing } from "@/constants/theme";
 import type { DiaryEntry } from "@/types/diary";
 import { calculateSpending } from "@/utils/diaryInsights";
 import { formatInteger, formatTwd } from "@/utils/numberFormat";
-import { InsightCard } from "./InsightCard";
 import { SpendingChart } from "./SpendingChart";
+import { TitledCard } from "./TitledCard";
 
 export function SpendingCard({ entries }: { entries: readonly DiaryEntry[] }) {
   const { t } = useTranslation();
   const { totalTwd, averageTwd, months } = calculateSpending(entries);
   if (totalTwd === 0) {
     return (
-      <InsightCard title={t("diary.fields.spending")}>
+      <TitledCard title={t("diary.fields.spending")}>
         <AppText variant="secondary" color="textSecondary">
           {t("diary.insights.noSpending")}
         </AppText>
-      </InsightCard>
+      </TitledCard>
     );
   }
 
   return (
-    <InsightCard
+    <TitledCard
       title={t("diary.fields.spending")}
       detail={t("diary.insights.averageSpending", { amount: formatTwd(averageTwd) })}
     >
@@ -33,6 +33,6 @@ export function SpendingCard({ entries }: { entries: readonly DiaryEntry[] }) {
         <AppText variant="numeralLarge">{formatInteger(totalTwd)}</AppText>
       </Row>
       <SpendingChart months={months} />
-    </InsightCard>
+    </TitledCard>
   );
 }

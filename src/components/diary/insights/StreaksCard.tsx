@@ -6,7 +6,7 @@ import { Row } from "@/components/ui/Row";
 import { StatFigure } from "@/components/ui/StatFigure";
 import type { DiaryEntry } from "@/types/diary";
 import { getLongestStreakLength, listStreaks } from "@/utils/diaryInsights";
-import { InsightCard } from "./InsightCard";
+import { TitledCard } from "./TitledCard";
 
 export function StreaksCard({ entries }: { entries: readonly DiaryEntry[] }) {
   const { t } = useTranslation();
@@ -15,7 +15,7 @@ export function StreaksCard({ entries }: { entries: readonly DiaryEntry[] }) {
   if (!latest) return null;
 
   return (
-    <InsightCard
+    <TitledCard
       title={t("diary.insights.streaks.title")}
       leading={<Icon icon={FireIcon} color="accent" />}
     >
@@ -35,6 +35,6 @@ export function StreaksCard({ entries }: { entries: readonly DiaryEntry[] }) {
           label={t("diary.insights.streaks.longest.loss")}
         />
       </Row>
-    </InsightCard>
+    </TitledCard>
   );
 }

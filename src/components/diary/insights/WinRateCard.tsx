@@ -12,7 +12,7 @@ import type { DiaryEntry } from "@/types/diary";
 import { listSeasons } from "@/utils/diaryList";
 import { calculateRecord } from "@/utils/diaryOutcome";
 import { formatRate } from "@/utils/numberFormat";
-import { InsightCard } from "./InsightCard";
+import { TitledCard } from "./TitledCard";
 
 type Props = { entries: readonly DiaryEntry[]; teamId: string };
 
@@ -27,7 +27,7 @@ export function WinRateCard({ entries, teamId }: Props) {
   const comparison = compareRates(attendedRate, teamRate);
 
   return (
-    <InsightCard
+    <TitledCard
       title={t(`diary.insights.comparison.${comparison}`, { team: getTeamName(teamId) })}
       leading={<TeamBadge teamId={teamId} size={24} />}
     >
@@ -38,7 +38,7 @@ export function WinRateCard({ entries, teamId }: Props) {
           {t("diary.insights.teamRateOffline")}
         </AppText>
       )}
-    </InsightCard>
+    </TitledCard>
   );
 }
 

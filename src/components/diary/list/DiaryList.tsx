@@ -16,11 +16,11 @@ import { buildListItems, type DiaryListItem } from "@/utils/diaryList";
 import { calculateRecord } from "@/utils/diaryOutcome";
 import { formatTwd } from "@/utils/numberFormat";
 import { DiarySkeleton } from "../DiarySkeleton";
+import { AttendanceRecordCard } from "./AttendanceRecordCard";
 import { DiaryNotices } from "./DiaryNotices";
 import { EmptyDiary } from "./EmptyDiary";
 import { EntryStub } from "./EntryStub";
 import { FreeLimitCard } from "./FreeLimitCard";
-import { SummaryCard } from "./SummaryCard";
 
 type Props = { entries: DiaryEntry[]; season: number | null };
 
@@ -50,7 +50,7 @@ export function DiaryList({ entries, season }: Props) {
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         <View style={styles.header}>
-          <SummaryCard entries={entries} season={season} />
+          <AttendanceRecordCard entries={entries} season={season} />
           <DiaryNotices />
           <FreeLimitCard />
         </View>

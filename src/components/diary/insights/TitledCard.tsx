@@ -7,7 +7,7 @@ import { spacing } from "@/constants/theme";
 
 type Props = { title: string; leading?: ReactNode; detail?: string; children: ReactNode };
 
-export function InsightCard({ title, leading, detail, children }: Props) {
+export function TitledCard({ title, leading, detail, children }: Props) {
   return (
     <Card style={styles.card}>
       <Row>

@@ -21,10 +21,7 @@ import { PlayEventList } from "./PlayEventList";
 type Props = { appearance: PlateAppearance; battingTeamId: string };
 
 /** A result that expands to its pitches. A plate appearance in progress shows its pitches alone. */
-export const PlateAppearanceCard = memo(function PlateAppearanceCard({
-  appearance,
-  battingTeamId,
-}: Props) {
+export const PlayLogCard = memo(function PlayLogCard({ appearance, battingTeamId }: Props) {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useRecyclingState(false, [appearance.id]);
   const { batter, pitcher, result, events } = appearance;

@@ -20,7 +20,7 @@ const RECENT_RESULT_COUNT = 5;
 
 type Props = { entries: readonly DiaryEntry[]; season: number | null };
 
-export function SummaryCard({ entries, season }: Props) {
+export function AttendanceRecordCard({ entries, season }: Props) {
   const { t } = useTranslation();
   const favoriteTeamId = useFavoriteTeamId();
   const attendance = calculateRecord(entries);
