@@ -27,6 +27,7 @@ from homestand.legal.router import router as legal_router
 from homestand.media.router import router as media_router
 from homestand.moderation.router import router as moderation_router
 from homestand.news.router import router as news_router
+from homestand.review.router import router as review_router
 from homestand.stats.router import router as stats_router
 from homestand.swap.router import router as swap_router
 
@@ -46,6 +47,7 @@ ROUTERS = [
     accounts_router,
     alerts_router,
     swap_router,
+    review_router,
     moderation_router,
     ads_router,
     billing_router,

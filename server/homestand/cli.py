@@ -16,13 +16,15 @@ from homestand.core.sockets import MAX_FRAME_BYTES
 from homestand.games.commands import commands as game_commands
 from homestand.league.commands import commands as league_commands
 from homestand.main import ProductionSettings
-from homestand.moderation.commands import commands as moderation_commands
+from homestand.review.commands import commands as moderator_commands
+from homestand.season_import import import_season
 from homestand.worker import run_production_worker
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 cli.command("run-worker")(run_production_worker)
+cli.command()(import_season)
 cli.add_typer(account_commands)
-cli.add_typer(moderation_commands)
+cli.add_typer(moderator_commands)
 cli.add_typer(game_commands)
 cli.add_typer(league_commands)
 cli.add_typer(sponsor_commands, name="sponsors")

@@ -15,7 +15,7 @@ from homestand.core.clock import get_taipei_date
 from homestand.games.models import Game, StoredReport
 from homestand.league.types import LogEvent
 from homestand.moderation.content import classify_text
-from homestand.moderation.models import ReportReason
+from homestand.review.models import ReportReason
 
 LOUNGE_DURATION = timedelta(minutes=95)
 THREAD_DURATION = timedelta(minutes=25)

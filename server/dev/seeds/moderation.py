@@ -12,11 +12,11 @@ from dev.seeds.swap import SUSPICIOUS_OFFERING
 from homestand.accounts.models import Role, User
 from homestand.core.language import Language
 from homestand.moderation.content import ModeratedContent, classify_text
-from homestand.moderation.decisions import apply_decision
-from homestand.moderation.models import ActionKind, ReportReason
-from homestand.moderation.reports import create_report
-from homestand.moderation.schemas import Decision, DecisionRequest, ReportRequest
-from homestand.moderation.targets import calculate_revision
+from homestand.review.decisions import apply_decision
+from homestand.review.models import ActionKind, ReportReason
+from homestand.review.reports import create_report
+from homestand.review.schemas import Decision, DecisionRequest, ReportRequest
+from homestand.review.targets import calculate_revision
 from homestand.swap.models import SwapComment, SwapListing
 
 MODERATOR_EMAIL = "duty-moderator@example.com"

@@ -1,38 +1,15 @@
-"""Operator commands that import seasons and theme days."""
+"""The operator command that imports theme days."""
 
-import asyncio
-from contextlib import aclosing
 from functools import partial
 from pathlib import Path
 from typing import Annotated
 
 import typer
 
-from homestand.core.clock import SystemClock, get_taipei_date
-from homestand.core.commands import exit_on_database_error, run_transaction
-from homestand.core.database import Database
-from homestand.core.season import MAX_SEASON, MIN_SEASON
-from homestand.core.settings import load_settings
-from homestand.games.reader import open_league_reader
-from homestand.games.settings import LeagueSettings
+from homestand.core.commands import run_transaction
 from homestand.games.theme_day_csv import import_theme_day_csv
-from homestand.league.errors import LeagueError
-from homestand.stats.jobs import import_past_standings
 
 commands = typer.Typer()
-
-
-@commands.command()
-def import_season(year: Annotated[int, typer.Argument(min=MIN_SEASON, max=MAX_SEASON)]) -> None:
-    """Import a season's games and standings. The worker then backfills each game's details."""
-    try:
-        with exit_on_database_error():
-            game_count = asyncio.run(_import_season(load_settings(LeagueSettings), year))
-    except LeagueError as error:
-        raise SystemExit(f"Cannot read the schedule of {year}: {error}") from None
-    if game_count == 0:
-        raise SystemExit(f"The league lists no games for {year}.")
-    typer.echo(f"Imported {game_count} games of {year}.")
 
 
 @commands.command()
@@ -49,19 +26,3 @@ def import_theme_days(
         raise SystemExit(f'{path} is not UTF-8. In Excel, save it as "CSV UTF-8".') from None
     date_count = run_transaction(partial(import_theme_day_csv, text=text))
     typer.echo(f"Imported {date_count} theme days.")
-
-
-async def _import_season(settings: LeagueSettings, year: int) -> int:
-    async with (
-        aclosing(Database(settings.database_url)) as database,
-        open_league_reader(settings, database, SystemClock()) as reader,
-    ):
-        await reader.restore_backoff()
-        game_count = await reader.import_season(year)
-        now = reader.clock.now()
-        if game_count and year < get_taipei_date(now).year:
-            try:
-                await import_past_standings(database, reader.main_site, season=year, now=now)
-            except LeagueError as error:
-                typer.echo(f"Cannot read the standings of {year}: {error}", err=True)
-        return game_count

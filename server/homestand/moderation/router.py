@@ -1,5 +1,3 @@
-"""Routes for every signed-in fan."""
-
 from http import HTTPStatus
 from uuid import UUID
 
@@ -7,20 +5,10 @@ from fastapi import APIRouter
 
 from homestand.accounts.dependencies import CurrentUser
 from homestand.core.dependencies import CurrentTime, Session
-from homestand.moderation import blocks, reports
+from homestand.moderation import blocks
 from homestand.moderation.authors import Author
-from homestand.moderation.moderator_router import router as moderator_router
-from homestand.moderation.schemas import ReportRequest
 
 router = APIRouter(tags=["moderation"])
-router.include_router(moderator_router)
-
-
-@router.post("/reports", status_code=HTTPStatus.NO_CONTENT)
-async def create_report(
-    body: ReportRequest, user: CurrentUser, session: Session, now: CurrentTime
-) -> None:
-    await reports.create_report(session, reporter=user, request=body, now=now)
 
 
 @router.get("/blocks")

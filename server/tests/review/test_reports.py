@@ -2,7 +2,7 @@ import asyncio
 
 import pytest
 
-from homestand.moderation.reports import REPORT_LIMIT
+from homestand.review.reports import REPORT_LIMIT
 from tests.support.moderation import decide_first_item, fetch_queue, post_report, reload_row
 from tests.support.swap import build_listing, fetch_listings, put_listing
 from tests.support.users import DISTANT_FUTURE, create_user

@@ -11,8 +11,8 @@ from homestand.games.theme_days import MAX_THEME_DAY_COUNT, MAX_THEME_TITLE_LENG
 from homestand.media.schemas import SignedPhoto
 from homestand.moderation.authors import Author
 from homestand.moderation.content import ContentState, Target, TargetType
-from homestand.moderation.models import ActionKind, ReportReason
 from homestand.news.schemas import NewsDraft
+from homestand.review.models import ActionKind, ReportReason
 
 Decision = Literal[
     ActionKind.DISMISS,

@@ -15,9 +15,9 @@ from homestand.games.theme_days import (
     require_home_games,
     store_theme_days,
 )
-from homestand.moderation.models import ActionKind, ModeratorAction, ThemeDayChange
-from homestand.moderation.schemas import NewsPublication, ThemeDayDraft
 from homestand.news.service import publish_news_item
+from homestand.review.models import ActionKind, ModeratorAction, ThemeDayChange
+from homestand.review.schemas import NewsPublication, ThemeDayDraft
 
 
 async def publish_news(

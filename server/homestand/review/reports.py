@@ -7,10 +7,10 @@ from homestand.accounts.models import User
 from homestand.core.errors import ApiError, ErrorCode
 from homestand.core.rate_limits import RateLimit, enforce_rate_limit
 from homestand.moderation.content import ContentState, ModeratedContent, Target, set_content_state
-from homestand.moderation.models import Report, ReportState
-from homestand.moderation.schemas import ReportRequest
-from homestand.moderation.targets import get_author_id, get_text, lock_target
 from homestand.moderation.write_guard import reject_suspended_user
+from homestand.review.models import Report, ReportState
+from homestand.review.schemas import ReportRequest
+from homestand.review.targets import get_author_id, get_text, lock_target
 
 AUTO_HIDE_REPORTER_COUNT = 3
 REPORT_LIMIT = RateLimit(name="report", max_count=30, window=timedelta(hours=1))

@@ -9,8 +9,8 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from homestand.chat.models import LOUNGE_ROOM_ID, Message
 from homestand.moderation.authors import load_authors
 from homestand.moderation.content import ModeratedContent, Target, TargetType
-from homestand.moderation.schemas import ContentLocation, ContextEntry
-from homestand.moderation.targets import TARGET_TABLES, TargetRow, get_text
+from homestand.review.schemas import ContentLocation, ContextEntry
+from homestand.review.targets import TARGET_TABLES, TargetRow, get_text
 from homestand.swap.models import SwapComment, SwapListing
 
 NEIGHBOR_COUNT = 4

@@ -12,12 +12,12 @@ from homestand.core.errors import ApiError, ErrorCode
 from homestand.core.pagination import load_page
 from homestand.core.schemas import Page
 from homestand.moderation.authors import load_authors
-from homestand.moderation.decisions import revert_decision
-from homestand.moderation.models import ActionKind, ModeratorAction
-from homestand.moderation.publishing import revert_theme_days
-from homestand.moderation.schemas import ActionResponse
-from homestand.moderation.targets import get_text, load_targets
 from homestand.news.service import delete_news_item
+from homestand.review.decisions import revert_decision
+from homestand.review.models import ActionKind, ModeratorAction
+from homestand.review.publishing import revert_theme_days
+from homestand.review.schemas import ActionResponse
+from homestand.review.targets import get_text, load_targets
 
 
 async def list_actions(

@@ -14,10 +14,10 @@ from homestand.media.service import sign_photos
 from homestand.media.storage import ObjectStorage
 from homestand.moderation.authors import build_author
 from homestand.moderation.content import ContentState, ModeratedContent, TargetType
-from homestand.moderation.context import get_location
-from homestand.moderation.models import Report, ReportState
-from homestand.moderation.schemas import ReasonCount, ReviewCounts, ReviewItem
-from homestand.moderation.targets import (
+from homestand.review.context import get_location
+from homestand.review.models import Report, ReportState
+from homestand.review.schemas import ReasonCount, ReviewCounts, ReviewItem
+from homestand.review.targets import (
     CONTENT_TABLES,
     TargetKey,
     TargetRow,

@@ -13,9 +13,10 @@ from homestand.core.dependencies import CurrentTime, Session
 from homestand.core.pagination import CursorParameter
 from homestand.core.schemas import Page
 from homestand.media.dependencies import Storage
-from homestand.moderation import context, decisions, history, publishing, queues
 from homestand.moderation.content import Target
-from homestand.moderation.schemas import (
+from homestand.moderation.write_guard import reject_suspended_user
+from homestand.review import context, decisions, history, publishing, queues
+from homestand.review.schemas import (
     ActionReceipt,
     ActionResponse,
     ContextEntry,
@@ -25,7 +26,6 @@ from homestand.moderation.schemas import (
     ReviewItem,
     ThemeDayDraft,
 )
-from homestand.moderation.write_guard import reject_suspended_user
 
 
 async def require_active_moderator(moderator: Moderator, now: CurrentTime) -> None:

@@ -10,10 +10,10 @@ from homestand.accounts.models import User
 from homestand.accounts.service import generate_display_name
 from homestand.core.errors import ApiError, ErrorCode
 from homestand.moderation.content import ContentState, ModeratedContent, Target, set_content_state
-from homestand.moderation.models import ActionKind, ModeratorAction, Report, ReportState
-from homestand.moderation.reports import lock_open_reports
-from homestand.moderation.schemas import DecisionRequest
-from homestand.moderation.targets import TargetRow, calculate_revision, get_author_id, lock_target
+from homestand.review.models import ActionKind, ModeratorAction, Report, ReportState
+from homestand.review.reports import lock_open_reports
+from homestand.review.schemas import DecisionRequest
+from homestand.review.targets import TargetRow, calculate_revision, get_author_id, lock_target
 
 SUSPENSION_DURATION = timedelta(days=7)
 

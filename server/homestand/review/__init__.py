@@ -1,0 +1,1 @@
+"""Fans' reports and the moderators' tools, which act on chat, Swap, news and theme days."""
