@@ -1,9 +1,11 @@
+import asyncio
 from contextlib import AsyncExitStack, aclosing
 
 import httpx
 import pytest
 from sqlalchemy import text
 from sqlmodel import SQLModel
+from typer.testing import CliRunner
 
 from dev.app import build_dev_settings
 from dev.databases import create_temporary_database
@@ -11,12 +13,16 @@ from dev.fakes.mail import FakeMailSender
 from dev.fakes.storage import FakeObjectStorage
 from dev.fakes.store import FakePurchaseVerifier
 from dev.http_server import serve_in_background
+from homestand.accounts.models import Role
+from homestand.cli import cli
 from homestand.core.database import Database
 from homestand.core.migrations import migrate_database
 from homestand.main import ApiAdapters, create_app
 from tests.support.clock import FakeClock
+from tests.support.games import create_game
 from tests.support.sockets import RecordingSocket
-from tests.support.users import build_access_token
+from tests.support.swap import create_listing
+from tests.support.users import DISTANT_FUTURE, build_access_token, create_user
 
 
 @pytest.fixture(scope="session")
@@ -85,6 +91,55 @@ def create_client(app, settings):
 @pytest.fixture
 def guest_client(create_client):
     return create_client(None)
+
+
+@pytest.fixture
+async def user(database):
+    return await create_user(database)
+
+
+@pytest.fixture
+def client(create_client, user):
+    return create_client(user)
+
+
+@pytest.fixture
+async def author(database):
+    """A Pro user, who may post on Swap."""
+    return await create_user(database, display_name="府城路人", pro_until=DISTANT_FUTURE)
+
+
+@pytest.fixture
+def author_client(create_client, author):
+    return create_client(author)
+
+
+@pytest.fixture
+async def moderator(database):
+    return await create_user(database, role=Role.MODERATOR)
+
+
+@pytest.fixture
+def moderator_client(create_client, moderator):
+    return create_client(moderator)
+
+
+@pytest.fixture
+async def game(database):
+    return await create_game(database)
+
+
+@pytest.fixture
+async def listing(database, author):
+    return await create_listing(database, author)
+
+
+@pytest.fixture
+def run_command(database, monkeypatch):
+    """Returns a function that runs an operator command on the test database."""
+    monkeypatch.setenv("DATABASE_URL", database.url)
+    # A command starts its own event loop, so it needs another thread.
+    return lambda *arguments: asyncio.to_thread(CliRunner().invoke, cli, arguments)
 
 
 @pytest.fixture

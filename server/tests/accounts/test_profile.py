@@ -2,14 +2,13 @@ from datetime import timedelta
 
 import pytest
 
+from tests.support.games import DRAGONS
 from tests.support.users import create_user
-
-DRAGONS_ID = "AAA011"
 
 
 @pytest.fixture
 async def client(database, create_client):
-    user = await create_user(database, favorite_team_id=DRAGONS_ID, rules_accepted_at=None)
+    user = await create_user(database, favorite_team_id=DRAGONS, rules_accepted_at=None)
     return create_client(user)
 
 
@@ -65,9 +64,9 @@ async def test_suspended_user_cannot_change_the_display_name(suspended_client):
 
 
 async def test_suspended_user_can_change_preferences(suspended_client):
-    response = await suspended_client.patch("/me", json={"favorite_team_id": DRAGONS_ID})
+    response = await suspended_client.patch("/me", json={"favorite_team_id": DRAGONS})
 
-    assert response.json()["favorite_team_id"] == DRAGONS_ID
+    assert response.json()["favorite_team_id"] == DRAGONS
 
 
 @pytest.mark.parametrize(("elapsed_days", "is_reported"), [(6, True), (7, False)])

@@ -1,10 +1,6 @@
-import asyncio
-
 import pytest
-from typer.testing import CliRunner
 
 from homestand.ads.models import Sponsor
-from homestand.cli import cli
 from tests.support.database import select_rows
 
 DEFAULT_OPTIONS = {
@@ -14,26 +10,15 @@ DEFAULT_OPTIONS = {
 }
 
 
-@pytest.fixture
-def run_command(database):
-    async def run(*arguments):
-        # A command starts its own event loop, so it needs another thread.
-        return await asyncio.to_thread(
-            CliRunner().invoke, cli, ["sponsors", *arguments], env={"DATABASE_URL": database.url}
-        )
-
-    return run
-
-
 def build_add_arguments(overrides=None):
     options = DEFAULT_OPTIONS | (overrides or {})
     return ["add", *(f"{name}={value}" for name, value in options.items())]
 
 
 async def test_list_prints_added_sponsor(run_command):
-    await run_command(*build_add_arguments({"--last-date": "2026-10-31"}))
+    await run_command("sponsors", *build_add_arguments({"--last-date": "2026-10-31"}))
 
-    result = await run_command("list")
+    result = await run_command("sponsors", "list")
 
     assert result.stdout.strip().split("\t")[1:] == [*DEFAULT_OPTIONS.values(), "2026-10-31"]
 
@@ -50,22 +35,22 @@ async def test_list_prints_added_sponsor(run_command):
     ],
 )
 async def test_add_rejects_invalid_option(database, option, run_command, value):
-    result = await run_command(*build_add_arguments({option: value}))
+    result = await run_command("sponsors", *build_add_arguments({option: value}))
 
     assert f"Invalid value for {option}" in result.stderr
     assert await select_rows(database, Sponsor) == []
 
 
 async def test_remove_deletes_sponsor(database, run_command):
-    sponsor_id = (await run_command(*build_add_arguments())).stdout.split("\t")[0]
+    sponsor_id = (await run_command("sponsors", *build_add_arguments())).stdout.split("\t")[0]
 
-    await run_command("remove", sponsor_id)
+    await run_command("sponsors", "remove", sponsor_id)
 
     assert await select_rows(database, Sponsor) == []
 
 
 async def test_remove_reports_unknown_id(run_command):
-    result = await run_command("remove", "404")
+    result = await run_command("sponsors", "remove", "404")
 
     assert result.exit_code == 1
     assert "sponsor_id=404 does not exist" in result.output

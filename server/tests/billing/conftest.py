@@ -6,7 +6,6 @@ import pytest
 
 from homestand.billing.app_store import AppStoreSettings, AppStoreVerifier
 from tests.support.app_store import AppStoreSigner
-from tests.support.users import create_user
 
 
 @pytest.fixture
@@ -28,13 +27,3 @@ def create_verifier(tmp_path):
 @pytest.fixture
 def adapters(adapters, create_verifier, signer):
     return replace(adapters, purchase_verifier=create_verifier(signer))
-
-
-@pytest.fixture
-async def user(database):
-    return await create_user(database)
-
-
-@pytest.fixture
-def client(create_client, user):
-    return create_client(user)

@@ -1,19 +1,11 @@
 from datetime import timedelta
 
-import pytest
-
-from homestand.accounts.models import Role
 from homestand.moderation.content import ContentState
 from tests.support.chat import create_block, create_message, create_thread, get_texts
 from tests.support.clock import DEFAULT_TIME
 from tests.support.games import GAME_ID, create_game
 from tests.support.moderation import build_target, decide_first_item, fetch_queue, post_report
 from tests.support.users import create_user
-
-
-@pytest.fixture
-async def moderator_client(database, create_client):
-    return create_client(await create_user(database, role=Role.MODERATOR))
 
 
 async def test_three_reports_remove_a_message_from_open_sockets(

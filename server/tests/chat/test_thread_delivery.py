@@ -6,13 +6,10 @@ from homestand.chat.models import LOUNGE_ROOM_ID, Thread
 from homestand.moderation.content import ContentState, set_content_state
 from tests.support.chat import create_block, create_thread, emit_message, receive_texts
 from tests.support.database import disconnect_listeners
-from tests.support.games import GAME_ID, create_game
+from tests.support.games import GAME_ID
 from tests.support.swap import HELD_TEXT
 
-
-@pytest.fixture(autouse=True)
-async def game(database):
-    return await create_game(database)
+pytestmark = pytest.mark.usefixtures("game")
 
 
 async def start_thread(client, title):

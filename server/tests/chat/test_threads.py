@@ -11,16 +11,13 @@ from tests.support.chat import (
     get_error_code,
     receive_texts,
 )
-from tests.support.games import GAME_ID, create_game
+from tests.support.games import GAME_ID
 from tests.support.swap import HELD_TEXT
 from tests.support.users import DISTANT_FUTURE, create_user
 
 THREADS_PATH = f"/chat/games/{GAME_ID}/threads"
 
-
-@pytest.fixture(autouse=True)
-async def game(database):
-    return await create_game(database)
+pytestmark = pytest.mark.usefixtures("game")
 
 
 async def post_thread(client, title="球場美食", thread_id=None):

@@ -3,12 +3,6 @@ import pytest
 from dev.routers.store import router as store_router
 from homestand.billing.models import RENEWAL_LEEWAY
 from tests.support.billing import add_days, get_billing_status, get_pro_until, send_proof
-from tests.support.users import create_user
-
-
-@pytest.fixture
-async def user(database):
-    return await create_user(database)
 
 
 @pytest.fixture

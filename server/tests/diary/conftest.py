@@ -13,11 +13,6 @@ async def game(database):
 
 
 @pytest.fixture
-async def client(database, create_client):
-    return create_client(await create_user(database))
-
-
-@pytest.fixture
 async def pro_client(database, create_client):
     """A fan whose Pro lapses after one day."""
     return create_client(await create_user(database, pro_until=DEFAULT_TIME + timedelta(days=1)))

@@ -17,7 +17,6 @@ from tests.support.database import select_rows
 from tests.support.diary import build_write, pull_entries, push_write
 from tests.support.game_reports import apply_reports, build_report
 from tests.support.games import GAME_ID, create_game
-from tests.support.users import create_user
 
 TERMINATION_TIMEOUT_MS = 20_000
 
@@ -43,11 +42,6 @@ async def interrupt_commits(database, table_name):
 @pytest.fixture(autouse=True)
 async def live_game(database):
     await create_game(database, status=GameStatus.LIVE, read_at=DEFAULT_TIME)
-
-
-@pytest.fixture
-async def user(database):
-    return await create_user(database)
 
 
 async def test_request_succeeds_after_a_pooled_connection_was_ended(app, database, guest_client):

@@ -1,11 +1,7 @@
-import asyncio
-
 import pytest
 from fastapi import FastAPI, Request, Response
-from typer.testing import CliRunner
 
 from dev.http_server import serve_in_background
-from homestand.cli import cli
 from homestand.games.models import Game, ThemeDay
 from homestand.stats.models import StandingRow
 from tests.league.builders import build_schedule_body, build_schedule_row
@@ -13,13 +9,6 @@ from tests.support.database import select_rows
 from tests.support.games import DRAGONS, TODAY, TOMORROW, build_game, insert_games
 
 HEADER = "date,team,title\n"
-
-
-@pytest.fixture
-def run_command(database, monkeypatch):
-    monkeypatch.setenv("DATABASE_URL", database.url)
-    # A command starts its own event loop, so it needs another thread.
-    return lambda *arguments: asyncio.to_thread(CliRunner().invoke, cli, arguments)
 
 
 @pytest.fixture

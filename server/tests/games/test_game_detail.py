@@ -54,10 +54,7 @@ LEADOFF = LineupSlot(batting_order=1, player=BATTER, position=Position.CATCHER, 
 AWAY_TEAM = TeamReport(lineup=(LEADOFF,), batting=(BATTING_LINE,), hits=1)
 HOME_TEAM = TeamReport(pitching=(PITCHING_LINE,))
 
-
-@pytest.fixture(autouse=True)
-async def game(database):
-    return await create_game(database)
+pytestmark = pytest.mark.usefixtures("game")
 
 
 async def test_unread_game_has_no_resource_to_fetch(fetch_json):

@@ -11,16 +11,13 @@ from tests.support.game_reports import (
     build_home_run,
     build_report,
 )
-from tests.support.games import GAME_ID, create_game
+from tests.support.games import GAME_ID
 from tests.support.users import DISTANT_FUTURE, create_user
 
 GAME_PATH = f"/games/{GAME_ID}"
 PITCH_DATA_PATH = f"{GAME_PATH}/pitch-data"
 
-
-@pytest.fixture(autouse=True)
-async def game(database):
-    return await create_game(database)
+pytestmark = pytest.mark.usefixtures("game")
 
 
 @pytest.fixture

@@ -15,14 +15,11 @@ from tests.support.game_reports import (
     build_home_run,
     build_report,
 )
-from tests.support.games import TODAY, create_game, get_start_time, load_game
+from tests.support.games import TODAY, get_start_time, load_game
 
 A_MINUTE_LATER = DEFAULT_TIME + timedelta(minutes=1)
 
-
-@pytest.fixture(autouse=True)
-async def game(database):
-    return await create_game(database)
+pytestmark = pytest.mark.usefixtures("game")
 
 
 async def collect_update(database, report):

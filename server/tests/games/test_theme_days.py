@@ -4,13 +4,10 @@ from homestand.games.models import ThemeDay
 from homestand.games.theme_days import store_theme_days
 from tests.support.database import select_rows
 from tests.support.game_reports import apply_schedule, build_schedule_game
-from tests.support.games import DRAGONS, GAME_ID, TODAY, create_game
+from tests.support.games import DRAGONS, GAME_ID, TODAY
 from tests.support.waiting import wait_until
 
-
-@pytest.fixture(autouse=True)
-async def game(database):
-    return await create_game(database)
+pytestmark = pytest.mark.usefixtures("game")
 
 
 async def store_theme_day(database, title="搖滾之夜"):

@@ -1,40 +1,9 @@
 import pytest
 
-from homestand.accounts.models import Role
 from homestand.moderation.content import ContentState
 from tests.support.moderation import post_report
 from tests.support.swap import HELD_TEXT, create_listing
-from tests.support.users import DISTANT_FUTURE, create_user
-
-
-@pytest.fixture
-async def author(database):
-    return await create_user(database, display_name="府城路人", pro_until=DISTANT_FUTURE)
-
-
-@pytest.fixture
-def author_client(create_client, author):
-    return create_client(author)
-
-
-@pytest.fixture
-async def fan_client(database, create_client):
-    return create_client(await create_user(database))
-
-
-@pytest.fixture
-async def moderator(database):
-    return await create_user(database, role=Role.MODERATOR)
-
-
-@pytest.fixture
-def moderator_client(create_client, moderator):
-    return create_client(moderator)
-
-
-@pytest.fixture
-async def listing(database, author):
-    return await create_listing(database, author)
+from tests.support.users import create_user
 
 
 @pytest.fixture

@@ -27,8 +27,8 @@ def send_during_deletion(database, author, settings, clock):
     return send_request
 
 
-async def test_report_is_refused(listing, fan_client, send_during_deletion):
-    response = await send_during_deletion(post_report(fan_client, listing))
+async def test_report_is_refused(listing, client, send_during_deletion):
+    response = await send_during_deletion(post_report(client, listing))
 
     assert response.json()["code"] == "not_found"
 

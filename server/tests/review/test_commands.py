@@ -1,20 +1,4 @@
-import asyncio
-
-import pytest
-from typer.testing import CliRunner
-
-from homestand.cli import cli
-from tests.support.moderation import reload_row
-
-
-@pytest.fixture
-def run_command(database):
-    async def run(*arguments):
-        return await asyncio.to_thread(
-            CliRunner().invoke, cli, arguments, env={"DATABASE_URL": database.url}
-        )
-
-    return run
+from tests.support.database import reload_row
 
 
 async def test_grant_moderator_accepts_an_email_as_typed(database, author, run_command):

@@ -6,7 +6,8 @@ import pytest
 from homestand.accounts.models import Role
 from homestand.api import build_openapi_document
 from tests.support.clock import DEFAULT_TIME
-from tests.support.moderation import decide_first_item, fetch_queue, post_decision, reload_row
+from tests.support.database import reload_row
+from tests.support.moderation import decide_first_item, fetch_queue, post_decision
 from tests.support.swap import (
     HELD_TEXT,
     create_comment,

@@ -3,13 +3,13 @@ from datetime import timedelta
 import pytest
 
 from tests.support.clock import DEFAULT_TIME
+from tests.support.database import reload_row
 from tests.support.moderation import (
     decide_first_item,
     fetch_actions,
     fetch_queue,
     post_report,
     post_undo,
-    reload_row,
 )
 
 
@@ -82,10 +82,10 @@ async def test_undoing_a_dismissal_lets_reports_hide_the_item(
     assert (await reload_row(database, listing)).state == "hidden"
 
 
-async def test_undo_does_not_duplicate_a_repeated_report(listing, fan_client, moderator_client):
-    await post_report(fan_client, listing)
+async def test_undo_does_not_duplicate_a_repeated_report(listing, client, moderator_client):
+    await post_report(client, listing)
     action_id = await decide_first_item(moderator_client, "dismiss")
-    await post_report(fan_client, listing)
+    await post_report(client, listing)
 
     (await post_undo(moderator_client, action_id)).raise_for_status()
 

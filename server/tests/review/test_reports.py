@@ -3,7 +3,8 @@ import asyncio
 import pytest
 
 from homestand.review.reports import REPORT_LIMIT
-from tests.support.moderation import decide_first_item, fetch_queue, post_report, reload_row
+from tests.support.database import reload_row
+from tests.support.moderation import decide_first_item, fetch_queue, post_report
 from tests.support.swap import build_listing, fetch_listings, put_listing
 from tests.support.users import DISTANT_FUTURE, create_user
 
@@ -25,8 +26,8 @@ async def test_three_concurrent_reporters_hide_the_item(database, listing, creat
     assert (await reload_row(database, listing)).state == "hidden"
 
 
-async def test_repeated_reports_of_one_user_count_once(listing, fan_client, moderator_client):
-    await asyncio.gather(*(post_report(fan_client, listing) for _ in range(3)))
+async def test_repeated_reports_of_one_user_count_once(listing, client, moderator_client):
+    await asyncio.gather(*(post_report(client, listing) for _ in range(3)))
 
     [item] = await fetch_queue(moderator_client)
 
@@ -34,10 +35,10 @@ async def test_repeated_reports_of_one_user_count_once(listing, fan_client, mode
 
 
 async def test_report_of_a_deleted_account_does_not_count_toward_hiding(
-    database, listing, fan_client, add_reports
+    database, listing, client, add_reports
 ):
-    await post_report(fan_client, listing)
-    await fan_client.delete("/me")
+    await post_report(client, listing)
+    await client.delete("/me")
 
     await add_reports(listing, 2)
 
@@ -90,8 +91,8 @@ async def test_author_cannot_report_their_own_content(listing, author_client):
     assert (await post_report(author_client, listing)).json()["code"] == "invalid_request"
 
 
-async def test_unknown_target_is_refused(author, fan_client):
-    assert (await post_report(fan_client, build_listing(author))).json()["code"] == "not_found"
+async def test_unknown_target_is_refused(author, client):
+    assert (await post_report(client, build_listing(author))).json()["code"] == "not_found"
 
 
 async def test_guest_cannot_report(listing, guest_client):
@@ -104,8 +105,8 @@ async def test_suspended_user_cannot_report(database, listing, create_client):
     assert (await post_report(client, listing)).json()["code"] == "suspended"
 
 
-async def test_reports_are_rate_limited(listing, fan_client):
+async def test_reports_are_rate_limited(listing, client):
     for _ in range(REPORT_LIMIT.max_count):
-        await post_report(fan_client, listing)
+        await post_report(client, listing)
 
-    assert (await post_report(fan_client, listing)).json()["code"] == "rate_limited"
+    assert (await post_report(client, listing)).json()["code"] == "rate_limited"

@@ -1,7 +1,7 @@
 from datetime import timedelta
 
-from homestand.accounts.models import User
 from tests.support.clock import DEFAULT_TIME
+from tests.support.database import reload_row
 
 
 def add_days(day_count):
@@ -9,8 +9,7 @@ def add_days(day_count):
 
 
 async def get_pro_until(database, user):
-    async with database.begin() as session:
-        return (await session.get_one(User, user.id)).pro_until
+    return (await reload_row(database, user)).pro_until
 
 
 async def send_proof(client, proof):

@@ -17,6 +17,11 @@ async def select_rows(database, model):
         return list(await session.exec(select(model)))
 
 
+async def reload_row(database, row):
+    async with database.begin() as session:
+        return await session.get(type(row), row.id)
+
+
 @contextmanager
 def record_statements():
     """Yield a list that collects the SQL of every engine. An `executemany` counts once."""

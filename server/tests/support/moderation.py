@@ -32,8 +32,3 @@ async def decide_first_item(moderator_client, decision, queue_name="reported"):
 
 async def post_undo(moderator_client, action_id):
     return await moderator_client.post(f"/moderation/actions/{action_id}/undo")
-
-
-async def reload_row(database, row):
-    async with database.begin() as session:
-        return await session.get(type(row), row.id)

@@ -1,12 +1,6 @@
 import pytest
 
-from tests.support.swap import create_listing
 from tests.support.users import DISTANT_FUTURE, create_user
-
-
-@pytest.fixture
-async def author(database):
-    return await create_user(database, pro_until=DISTANT_FUTURE)
 
 
 @pytest.fixture
@@ -22,8 +16,3 @@ def client(create_client, author):
 @pytest.fixture
 def other_client(create_client, other_user):
     return create_client(other_user)
-
-
-@pytest.fixture
-async def listing(database, author):
-    return await create_listing(database, author)
