@@ -1,11 +1,13 @@
-"""All of the site's games, simulated and replayed."""
+"""The site's state: its games, simulated and replayed, and its failure mode."""
 
 from collections.abc import Sequence
 from datetime import date, datetime, timedelta
+from enum import StrEnum, auto
 from functools import cached_property
 from pathlib import Path
 
 from dev.league_site.replay.game import ReplayedGame, load_saved_responses
+from dev.league_site.schedule import REGULAR_SEASON
 from dev.league_site.season.current_season import create_current_season
 from dev.league_site.season.past_season import create_past_season
 from dev.league_site.season.playback import GameStatus
@@ -21,6 +23,15 @@ SECOND_HALF = 2
 Game = SimulatedGame | ReplayedGame
 
 
+class SiteState(StrEnum):
+    OK = auto()
+    DOWN = auto()
+    BLOCKED = auto()
+    SLOW = auto()
+    TRUNCATED = auto()
+    REDESIGNED = auto()
+
+
 class League:
     def __init__(
         self,
@@ -31,6 +42,7 @@ class League:
     ) -> None:
         now = clock.now().replace(microsecond=0)
         self.clock = clock
+        self.site_state = SiteState.OK
         self.year = opening_day.year
         self.current_games, self.featured = create_current_season(opening_day, now, pitch_interval)
         self.replayed_games = [
@@ -64,7 +76,7 @@ class League:
         snapshots = (
             game.get_snapshot(self.clock.now())
             for game in self._list_simulated_games(year)
-            if game.scheduled.kind == "A" and period in (FULL_YEAR, game.scheduled.half)
+            if game.scheduled.kind == REGULAR_SEASON and period in (FULL_YEAR, game.scheduled.half)
         )
         return calculate_standings(
             snapshot for snapshot in snapshots if snapshot.status is GameStatus.FINAL

@@ -21,6 +21,9 @@ from dev.league_site.baseball.clubs import (
 from dev.league_site.baseball.plays import Side
 from homestand.core.clock import TAIPEI
 
+# The league's `KindCode`.
+REGULAR_SEASON = "A"
+
 # A round is one day's three games.
 GAMES_PER_ROUND = 3
 ROUNDS_PER_SERIES = 3
@@ -122,7 +125,7 @@ def create_rounds(year: int, seed: str, days: Sequence[date]) -> list[list[Sched
         games = [
             ScheduledGame(
                 year=year,
-                kind="A",
+                kind=REGULAR_SEASON,
                 number=number,
                 half=1 if round_index < ROUNDS_PER_HALF else 2,
                 away=away,

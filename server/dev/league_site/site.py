@@ -9,7 +9,6 @@ from fastapi.middleware.cors import CORSMiddleware
 
 from dev.league_site.league import League
 from dev.league_site.routes import controls, main_site, stats_site
-from dev.league_site.routes.faults import SiteState
 from homestand.core.clock import Clock
 
 
@@ -29,7 +28,6 @@ def create_league_site(
     pitch_interval = timedelta(seconds=pitch_interval_seconds)
     app = FastAPI(title="Simulated league site")
     app.state.league = League(clock, opening_day, pitch_interval, replay_paths)
-    app.state.site_state = SiteState.OK
     app.add_middleware(
         CORSMiddleware, allow_origins=["*"], allow_methods=["*"], allow_headers=["*"]
     )

@@ -102,7 +102,7 @@ class TeamBoxScore:
 BoxScore = dict[Side, TeamBoxScore]
 
 
-def _count_plate_appearance(play: Play, batter_line: StatLine, pitcher_line: StatLine) -> None:
+def _record_plate_appearance(play: Play, batter_line: StatLine, pitcher_line: StatLine) -> None:
     for stat in (Stat.PLATE_APPEARANCES, *MATCHUP_STATS.get(play.outcome, ())):
         batter_line[stat] += 1
         pitcher_line[stat] += 1
@@ -114,7 +114,7 @@ def _count_plate_appearance(play: Play, batter_line: StatLine, pitcher_line: Sta
         pitcher_line[Stat.ERRORS] += 1
 
 
-def _count_runs(play: Play, offense: TeamBoxScore, defense: TeamBoxScore) -> None:
+def _record_runs(play: Play, offense: TeamBoxScore, defense: TeamBoxScore) -> None:
     offense.score += play.run_count
     offense.batting[play.situation.batter][Stat.RUNS_BATTED_IN] += play.rbi_count
     for runner, _, to_base in play.advances:
@@ -134,7 +134,7 @@ def calculate_box_score(plays: Sequence[Play]) -> BoxScore:
         pitcher_line[Stat.PITCHES] += len(play.pitches)
         pitcher_line[Stat.OUTS] += play.out_count
         if play.outcome in PLATE_APPEARANCE_OUTCOMES:
-            _count_plate_appearance(play, batter_line, pitcher_line)
+            _record_plate_appearance(play, batter_line, pitcher_line)
         elif play.outcome in STEAL_STATS:
             for advance in play.advances:
                 offense.batting[advance.runner.player][STEAL_STATS[play.outcome]] += 1
@@ -144,5 +144,5 @@ def calculate_box_score(plays: Sequence[Play]) -> BoxScore:
         if play.outcome in ASSISTED_OUTCOMES:
             pitcher_line[Stat.ASSISTS] += play.out_count
         if play.run_count:
-            _count_runs(play, offense, defense)
+            _record_runs(play, offense, defense)
     return box_score

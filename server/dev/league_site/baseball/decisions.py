@@ -46,6 +46,7 @@ def calculate_decisions(plays: Sequence[Play], box_score: BoxScore) -> Decisions
             lead -= play.run_count
             continue
         if lead <= 0 < lead + play.run_count:
+            # Runners score in the order of `advances`, so the first `-lead` of them only tie.
             go_ahead_runner = play.advances[-lead].runner
             winner, loser = current_pitcher, go_ahead_runner.responsible_pitcher
         lead += play.run_count

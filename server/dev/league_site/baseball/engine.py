@@ -19,7 +19,7 @@ from dev.league_site.baseball.plays import (
 from dev.league_site.baseball.rosters import Lineup
 from dev.league_site.baseball.substitutions import TeamState, draw_substitution
 
-REGULATION_INNINGS = 9
+REGULATION_INNING_COUNT = 9
 REGULAR_SEASON_MAX_INNINGS = 12
 LINEUP_SIZE = 9
 
@@ -85,7 +85,7 @@ class GameEngine:
         )
 
     def _get_walk_off_run_count(self) -> int | None:
-        if self._inning < REGULATION_INNINGS or self.side is Side.AWAY:
+        if self._inning < REGULATION_INNING_COUNT or self.side is Side.AWAY:
             return None
         return self._fielding_team.score - self._batting_team.score + 1
 
@@ -95,7 +95,7 @@ class GameEngine:
             teams = (self._batting_team, self._fielding_team)
             if substitution := draw_substitution(self._rng, situation, *teams):
                 return substitution
-        has_tiebreak = self._inning > REGULATION_INNINGS and not self._is_postseason
+        has_tiebreak = self._inning > REGULATION_INNING_COUNT and not self._is_postseason
         if has_tiebreak and self._batter_number == 1:
             return self._create_tiebreak_play()
         return draw_play(self._rng, situation, self._batter_pitches, self._get_walk_off_run_count())
@@ -150,7 +150,9 @@ class GameEngine:
             and self._inning == REGULAR_SEASON_MAX_INNINGS
             and not self._is_postseason
         )
-        if is_at_inning_limit or (self._inning >= REGULATION_INNINGS and has_batting_team_lost):
+        if is_at_inning_limit or (
+            self._inning >= REGULATION_INNING_COUNT and has_batting_team_lost
+        ):
             self.is_over = True
             return
         if self.side is Side.AWAY:

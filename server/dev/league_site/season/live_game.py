@@ -26,7 +26,7 @@ def restart_game(game: SimulatedGame, now: datetime) -> SimulatedGame:
     return SimulatedGame(game.scheduled, playback, play_featured_game)
 
 
-def freeze_game(
+def set_playback_flags(
     game: SimulatedGame, now: datetime, *, is_delayed: bool, is_paused: bool
 ) -> SimulatedGame:
     """Stop the log while either flag is set, and otherwise continue it from the same pitch."""

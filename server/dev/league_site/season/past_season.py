@@ -1,7 +1,7 @@
 """A complete season, with its playoff and Taiwan Series."""
 
 from datetime import date, timedelta
-from itertools import count, islice
+from itertools import chain, count, islice
 from typing import NamedTuple
 
 from dev.league_site.baseball.clubs import HOME_BALLPARKS, Club
@@ -19,6 +19,7 @@ from dev.league_site.season.standings import calculate_standings
 # With this seed each half has a sole winner and the Taiwan Series leaves a game unplayed.
 SEED = "past-4"
 GAME_WEEKDAYS = (1, 2, 4, 5, 6)
+# An unneeded game's playback never starts.
 UNPLAYED_GAME_DELAY = timedelta(days=365_000)
 
 
@@ -93,5 +94,5 @@ def create_past_season(year: int) -> list[SimulatedGame]:
     days = (date(year, 4, 1) + timedelta(days=offset) for offset in count())
     game_days = (day for day in days if day.weekday() in GAME_WEEKDAYS)
     rounds = create_rounds(year, SEED, list(islice(game_days, ROUNDS_PER_SEASON)))
-    games = [_create_finished_game(scheduled) for games in rounds for scheduled in games]
+    games = [_create_finished_game(scheduled) for scheduled in chain.from_iterable(rounds)]
     return games + _play_postseason(year, games)

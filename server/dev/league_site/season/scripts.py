@@ -8,7 +8,7 @@ from dev.league_site.baseball.engine import GameEngine
 from dev.league_site.baseball.pitches import get_count
 from dev.league_site.baseball.plays import Play, Side, count_pitches, count_runs
 from dev.league_site.baseball.rosters import Lineup, create_lineup
-from dev.league_site.schedule import ScheduledGame
+from dev.league_site.schedule import REGULAR_SEASON, ScheduledGame
 
 Script = Callable[[ScheduledGame], list[Play]]
 
@@ -32,7 +32,7 @@ def create_engine(
     return GameEngine(
         Random(f"{scheduled.seed}-{variant}"),
         create_lineups(scheduled),
-        is_postseason=scheduled.kind != "A",
+        is_postseason=scheduled.kind != REGULAR_SEASON,
         earlier_plays=earlier_plays,
     )
 
