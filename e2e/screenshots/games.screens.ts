@@ -9,6 +9,7 @@ import {
 } from "./capture";
 
 const DAY_MS = 24 * 60 * 60 * 1000;
+const ENDED_AT = new Date().toISOString();
 
 test("today", async ({ page }) => {
   await openApp(page);
@@ -75,9 +76,9 @@ test("final game in extra innings", async ({ page, t }) => {
 
 for (const [name, overrides] of Object.entries({
   delayed: { is_delayed: true },
-  suspended: { status: "suspended" },
-  postponed: { status: "postponed" },
-  cancelled: { status: "cancelled" },
+  suspended: { status: "suspended", ended_at: ENDED_AT },
+  postponed: { status: "postponed", ended_at: ENDED_AT },
+  cancelled: { status: "cancelled", ended_at: ENDED_AT },
   "high-score": { away_score: 12, home_score: 10, kind: "C", number: 4 },
 })) {
   test(`${name} game`, async ({ page }) => {

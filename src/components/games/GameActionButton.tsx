@@ -42,7 +42,8 @@ export function GameActionButton({
 
 const styles = StyleSheet.create({
   button: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: sizes.touchTarget,
     flexDirection: "row",
     alignItems: "center",
@@ -54,5 +55,5 @@ const styles = StyleSheet.create({
   },
   // The label of a disabled button gives the reason, so it stays readable.
   disabled: { opacity: 0.8, backgroundColor: colors.overlayDark },
-  label: { flexShrink: 1, maxWidth: 76, fontSize: 12, lineHeight: 15 },
+  label: { flexShrink: 1, minWidth: 44, fontSize: 12, lineHeight: 15 },
 });

@@ -61,13 +61,11 @@ function SheetPanel({
     [translateY, onClose],
   );
 
-  const safeAreaStyle = {
-    marginTop: insets.top + spacing.xxl,
-    paddingBottom: insets.bottom + spacing.md,
-  };
-  const contentStyle = [styles.content, padded && styles.padded];
+  const marginTop = insets.top + spacing.xxl;
+  const paddingBottom = insets.bottom + spacing.lg;
+  const contentStyle = [styles.content, padded && styles.padded, { paddingBottom }];
   return (
-    <Animated.View style={[styles.panel, safeAreaStyle, slideStyle]}>
+    <Animated.View style={[styles.panel, { marginTop }, slideStyle]}>
       <View style={styles.header} {...dragResponder.panHandlers}>
         <View style={styles.handle} />
         {title !== undefined && (
@@ -102,7 +100,7 @@ const styles = StyleSheet.create({
   },
   header: { alignItems: "center", gap: spacing.md, padding: spacing.md },
   handle: { width: 36, height: 4, borderRadius: radii.pill, backgroundColor: colors.neutral },
-  content: { gap: spacing.md, paddingVertical: spacing.xs },
+  content: { gap: spacing.md, paddingTop: spacing.xs },
   padded: { paddingHorizontal: spacing.lg },
   shrink: { flexShrink: 1 },
 });
