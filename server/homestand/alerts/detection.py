@@ -6,15 +6,14 @@ from datetime import datetime, timedelta
 from enum import StrEnum, auto
 
 from homestand.games.models import Game
+from homestand.games.provisional_results import has_provisional_result
 from homestand.games.updates import GameUpdate
 from homestand.league.codes import GameStatus, Half
-from homestand.league.parsers.game_log import OUTS_PER_INNING
 from homestand.league.types import LogEvent
 
 # After a longer interval between two reads, the plays that it brings are no longer news.
 MAX_READ_GAP = timedelta(minutes=10)
 MAX_RESULT_AGE = timedelta(hours=3)
-LAST_EXTRA_INNING = 12
 
 
 class GameEventKind(StrEnum):
@@ -51,14 +50,6 @@ def detect_game_events(update: GameUpdate, now: datetime) -> list[GameEvent]:
         *_detect_end(update, now),
         *_detect_interruption(update, now),
     ]
-
-
-def has_provisional_result(game: Game) -> bool:
-    """The league can mark a game final before it publishes the winning run."""
-    if game.status is not GameStatus.FINAL:
-        return False
-    is_early_tie = game.away_score == game.home_score and not _has_played_all_innings(game)
-    return game.has_score_conflict or is_early_tie
 
 
 def _detect_start(update: GameUpdate, now: datetime) -> list[GameEvent]:
@@ -135,15 +126,6 @@ def _detect_interruption(update: GameUpdate, now: datetime) -> list[GameEvent]:
 
 def _get_run_total(state: Game | LogEvent, half: Half) -> int:
     return state.away_score if half is Half.TOP else state.home_score
-
-
-def _has_played_all_innings(game: Game) -> bool:
-    situation = game.situation
-    return (
-        situation is not None
-        and situation.inning >= LAST_EXTRA_INNING
-        and (situation.half, situation.outs) == (Half.BOTTOM, OUTS_PER_INNING)
-    )
 
 
 def _has_settled_result(game: Game) -> bool:

@@ -13,13 +13,11 @@ from homestand.alerts.vocabulary import (
 )
 from homestand.core.language import Language
 from homestand.games.models import Game, Team
-from homestand.games.read_plan import POSTGAME_DELAYS
+from homestand.games.provisional_results import CORRECTION_TIMEOUT
 from homestand.league.codes import Half
 
 IN_PLAY_LIFETIME = timedelta(minutes=10)
 RESULT_LIFETIME = timedelta(hours=6)
-# Leaves time for the first read after the game, which can correct the score.
-PROVISIONAL_RESULT_DELAY = POSTGAME_DELAYS[0] + timedelta(minutes=1)
 
 RESULT_KINDS = (GameEventKind.END, GameEventKind.POSTPONEMENT, GameEventKind.SUSPENSION)
 # The categories for the fans of both teams, most significant first.
@@ -68,7 +66,7 @@ def build_game_alert(event: GameEvent, game: Game, matchup: Matchup, now: dateti
         for team in (matchup.away, matchup.home)
         for category in _list_categories(event, is_own_team=team is subject_team)
     )
-    due_at = now + PROVISIONAL_RESULT_DELAY if event.is_provisional else now
+    due_at = now + CORRECTION_TIMEOUT if event.is_provisional else now
     return Alert(
         key=f"{game.id}:{event.key}",
         game_id=game.id,

@@ -6,11 +6,12 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, delete
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from homestand.alerts.detection import detect_game_events, has_provisional_result
+from homestand.alerts.detection import detect_game_events
 from homestand.alerts.game_alerts import build_game_alert
 from homestand.alerts.models import Alert, AlertCategory, AlertDelivery, AlertText, AlertVariant
 from homestand.alerts.vocabulary import load_matchup
 from homestand.core.language import Language
+from homestand.games.provisional_results import has_provisional_result
 from homestand.games.updates import GameUpdate
 from homestand.news.models import NewsCategory, NewsItem
 

@@ -3,6 +3,7 @@
 from datetime import datetime, timedelta
 
 from homestand.games.models import Game
+from homestand.games.provisional_results import is_awaiting_correction
 from homestand.games.updates import get_first_recent_date
 from homestand.league.codes import GameStatus
 
@@ -22,7 +23,7 @@ def get_next_read_time(game: Game, now: datetime) -> datetime | None:
     """Return None if no further read is planned, and `now` for the next cycle."""
     if game.status is GameStatus.CANCELLED:
         return None
-    if game.status is GameStatus.LIVE:
+    if game.status is GameStatus.LIVE or is_awaiting_correction(game, now):
         return now
     if game.read_at is None and game.status in (GameStatus.FINAL, GameStatus.SUSPENDED):
         return now

@@ -89,7 +89,7 @@ async def test_score_before_the_game_has_the_taipei_start_time(scheduled_game, g
 @pytest.mark.parametrize(
     "game",
     [
-        {"status": GameStatus.FINAL},
+        {"status": GameStatus.FINAL, "home_score": 1},
         {"status": GameStatus.POSTPONED},
         {"start_time": DEFAULT_TIME + timedelta(hours=3, minutes=1)},
     ],
@@ -220,6 +220,23 @@ async def test_delay_or_provisional_result_does_not_end_it(
     [update] = await receive_updates(report)
 
     assert (update.score.status_text, update.score.is_over) == (expected_status, False)
+
+
+async def test_activity_can_be_renewed_during_a_provisional_result(
+    database, activity, register_activity
+):
+    await apply_reports(database, build_final_report(AWAY_SCORES, HOME_SCORES))
+
+    assert (await register_activity()).is_success
+
+
+async def test_uncorrected_provisional_result_ends_it(activity, clock, receive_updates):
+    await receive_updates(build_final_report(AWAY_SCORES, HOME_SCORES))
+
+    clock.advance(minutes=3)
+
+    [update] = await receive_updates()
+    assert (update.score.status_text, update.score.is_over) == ("Final", True)
 
 
 async def test_dismissed_activity_is_deleted(database, activity, push_sender, receive_updates):

@@ -29,7 +29,7 @@ def test_game_that_never_starts_is_left_to_the_schedule():
 
 
 def test_final_is_read_again_until_the_next_morning():
-    game = build_game(status=GameStatus.FINAL, read_at=START_TIME)
+    game = build_game(status=GameStatus.FINAL, home_score=1, read_at=START_TIME)
     read_time = game.ended_at
     minutes_after_end = []
 
@@ -37,6 +37,29 @@ def test_final_is_read_again_until_the_next_morning():
         minutes_after_end.append((read_time - game.ended_at) / MINUTE)
 
     assert minutes_after_end == [2, 10, 30, 60, 120, 720]
+
+
+@pytest.mark.parametrize(
+    ("minutes_after_end", "expected_minutes_after_end"), [(4, 4), (6, 6), (7, 10)]
+)
+def test_provisional_result_is_read_in_every_cycle_for_3_minutes(
+    minutes_after_end, expected_minutes_after_end
+):
+    game = build_game(status=GameStatus.FINAL, away_score=2, home_score=2, read_at=START_TIME)
+    game.updated_at = game.ended_at + 4 * MINUTE
+
+    read_time = get_next_read_time(game, game.ended_at + minutes_after_end * MINUTE)
+
+    assert read_time == game.ended_at + expected_minutes_after_end * MINUTE
+
+
+def test_backfilled_early_tie_is_not_read_again():
+    now = START_TIME + timedelta(days=30)
+    game = build_game(
+        status=GameStatus.FINAL, away_score=2, home_score=2, read_at=now, updated_at=now
+    )
+
+    assert get_next_read_time(game, now) is None
 
 
 def test_old_final_that_was_never_read_is_due():

@@ -4,13 +4,12 @@ from datetime import datetime, timedelta
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from homestand.alerts.detection import has_provisional_result
-from homestand.alerts.game_alerts import PROVISIONAL_RESULT_DELAY
 from homestand.alerts.schemas import LiveScore, LiveScoreSituation, LiveScoreTeam
 from homestand.alerts.vocabulary import Template, format_half_inning, get_team_name, load_matchup
 from homestand.core.clock import TAIPEI
 from homestand.core.language import Language
 from homestand.games.models import Game, Team
+from homestand.games.provisional_results import is_awaiting_correction
 from homestand.games.source import SourceState, load_source_reads
 from homestand.games.transitions import PLAYED_STATUSES
 from homestand.league.codes import GameStatus, Half
@@ -50,7 +49,7 @@ RUNNERS_BY_OCCUPIED_BASES = {
 
 def is_game_followable(game: Game, now: datetime) -> bool:
     """Return whether the game is live, or about to start or resume."""
-    if game.status is GameStatus.LIVE:
+    if _is_shown_as_live(game, now):
         return True
     is_pending = game.status in (GameStatus.SCHEDULED, GameStatus.SUSPENDED) and not game.ended_at
     return is_pending and game.start_time - now <= MAX_TIME_BEFORE_START
@@ -84,17 +83,17 @@ async def load_live_score(
         situation_text=_describe_situation(situation, language) if situation else "",
         stale_text=STALE.format(language),
         is_stale=game.status is GameStatus.LIVE and source.state is not SourceState.OK,
-        is_over=not (is_game_followable(game, now) or _is_awaiting_correction(game, now)),
+        is_over=not is_game_followable(game, now),
     )
 
 
-def _is_awaiting_correction(game: Game, now: datetime) -> bool:
+def _is_shown_as_live(game: Game, now: datetime) -> bool:
     """An ended activity accepts no update, so a provisional result does not end it at once."""
-    return has_provisional_result(game) and now - game.updated_at < PROVISIONAL_RESULT_DELAY
+    return game.status is GameStatus.LIVE or is_awaiting_correction(game, now)
 
 
 def _describe_status(game: Game, language: Language, now: datetime) -> str:
-    is_live = game.status is GameStatus.LIVE or _is_awaiting_correction(game, now)
+    is_live = _is_shown_as_live(game, now)
     if game.is_delayed:
         return DELAYED.format(language)
     if is_live and game.situation:
