@@ -17,14 +17,7 @@ export function LiveScorePreview({ score }: { score: LiveScore }) {
         <AppText variant="numeralLarge">{away.score ?? "–"}</AppText>
         <View style={styles.column}>
           <AppText variant="captionBold">{score.status_text}</AppText>
-          {situation && (
-            <>
-              <BaseDiamond bases={situation.bases} />
-              <AppText variant="numeralSmall">
-                {situation.balls}-{situation.strikes}
-              </AppText>
-            </>
-          )}
+          {situation && <BaseDiamond bases={situation.bases} />}
         </View>
         <AppText variant="numeralLarge">{home.score ?? "–"}</AppText>
         <TeamColumn team={home} />

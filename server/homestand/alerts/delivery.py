@@ -1,7 +1,6 @@
 """Sends the outbox through one gateway. No transaction stays open during a send."""
 
-from collections import defaultdict
-from datetime import datetime, timedelta
+from datetime import datetime
 from functools import partial
 from uuid import UUID
 
@@ -11,7 +10,12 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from homestand.alerts.fan_out import fan_out_due_alerts
 from homestand.alerts.models import Alert, AlertDelivery, Device, Platform
-from homestand.alerts.push.dispatcher import BATCH_SIZE, PushDispatcher, PushResults
+from homestand.alerts.push.dispatcher import (
+    BATCH_SIZE,
+    PushDispatcher,
+    PushResults,
+    group_ids_by_retry_delay,
+)
 from homestand.alerts.push.sender import AlertMessage, Push, PushOutcome
 from homestand.alerts.schemas import AlertPayload
 from homestand.core.language import Language
@@ -102,13 +106,11 @@ def _build_messages(alert: Alert) -> dict[tuple[int, Language], AlertMessage]:
 async def _store_results(
     alert: Alert, session: AsyncSession, results: PushResults, now: datetime
 ) -> None:
-    finished_ids: list[UUID] = []
-    ids_by_retry_delay: defaultdict[timedelta, list[UUID]] = defaultdict(list)
-    for device_id, result in results.items():
-        if result.outcome is PushOutcome.UNAVAILABLE:
-            ids_by_retry_delay[result.retry_delay].append(device_id)
-        else:
-            finished_ids.append(device_id)
+    finished_ids = [
+        device_id
+        for device_id, result in results.items()
+        if result.outcome is not PushOutcome.UNAVAILABLE
+    ]
 
     def match_deliveries(device_ids: list[UUID]) -> ColumnElement[bool]:
         return and_(
@@ -117,7 +119,7 @@ async def _store_results(
 
     await session.exec(delete(AlertDelivery).where(match_deliveries(finished_ids)))
     attempt_count = col(AlertDelivery.attempt_count)
-    for retry_delay, device_ids in ids_by_retry_delay.items():
+    for retry_delay, device_ids in group_ids_by_retry_delay(results).items():
         backoff = literal(retry_delay) * func.power(2, attempt_count)
         await session.exec(
             update(AlertDelivery)

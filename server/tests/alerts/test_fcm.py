@@ -69,7 +69,7 @@ async def test_live_score_request_has_no_visible_text(
 
     assert json.loads(gateway.requests[-1].content)["message"] == {
         "token": TOKEN,
-        "android": {"priority": expected_priority, "ttl": "600s", "collapseKey": GAME_ID},
+        "android": {"priority": expected_priority, "ttl": "600s"},
         "data": {"body": push.message.score.model_dump_json()},
     }
 

@@ -61,6 +61,14 @@ def test_title_dates_from_the_game_that_clinched_it():
     assert (title.deciding_game.number, title.record) == (3, Record(wins=3, losses=0, ties=0))
 
 
+def test_provisional_result_that_was_read_late_is_not_counted():
+    [game] = build_first_half("H")
+    game.has_score_conflict = True
+    game.updated_at = game.ended_at + timedelta(minutes=4)
+
+    assert find_title([game], now=game.updated_at) is None
+
+
 def test_game_that_has_just_ended_is_not_counted():
     [game] = build_first_half("H")
 

@@ -17,6 +17,7 @@ from tests.support.games import DRAGONS, GAME_ID, GUARDIANS
 from tests.support.users import build_user
 
 TOKEN = "a1b2c3"
+INSTALLATION_ID = "00000000-0000-4000-8000-000000000001"
 AWAY_SCORES = build_home_run(Half.TOP)
 HOME_SCORES = build_home_run(Half.BOTTOM)
 HOME_SCORES_TWO = replace(HOME_SCORES, runs_scored=2)

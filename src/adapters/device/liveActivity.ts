@@ -14,11 +14,16 @@ import { devicePush, LIVE_SCORE_CHANNEL_ID } from "./push";
 
 const UPDATE_TASK_NAME = "update-live-score";
 
+/** The task's argument on Android. `sentTime` is when FCM accepted it, in epoch milliseconds. */
+type FcmMessage = { sentTime: number; data?: { dataString?: string } };
+
+const lastSentTimeByGameId = new Map<string, number>();
+
 // Android runs the task without rendering the app, so it must be defined when the module loads.
-defineTask<Notifications.NotificationTaskPayload>(UPDATE_TASK_NAME, async ({ data: message }) => {
-  if (!("data" in message) || !message.data.dataString) return;
+defineTask<FcmMessage>(UPDATE_TASK_NAME, async ({ data: message }) => {
+  if (!message.data?.dataString) return;
   const payload: LiveScore | AlertPayload = JSON.parse(message.data.dataString);
-  if ("score_text" in payload) await applyScore(payload);
+  if ("score_text" in payload) await applyScore(payload, message.sentTime);
 });
 
 /** Android's implementation: an ongoing notification, which Android 16 shows as a Live Update. */
@@ -28,7 +33,7 @@ export const deviceLiveActivity: LiveActivity = {
     await Notifications.registerTaskAsync(UPDATE_TASK_NAME);
     // Voltra refuses the id of a dismissed notification until it is stopped.
     await stopAndroidOngoingNotification(score.game_id);
-    await startAndroidOngoingNotification(buildNotification(score), {
+    await startAndroidOngoingNotification(buildNotification(score, Date.now()), {
       notificationId: score.game_id,
       channelId: LIVE_SCORE_CHANNEL_ID,
       // The drawable that the expo-notifications plugin generates.
@@ -48,10 +53,14 @@ export const deviceLiveActivity: LiveActivity = {
   onTokenChange: devicePush.onTokenChange,
 };
 
-async function applyScore(score: LiveScore): Promise<void> {
+async function applyScore(score: LiveScore, sentTime: number): Promise<void> {
+  // FCM delivers in any order, and a high-priority score can overtake a deferred one.
+  if (sentTime < (lastSentTimeByGameId.get(score.game_id) ?? 0)) return;
+  lastSentTimeByGameId.set(score.game_id, sentTime);
+
   if (!isAndroidOngoingNotificationActive(score.game_id)) return;
   if (!score.is_over) {
-    await updateAndroidOngoingNotification(score.game_id, buildNotification(score));
+    await updateAndroidOngoingNotification(score.game_id, buildNotification(score, sentTime));
     return;
   }
   await stopAndroidOngoingNotification(score.game_id);
@@ -62,7 +71,10 @@ async function applyScore(score: LiveScore): Promise<void> {
   });
 }
 
-function buildNotification(score: LiveScore): AndroidOngoingNotificationBigTextPayload {
+function buildNotification(
+  score: LiveScore,
+  sentTime: number,
+): AndroidOngoingNotificationBigTextPayload {
   const { away, home } = score;
   const detail = score.is_stale ? score.stale_text : score.situation_text;
   const text = [score.status_text, detail].filter(Boolean).join(" · ");
@@ -75,6 +87,6 @@ function buildNotification(score: LiveScore): AndroidOngoingNotificationBigTextP
     bigText: `${text}\n${players}`.trim(),
     shortCriticalText: away.score === null ? undefined : `${away.score}:${home.score}`,
     // Android cannot mark a notification stale, but it shows this time's age.
-    when: Date.now(),
+    when: sentTime,
   };
 }

@@ -14,7 +14,7 @@ from homestand.core.rate_limits import RateLimit, enforce_rate_limit
 from homestand.games.models import Game
 from homestand.games.service import get_game
 
-# FCM keeps four collapse keys per device, and each game uses one.
+# The league plays at most three games at a time.
 MAX_ACTIVITIES_PER_INSTALLATION = 4
 INSTALLATION_LIMIT = RateLimit("live_activity_installation", 60, timedelta(minutes=10))
 # The fans in one ballpark can share a carrier's address.

@@ -12,12 +12,13 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from homestand.alerts.game_alerts import RESULT_LIFETIME
 from homestand.alerts.live_activities.scores import load_live_score
-from homestand.alerts.models import LiveActivity
+from homestand.alerts.models import LiveActivity, Platform
 from homestand.alerts.push.dispatcher import (
     BATCH_SIZE,
     PushDispatcher,
     PushResults,
     filter_recipient_ids,
+    group_ids_by_retry_delay,
 )
 from homestand.alerts.push.sender import LiveScoreMessage, Push, PushOutcome
 from homestand.alerts.schemas import LiveScore
@@ -48,6 +49,7 @@ async def _send_next_batch(dispatcher: PushDispatcher, game_id: str, language: L
     async with dispatcher.database.begin() as session:
         game = await session.get_one(Game, game_id)
         score = await load_live_score(session, game=game, language=language, now=now)
+        digest = _calculate_digest(score, dispatcher.platform)
         outdated_activities = await session.exec(
             select(LiveActivity)
             .where(
@@ -56,7 +58,7 @@ async def _send_next_batch(dispatcher: PushDispatcher, game_id: str, language: L
                 LiveActivity.platform == dispatcher.platform,
                 LiveActivity.available_at <= now,
                 or_(
-                    LiveActivity.sent_digest != _calculate_digest(score),
+                    LiveActivity.sent_digest != digest,
                     col(LiveActivity.sent_at) <= now - REFRESH_INTERVAL,
                 ),
             )
@@ -64,7 +66,7 @@ async def _send_next_batch(dispatcher: PushDispatcher, game_id: str, language: L
             .limit(BATCH_SIZE)
         )
         pushes = [_build_push(activity, score, now) for activity in outdated_activities]
-    await dispatcher.send_batch(pushes, partial(_store_results, score))
+    await dispatcher.send_batch(pushes, partial(_store_results, score, digest))
     return len(pushes)
 
 
@@ -82,12 +84,14 @@ def _get_headline(score: LiveScore) -> str:
     return f"{score.score_text}|{score.status_text}|{score.is_over}"
 
 
-def _calculate_digest(score: LiveScore) -> str:
-    return hashlib.sha256(score.model_dump_json().encode()).hexdigest()
+def _calculate_digest(score: LiveScore, platform: Platform) -> str:
+    # Android shows `situation_text`, which has no count, so a pitch need not wake the app.
+    hidden_fields = {"situation"} if platform is Platform.ANDROID else None
+    return hashlib.sha256(score.model_dump_json(exclude=hidden_fields).encode()).hexdigest()
 
 
 async def _store_results(
-    score: LiveScore, session: AsyncSession, results: PushResults, now: datetime
+    score: LiveScore, digest: str, session: AsyncSession, results: PushResults, now: datetime
 ) -> None:
     finished_ids = filter_recipient_ids(results, PushOutcome.ACCEPTED, PushOutcome.REQUEST_REJECTED)
     is_finished = col(LiveActivity.id).in_(finished_ids)
@@ -99,12 +103,11 @@ async def _store_results(
             .where(is_finished)
             .values(
                 sent_headline=_get_headline(score),
-                sent_digest=_calculate_digest(score),
+                sent_digest=digest,
                 sent_at=now,
             )
         )
-    if failed_ids := filter_recipient_ids(results, PushOutcome.UNAVAILABLE):
-        retry_delay = max(results[activity_id].retry_delay for activity_id in failed_ids)
+    for retry_delay, failed_ids in group_ids_by_retry_delay(results).items():
         await session.exec(
             update(LiveActivity)
             .where(col(LiveActivity.id).in_(failed_ids))

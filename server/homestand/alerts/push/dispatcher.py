@@ -2,7 +2,7 @@
 
 import asyncio
 import logging
-from collections import Counter
+from collections import Counter, defaultdict
 from collections.abc import Awaitable, Callable, Mapping, Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
@@ -82,6 +82,14 @@ class PushDispatcher:
 
 def filter_recipient_ids(results: PushResults, *outcomes: PushOutcome) -> list[UUID]:
     return [recipient_id for recipient_id, result in results.items() if result.outcome in outcomes]
+
+
+def group_ids_by_retry_delay(results: PushResults) -> dict[timedelta, list[UUID]]:
+    """Return the recipients whose push can succeed later."""
+    ids_by_retry_delay = defaultdict(list)
+    for recipient_id in filter_recipient_ids(results, PushOutcome.UNAVAILABLE):
+        ids_by_retry_delay[results[recipient_id].retry_delay].append(recipient_id)
+    return ids_by_retry_delay
 
 
 async def _update_tokens(

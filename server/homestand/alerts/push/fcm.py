@@ -82,8 +82,8 @@ def _build_message(push: Push, now: datetime) -> dict[str, object]:
             "tag": message.key,
         }
     else:
+        # No `collapseKey`: after 20 collapsible messages, FCM delivers one every 3 minutes.
         android["priority"] = "HIGH" if message.is_urgent else "NORMAL"
-        android["collapseKey"] = message.score.game_id
         # Without `title` and `message`, only the app's background task handles it.
         data = {"body": message.score.model_dump_json()}
     return {"token": push.recipient.token, "data": data, "android": android}

@@ -19,8 +19,8 @@ jest.mock("@use-voltra/android-client", () => ({
 
 const [[, runBackgroundTask]] = defineTask.mock.calls;
 
-function receiveMessage(payload) {
-  return runBackgroundTask({ data: { data: { dataString: JSON.stringify(payload) } } });
+function receiveMessage(payload, sentTime = Date.now()) {
+  return runBackgroundTask({ data: { sentTime, data: { dataString: JSON.stringify(payload) } } });
 }
 
 beforeEach(() => {
@@ -42,6 +42,22 @@ test.each([
       shortCriticalText: "3:5",
     }),
   );
+});
+
+test("a score that arrives after a newer one is ignored", async () => {
+  await receiveMessage(buildLiveScore());
+
+  await receiveMessage(buildLiveScore(), Date.now() - 60_000);
+
+  expect(Voltra.updateAndroidOngoingNotification).toHaveBeenCalledTimes(1);
+});
+
+test("a delayed score shows the time at which it was sent", async () => {
+  const sentTime = Date.now() - 60_000;
+
+  await receiveMessage(buildLiveScore({ game_id: "2026-A-999" }), sentTime);
+
+  expect(Voltra.updateAndroidOngoingNotification.mock.lastCall[1].when).toBe(sentTime);
 });
 
 test("the final score replaces the ongoing notification with a plain one", async () => {

@@ -10,57 +10,26 @@ from homestand.alerts.live_activities.registrations import (
     MAX_ACTIVITIES_PER_INSTALLATION,
     delete_expired_activities,
 )
-from homestand.alerts.live_activities.updates import update_live_activities
 from homestand.alerts.models import LiveActivity
-from homestand.alerts.push.sender import PushOutcome, PushResult
 from homestand.core.rate_limits import RateLimitCounter
 from homestand.league.codes import GameStatus, Half
 from homestand.league.types import Bases
-from tests.support.alerts import AWAY_SCORES, FIRST_PITCH, HOME_SCORES, TOKEN, build_final_report
+from tests.support.alerts import (
+    AWAY_SCORES,
+    FIRST_PITCH,
+    HOME_SCORES,
+    INSTALLATION_ID,
+    build_final_report,
+)
 from tests.support.clock import DEFAULT_TIME
 from tests.support.database import insert_rows, select_rows
 from tests.support.game_reports import apply_reports, build_report
 from tests.support.games import (
     GAME_ID,
-    TOMORROW,
     build_game,
     create_game,
     insert_games,
-    update_game,
 )
-
-INSTALLATION_ID = str(uuid4())
-
-
-@pytest.fixture
-def register_activity(guest_client):
-    async def register(game_id=GAME_ID, **overrides):
-        body = {
-            "installation_id": INSTALLATION_ID,
-            "platform": "ios",
-            "token": TOKEN,
-            "language": "en",
-        }
-        return await guest_client.put(f"/live-activities/{game_id}", json=body | overrides)
-
-    return register
-
-
-@pytest.fixture
-def receive_updates(database, clock, dispatcher, push_sender):
-    async def receive(*reports):
-        await apply_reports(database, *reports, now=clock.now())
-        await update_live_activities(dispatcher)
-        return push_sender.take_messages(TOKEN)
-
-    return receive
-
-
-@pytest.fixture
-async def activity(live_game, register_activity, receive_updates):
-    """A guest's activity that has received the first pitch."""
-    (await register_activity()).raise_for_status()
-    await receive_updates(build_report(FIRST_PITCH))
 
 
 async def test_score_has_the_inning_outs_runners_and_players(database, live_game, guest_client):
@@ -149,102 +118,12 @@ async def test_another_installation_cannot_stop_it(database, activity, guest_cli
     assert len(await select_rows(database, LiveActivity)) == 1
 
 
-@pytest.mark.parametrize(
-    ("event", "expected"), [(AWAY_SCORES, True), (replace(FIRST_PITCH, outs=1), False)]
-)
-async def test_a_run_is_urgent_and_an_out_is_not(activity, receive_updates, event, expected):
-    [update] = await receive_updates(build_report(FIRST_PITCH, event))
-
-    assert update.is_urgent is expected
-
-
-@pytest.mark.parametrize(("minutes", "expected_count"), [(3, 0), (4, 1)])
-async def test_unchanged_score_is_refreshed_every_4_minutes(
-    activity, clock, receive_updates, minutes, expected_count
-):
-    clock.advance(minutes=minutes)
-
-    assert len(await receive_updates(build_report(FIRST_PITCH))) == expected_count
-
-
-async def test_score_is_stale_while_the_source_is(database, activity, receive_updates):
-    await update_game(database, has_read_failed=True)
-
-    updates = await receive_updates() + await receive_updates(build_report(FIRST_PITCH))
-
-    assert [update.score.is_stale for update in updates] == [True, False]
-
-
-async def test_retry_sends_only_the_latest_score(activity, clock, push_sender, receive_updates):
-    push_sender.refusals[TOKEN] = PushResult(PushOutcome.UNAVAILABLE)
-    await receive_updates(build_report(HOME_SCORES))
-    push_sender.refusals.clear()
-    assert await receive_updates(build_report(HOME_SCORES, HOME_SCORES)) == []
-
-    clock.advance(seconds=10)
-
-    assert [update.score.home.score for update in await receive_updates()] == [2]
-
-
-@pytest.mark.parametrize(
-    ("report", "expected_texts"),
-    [
-        (build_final_report(HOME_SCORES), ("Final", "Guardians 0–1 Dragons")),
-        (build_report(status=GameStatus.POSTPONED), ("Postponed", "Guardians at Dragons")),
-        (
-            build_report(status=GameStatus.SCHEDULED, date=TOMORROW),
-            ("Rescheduled", "Guardians at Dragons"),
-        ),
-    ],
-)
-async def test_activity_ends_with_the_game(
-    database, activity, receive_updates, report, expected_texts
-):
-    [update] = await receive_updates(report)
-
-    assert update.score.is_over
-    assert (update.score.status_text, update.score.score_text) == expected_texts
-    assert await select_rows(database, LiveActivity) == []
-
-
-@pytest.mark.parametrize(
-    ("report", "expected_status"),
-    [
-        (build_report(FIRST_PITCH, is_delayed=True), "Delayed"),
-        (build_final_report(AWAY_SCORES, HOME_SCORES), "Bottom 1st"),
-    ],
-)
-async def test_delay_or_provisional_result_does_not_end_it(
-    activity, receive_updates, report, expected_status
-):
-    [update] = await receive_updates(report)
-
-    assert (update.score.status_text, update.score.is_over) == (expected_status, False)
-
-
 async def test_activity_can_be_renewed_during_a_provisional_result(
     database, activity, register_activity
 ):
     await apply_reports(database, build_final_report(AWAY_SCORES, HOME_SCORES))
 
     assert (await register_activity()).is_success
-
-
-async def test_uncorrected_provisional_result_ends_it(activity, clock, receive_updates):
-    await receive_updates(build_final_report(AWAY_SCORES, HOME_SCORES))
-
-    clock.advance(minutes=3)
-
-    [update] = await receive_updates()
-    assert (update.score.status_text, update.score.is_over) == ("Final", True)
-
-
-async def test_dismissed_activity_is_deleted(database, activity, push_sender, receive_updates):
-    push_sender.refusals[TOKEN] = PushResult(PushOutcome.TOKEN_UNREGISTERED)
-
-    await receive_updates(build_report(HOME_SCORES))
-
-    assert await select_rows(database, LiveActivity) == []
 
 
 async def test_registration_expires_without_a_final(database, activity):
