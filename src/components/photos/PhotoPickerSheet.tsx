@@ -1,5 +1,5 @@
-import { CameraIcon } from "@solar-icons/react-native/linear/camera";
 import { CameraOffIcon } from "@solar-icons/react-native/bold/camera-off";
+import { CameraIcon } from "@solar-icons/react-native/linear/camera";
 import { GalleryIcon } from "@solar-icons/react-native/linear/gallery";
 import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";

@@ -1,5 +1,5 @@
-import { HistoryIcon } from "@solar-icons/react-native/linear/history";
 import { RankingIcon } from "@solar-icons/react-native/bold/ranking";
+import { HistoryIcon } from "@solar-icons/react-native/linear/history";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -8,6 +8,8 @@ import { LastUpdatedStrip } from "@/components/ui/LastUpdatedStrip";
 import { NoticeStrip } from "@/components/ui/NoticeStrip";
 import { QueryState } from "@/components/ui/QueryState";
 import { ScrollContent } from "@/components/ui/ScrollContent";
+import { SkeletonChips, SkeletonRows } from "@/components/ui/Skeleton";
+import { TEAMS } from "@/constants/teams";
 import { useSeasons } from "@/hooks/useSchedule";
 import { refreshStats, useStandings } from "@/hooks/useStats";
 import type { Standings } from "@/types/stats";
@@ -35,7 +37,7 @@ export function StatsPage({ pickedSeason, children }: Props) {
           message={t("stats.lastSeason", { season, currentSeason })}
         />
       )}
-      <QueryState query={query}>
+      <QueryState query={query} skeleton={<StatsSkeleton />}>
         {(standings) =>
           standings.season === null ? (
             <EmptyState
@@ -53,5 +55,14 @@ export function StatsPage({ pickedSeason, children }: Props) {
         }
       </QueryState>
     </ScrollContent>
+  );
+}
+
+function StatsSkeleton() {
+  return (
+    <>
+      <SkeletonChips />
+      <SkeletonRows count={TEAMS.length} />
+    </>
   );
 }

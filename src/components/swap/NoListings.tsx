@@ -1,5 +1,5 @@
-import { TShirtIcon } from "@solar-icons/react-native/bold/t-shirt";
 import { MagnifierIcon } from "@solar-icons/react-native/bold/magnifier";
+import { TShirtIcon } from "@solar-icons/react-native/bold/t-shirt";
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "@/components/ui/EmptyState";
 import type { ListingSearch } from "@/types/swap";

@@ -27,6 +27,7 @@ export function AppText({
   return (
     <Text
       numberOfLines={compact ? 1 : undefined}
+      lineBreakStrategyIOS="standard"
       maxFontSizeMultiplier={hasLimitedScale ? maxFontScale.compact : maxFontScale.standard}
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}
       {...props}

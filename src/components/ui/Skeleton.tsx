@@ -13,7 +13,7 @@ import Animated, {
   withRepeat,
   withTiming,
 } from "react-native-reanimated";
-import { colors, radii, spacing } from "@/constants/theme";
+import { colors, radii, sizes, spacing } from "@/constants/theme";
 import { ListGroup } from "./ListGroup";
 import { Row } from "./Row";
 
@@ -49,6 +49,17 @@ export function SkeletonBlock({ width, height = 14, radius = radii.small, style 
   return <View style={[styles.block, { width, height, borderRadius: radius }, style]} />;
 }
 
+/** The placeholder for a `ChipRow`. */
+export function SkeletonChips({ count = 3 }: { count?: number }) {
+  return (
+    <Row style={styles.chips}>
+      {Array.from({ length: count }, (_, index) => (
+        <SkeletonBlock key={index} width={80} height={sizes.control} radius={radii.pill} />
+      ))}
+    </Row>
+  );
+}
+
 /** The skeleton of a list whose rows have a badge and two lines of text. */
 export function SkeletonRows({ count = 5, style }: StyleProps & { count?: number }) {
   return (
@@ -71,6 +82,7 @@ export function SkeletonRows({ count = 5, style }: StyleProps & { count?: number
 const styles = StyleSheet.create({
   skeleton: { gap: spacing.md },
   block: { backgroundColor: colors.surfaceRaised },
+  chips: { height: sizes.touchTarget },
   row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   lines: { flex: 1, gap: spacing.sm },
 });
