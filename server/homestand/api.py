@@ -16,12 +16,12 @@ from homestand.chat.router import router as chat_router
 from homestand.check_ins.router import router as check_ins_router
 from homestand.core.error_handlers import register_error_handlers
 from homestand.core.errors import ErrorResponse
+from homestand.core.outages import DependencyError, handle_dependency_error
 from homestand.core.schemas import Schema
 from homestand.core.sockets import SocketCredentials
 from homestand.diary.router import router as diary_router
 from homestand.games.router import router as games_router
 from homestand.games.schemas import GameUpdatedEvent
-from homestand.health.errors import DependencyError, handle_dependency_error
 from homestand.health.router import router as health_router
 from homestand.legal.router import router as legal_router
 from homestand.media.router import router as media_router

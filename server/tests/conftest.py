@@ -1,4 +1,5 @@
 import asyncio
+import os
 from contextlib import AsyncExitStack, aclosing
 
 import httpx
@@ -27,6 +28,8 @@ from tests.support.users import DISTANT_FUTURE, build_access_token, create_user
 
 @pytest.fixture(scope="session")
 async def migrated_database():
+    # A commit need not wait for the disk, because the database is temporary.
+    os.environ.setdefault("PGOPTIONS", "-c synchronous_commit=off")
     with create_temporary_database() as database_url:
         migrate_database(database_url)
         async with aclosing(Database(database_url)) as database:

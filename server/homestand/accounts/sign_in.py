@@ -18,10 +18,9 @@ from homestand.accounts.sign_in_codes import CODE_LIFETIME_MINUTES, RESEND_INTER
 from homestand.accounts.sign_in_mail import build_sign_in_mail
 from homestand.core.errors import ApiError, ErrorCode
 from homestand.core.language import Language
+from homestand.core.outages import Dependency, DependencyError
 from homestand.core.rate_limits import RateLimit, enforce_rate_limit, refund_rate_limit
 from homestand.core.runtime import Runtime
-from homestand.health.errors import DependencyError
-from homestand.health.models import Dependency
 
 logger = logging.getLogger(__name__)
 

@@ -12,13 +12,12 @@ from pydantic import HttpUrl
 
 from homestand.core.clock import Clock
 from homestand.core.database import Database
+from homestand.core.outages import Dependency, record_dependency_failure
 from homestand.game_update import store_game_report, store_schedule
 from homestand.games.models import Game, StoredReport
 from homestand.games.read_plan import PAST_GAME_RETRY_DELAY, get_retry_time
 from homestand.games.settings import LeagueSettings
 from homestand.games.source import load_source_reads, record_source_failure, record_source_success
-from homestand.health.models import Dependency
-from homestand.health.service import record_dependency_failure
 from homestand.league.clients.main_site import MainSiteClient
 from homestand.league.clients.request_queue import Priority
 from homestand.league.clients.site_client import SiteClient

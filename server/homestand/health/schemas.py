@@ -1,9 +1,9 @@
 from datetime import datetime
 from typing import Literal
 
+from homestand.core.outages import Dependency
 from homestand.core.schemas import Schema
 from homestand.games.source import SourceStatus
-from homestand.health.models import Dependency
 
 
 class WorkerStatus(Schema):

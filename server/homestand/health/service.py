@@ -1,11 +1,11 @@
 from datetime import datetime, timedelta
 
-from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from homestand.core.outages import DependencyFailure
 from homestand.games.source import SourceState, load_source_reads
-from homestand.health.models import Dependency, DependencyFailure, WorkerHeartbeat
+from homestand.health.models import WorkerHeartbeat
 from homestand.health.schemas import HealthReport, RecentFailure, WorkerStatus
 
 HEARTBEAT_INTERVAL = timedelta(seconds=15)
@@ -34,13 +34,3 @@ async def load_health_report(session: AsyncSession, *, now: datetime) -> HealthR
 
 async def record_heartbeat(session: AsyncSession, *, now: datetime) -> None:
     await session.merge(WorkerHeartbeat(recorded_at=now))
-
-
-async def record_dependency_failure(
-    session: AsyncSession, *, dependency: Dependency, now: datetime
-) -> None:
-    """List `dependency` in `/health` for `RECENT_FAILURE_WINDOW`. The caller logs the cause."""
-    statement = insert(DependencyFailure).values(dependency=dependency, failed_at=now)
-    await session.exec(
-        statement.on_conflict_do_update(index_elements=["dependency"], set_={"failed_at": now})
-    )

@@ -5,8 +5,7 @@ from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from homestand.core.jobs import JobScheduler
-from homestand.health.models import Dependency
-from homestand.health.service import record_dependency_failure
+from homestand.core.outages import Dependency, record_dependency_failure
 from homestand.media.models import Photo, PhotoState
 from homestand.media.service import get_object_names
 from homestand.media.storage import ObjectStorage, StorageError

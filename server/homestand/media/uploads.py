@@ -11,8 +11,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from homestand.accounts.service import get_account
 from homestand.core.database import FOR_KEY_SHARE, Database
 from homestand.core.errors import ApiError, ErrorCode
-from homestand.health.errors import DependencyError
-from homestand.health.models import Dependency
+from homestand.core.outages import Dependency, DependencyError
 from homestand.media.images import EncodedPhoto
 from homestand.media.models import Photo, PhotoState
 from homestand.media.service import get_object_names, release_photos

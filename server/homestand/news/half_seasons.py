@@ -8,7 +8,7 @@ from fractions import Fraction
 
 from homestand.games.models import Game
 from homestand.league.stats_types import Record
-from homestand.news.results import get_team_ids, get_winner_id, select_settled_games
+from homestand.news.results import select_settled_games
 
 
 @dataclass(frozen=True, slots=True, kw_only=True)
@@ -33,13 +33,13 @@ def evaluate_half_season(games: Sequence[Game], *, now: datetime) -> HalfSeasonR
 
     The title is often clinched months before the half's last make-up game.
     """
-    game_counts = Counter(team_id for game in games for team_id in get_team_ids(game))
+    game_counts = Counter(team_id for game in games for team_id in game.team_ids)
     records = dict.fromkeys(game_counts, Record(wins=0, losses=0, ties=0))
     contender_ids = frozenset(game_counts)
 
     for game in select_settled_games(games, now=now):
-        for team_id in get_team_ids(game):
-            records[team_id] = _add_result(records[team_id], team_id, get_winner_id(game))
+        for team_id in game.team_ids:
+            records[team_id] = _add_result(records[team_id], team_id, game.winner_id)
         contender_ids = _find_contenders(records, game_counts)
         if len(contender_ids) == 1:
             [team_id] = contender_ids

@@ -19,7 +19,6 @@ from homestand.news.milestones import (
 )
 from homestand.news.models import ExaminedSeason, NewsItem
 from homestand.news.postseason import WINS_NEEDED, evaluate_series
-from homestand.news.results import get_team_ids
 from homestand.news.service import insert_news_item
 
 NEWS_INTERVAL = timedelta(minutes=1)
@@ -80,8 +79,8 @@ def _evaluate_season(
 
 def _select_series_games(games: Sequence[Game], kind: GameKind) -> list[Game]:
     """Leave out games that are listed with a placeholder for an undecided opponent."""
-    club_ids = {team_id for game in games if game.season_half for team_id in get_team_ids(game)}
-    return [game for game in games if game.kind is kind and club_ids.issuperset(get_team_ids(game))]
+    club_ids = {team_id for game in games if game.season_half for team_id in game.team_ids}
+    return [game for game in games if game.kind is kind and club_ids.issuperset(game.team_ids)]
 
 
 async def _publish_milestones(

@@ -9,7 +9,7 @@ from homestand.league.codes import GameKind, SeasonPeriod
 from homestand.news.half_seasons import HalfSeasonTitle
 from homestand.news.models import NewsCategory
 from homestand.news.postseason import WINS_NEEDED, Series, SeriesResult
-from homestand.news.results import get_end_time, get_team_ids
+from homestand.news.results import get_end_time
 from homestand.news.schemas import NewsText
 
 # The league does not say when it announced a matchup.
@@ -61,7 +61,7 @@ def describe_half_season_title(
             ),
         ),
         team_id=team.id,
-        game_id=game.id if team.id in get_team_ids(game) else None,
+        game_id=game.id if team.id in game.team_ids else None,
         occurred_at=get_end_time(game),
     )
 

@@ -8,7 +8,7 @@ from datetime import datetime
 from homestand.games.models import Game
 from homestand.league.codes import GameKind, GameStatus
 from homestand.news.half_seasons import HalfSeasonRace
-from homestand.news.results import get_team_ids, get_winner_id, select_settled_games
+from homestand.news.results import select_settled_games
 
 WINS_NEEDED = {GameKind.PLAYOFF: 3, GameKind.TAIWAN_SERIES: 4}
 
@@ -74,13 +74,13 @@ def _find_result(
 ) -> SeriesResult | None:
     win_counts: Counter[str] = Counter()
     for game in select_settled_games(games, now=now):
-        winner_id = get_winner_id(game)
+        winner_id = game.winner_id
         if winner_id is None:
             continue
         win_counts[winner_id] += 1
         advantage = 1 if winner_id == advantage_team_id else 0
         if win_counts[winner_id] + advantage == WINS_NEEDED[game.kind]:
-            [loser_id] = set(get_team_ids(game)) - {winner_id}
+            [loser_id] = set(game.team_ids) - {winner_id}
             return SeriesResult(
                 winner_id=winner_id,
                 loser_id=loser_id,

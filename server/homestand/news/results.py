@@ -25,14 +25,3 @@ def select_settled_games(games: Iterable[Game], *, now: datetime) -> list[Game]:
 
 def get_end_time(game: Game) -> datetime:
     return game.ended_at or game.start_time
-
-
-def get_team_ids(game: Game) -> tuple[str, str]:
-    return game.away_team_id, game.home_team_id
-
-
-def get_winner_id(game: Game) -> str | None:
-    """Return `None` for a tie."""
-    if game.away_score == game.home_score:
-        return None
-    return game.away_team_id if game.away_score > game.home_score else game.home_team_id

@@ -11,7 +11,7 @@ from homestand.alerts.outbox import delete_expired_alerts
 from homestand.alerts.push.dispatcher import BATCH_SIZE, MAX_CONCURRENT_SENDS
 from homestand.alerts.push.sender import PushOutcome, PushResult
 from homestand.core.jobs import JobScheduler
-from homestand.health.models import DependencyFailure
+from homestand.core.outages import DependencyFailure
 from tests.support.alerts import (
     AWAY_SCORES,
     HOME_SCORES,

@@ -2,10 +2,9 @@ import httpx
 import pytest
 
 from homestand.core.errors import ErrorCode
+from homestand.core.outages import Dependency, DependencyError, record_dependency_failure
 from homestand.games.source import record_source_success
-from homestand.health.errors import DependencyError
-from homestand.health.models import Dependency
-from homestand.health.service import record_dependency_failure, record_heartbeat
+from homestand.health.service import record_heartbeat
 from homestand.main import create_app
 
 

@@ -15,8 +15,7 @@ from homestand.alerts.models import Platform, PushRecipient
 from homestand.alerts.push.sender import Push, PushOutcome, PushResult, PushSender
 from homestand.core.clock import Clock
 from homestand.core.database import Database
-from homestand.health.models import Dependency
-from homestand.health.service import record_dependency_failure
+from homestand.core.outages import Dependency, record_dependency_failure
 
 logger = logging.getLogger(__name__)
 
