@@ -85,6 +85,8 @@ test("game room", async ({ page, t }) => {
   // Held messages use up the daily count without appearing in other pictures.
   await sendAsUser(user, buildTexts(HELD_TEXT, 20));
   await openApp(page, `/rooms/${(await getLeagueState()).live_game_id}`);
+  await page.getByRole("log").waitFor();
+  await captureScreen(page, "game-room-opened");
   await sendMessage(page, t, getProjectText());
   await page.getByText(t("chat.outgoing.sending")).waitFor({ state: "hidden" });
   await captureScreen(page, "game-room");

@@ -5,12 +5,10 @@ import { RoutingIcon } from "@solar-icons/react-native/bold/routing";
 import type { TFunction } from "i18next";
 import type { ComponentProps } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import { LocationError } from "@/adapters/locationProvider";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Sheet } from "@/components/ui/Sheet";
-import { spacing } from "@/constants/theme";
 import { useAdapters } from "@/hooks/useAdapters";
 import { useErrorMessage } from "@/hooks/useErrorMessage";
 import { hasErrorCode, isTransientError } from "@/services/apiError";
@@ -68,7 +66,7 @@ export function CheckInRefusalSheet({ error, venueName, onRetry, onClose }: Prop
   const { action, ...refusal } = describeRefusal();
   return (
     <Sheet visible onClose={onClose}>
-      <EmptyState {...refusal} style={styles.refusal} />
+      <EmptyState inSheet {...refusal} />
       {action && <Button label={action.label} onPress={() => action.onPress()} />}
       <Button variant="text" label={t("common.close")} onPress={onClose} />
     </Sheet>
@@ -79,7 +77,3 @@ function formatDistance(t: TFunction, meters: number): string {
   if (meters < 1000) return t("checkIns.meters", { value: meters });
   return t("checkIns.kilometers", { value: formatDecimal(meters / 1000, 1) });
 }
-
-const styles = StyleSheet.create({
-  refusal: { paddingTop: 0, paddingBottom: spacing.sm },
-});

@@ -60,18 +60,20 @@ export function PhotoPickerSheet({ visible, title, maxCount, onPick, onClose }: 
     <Sheet visible={visible} title={title} onClose={closeSheet}>
       {picking.isError && <NoticeStrip tone="danger" message={t("photos.pickFailed")} />}
       {picking.data?.status === "permission_denied" ? (
-        <EmptyState
-          icon={CameraOffIcon}
-          title={t("photos.cameraDenied.title")}
-          message={t("photos.cameraDenied.message")}
-          action={{ label: t("common.openSettings"), onPress: openSettings }}
-        >
+        <>
+          <EmptyState
+            inSheet
+            icon={CameraOffIcon}
+            title={t("photos.cameraDenied.title")}
+            message={t("photos.cameraDenied.message")}
+          />
+          <Button label={t("common.openSettings")} onPress={openSettings} />
           <Button
-            variant="link"
+            variant="secondary"
             label={t("photos.sources.library")}
             onPress={() => picking.mutate("library")}
           />
-        </EmptyState>
+        </>
       ) : (
         <Row gap={spacing.md} align="stretch">
           {SOURCES.map(({ source, icon }) => (

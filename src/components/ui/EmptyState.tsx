@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { colors, spacing } from "@/constants/theme";
 import type { Action } from "./action";
 import { AppText } from "./AppText";
@@ -17,7 +17,8 @@ type Props = {
   message?: string;
   tone?: Tone;
   action?: Action;
-  style?: StyleProp<ViewStyle>;
+  /** Less vertical padding, for a sheet with its own full-width buttons. */
+  inSheet?: boolean;
   children?: ReactNode;
 };
 
@@ -28,11 +29,11 @@ export function EmptyState({
   message,
   tone,
   action,
-  style,
+  inSheet = false,
   children,
 }: Props) {
   return (
-    <View style={[styles.container, style]}>
+    <View style={[styles.container, inSheet && styles.inSheet]}>
       {illustration}
       {icon && (
         <Circle size={92} style={styles.ring}>
@@ -64,6 +65,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xxl,
   },
+  inSheet: { paddingVertical: spacing.xs },
   ring: {
     marginBottom: spacing.sm,
     borderWidth: 1,
