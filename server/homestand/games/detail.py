@@ -26,7 +26,8 @@ from homestand.games.lineups import load_lineups
 from homestand.games.models import Game, StoredReport
 from homestand.games.overviews import load_overviews
 from homestand.games.plate_appearances import build_pitch_data, build_plate_appearances
-from homestand.league.types import GAME_ID_PATTERN, BattingLine, PitchingLine, Situation, TeamReport
+from homestand.league.game_id import GAME_ID_PATTERN
+from homestand.league.types import BattingLine, PitchingLine, Situation, TeamReport
 
 
 @dataclass(frozen=True, slots=True)

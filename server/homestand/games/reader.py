@@ -24,8 +24,9 @@ from homestand.league.clients.site_client import SiteClient
 from homestand.league.clients.stats_site import StatsSiteClient
 from homestand.league.codes import GameKind
 from homestand.league.errors import LeagueBlockedError, LeagueError, LeagueNoDataError
+from homestand.league.game_id import GameId
 from homestand.league.merge import merge_reports
-from homestand.league.types import GameId, GameReport, ScheduleGame
+from homestand.league.types import GameReport, ScheduleGame
 
 logger = logging.getLogger(__name__)
 

@@ -22,7 +22,7 @@ from homestand.games.detail_schemas import (
 )
 from homestand.games.schemas import SeasonList, SeasonSchedule, TodayGames
 from homestand.games.snapshots import GameSnapshots
-from homestand.league.types import GAME_ID_PATTERN
+from homestand.league.game_id import GAME_ID_PATTERN
 
 READ_AT_HEADER = "League-Read-At"
 SOURCE_STATE_HEADER = "League-State"

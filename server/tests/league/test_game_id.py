@@ -1,7 +1,7 @@
 import pytest
 
 from homestand.league.codes import GameKind
-from homestand.league.types import GameId
+from homestand.league.game_id import GameId
 
 
 def test_game_id_is_parsed_into_season_kind_and_number():

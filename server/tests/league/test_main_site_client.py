@@ -10,7 +10,7 @@ from homestand.league.errors import (
     LeagueParseError,
     LeagueUnavailableError,
 )
-from homestand.league.types import GameId
+from homestand.league.game_id import GameId
 from tests.league.builders import build_main_game_body
 from tests.league.html_builders import FORM_TOKEN, HEADER_TOKEN, build_page
 

@@ -10,8 +10,8 @@ import pytest
 from homestand.league.clients.main_site import MainSiteClient
 from homestand.league.clients.request_queue import Priority
 from homestand.league.errors import LeagueBlockedError, LeagueUnavailableError
+from homestand.league.game_id import GameId
 from homestand.league.parsers.compression import MAX_BODY_BYTES
-from homestand.league.types import GameId
 from tests.league.fake_site import USER_AGENT
 
 GAME_ID = GameId.parse("2026-A-1")

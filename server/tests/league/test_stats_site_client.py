@@ -5,8 +5,8 @@ import pytest
 
 from homestand.league.clients.stats_site import StatsSiteClient
 from homestand.league.errors import LeagueBlockedError, LeagueParseError
+from homestand.league.game_id import GameId
 from homestand.league.parsers.compression import MAX_BODY_BYTES
-from homestand.league.types import GameId
 from tests.league.builders import build_stats_game_body
 
 GAME_ID = GameId.parse("2026-A-1")

@@ -17,13 +17,13 @@ from homestand.league.codes import (
     PlateAppearanceResult,
     SeasonPeriod,
 )
+from homestand.league.game_id import GameId
 from homestand.league.parsers import report
 from homestand.league.parsers.game_log import GameLog
 from homestand.league.types import (
     Bases,
     EarlierDate,
     GameHeader,
-    GameId,
     LogEvent,
     PitchTracking,
     PlayerRef,

@@ -9,7 +9,8 @@ from homestand.games.models import Game, GameDate, Team, Venue
 from homestand.games.teams import CLUBS_BY_TEAM_ID, build_team
 from homestand.games.venues import build_venue, read_known_venues
 from homestand.league.codes import GameKind, GameStatus, SeasonPeriod
-from homestand.league.types import GameId, TeamRef
+from homestand.league.game_id import GameId
+from homestand.league.types import TeamRef
 from tests.support.clock import DEFAULT_TIME
 
 DRAGONS = "AAA011"

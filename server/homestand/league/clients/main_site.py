@@ -11,12 +11,13 @@ from homestand.league.clients.request_queue import Priority
 from homestand.league.clients.site_client import SiteClient, require_game_id
 from homestand.league.codes import GameKind, SeasonPeriod
 from homestand.league.errors import LeagueStatusError
+from homestand.league.game_id import GameId
 from homestand.league.parsers import standings, tokens
 from homestand.league.parsers.leaderboards import parse_leaderboards
 from homestand.league.parsers.main_site_game import parse_main_site_game
 from homestand.league.parsers.schedule import parse_schedule
 from homestand.league.stats_types import SeasonLeaderboards, SeasonTables
-from homestand.league.types import GameId, GameReport, ScheduleGame
+from homestand.league.types import GameReport, ScheduleGame
 
 
 @dataclass(frozen=True, slots=True)

@@ -18,9 +18,10 @@ from homestand.league.errors import (
     LeagueStatusError,
     LeagueUnavailableError,
 )
+from homestand.league.game_id import GameId
 from homestand.league.parsers.compression import MAX_BODY_BYTES
 from homestand.league.parsers.tokens import is_challenge_page
-from homestand.league.types import GameId, GameReport
+from homestand.league.types import GameReport
 
 REQUEST_SPACING_SECONDS = 1.0
 # With the spacing, three live games fit in one 15 s cycle even if two of them time out.

@@ -5,9 +5,10 @@ from http import HTTPStatus
 from homestand.league.clients.request_queue import Priority
 from homestand.league.clients.site_client import SiteClient, require_game_id
 from homestand.league.errors import LeagueNoDataError, LeagueStatusError
+from homestand.league.game_id import GameId
 from homestand.league.parsers.compression import remove_gzip_layer
 from homestand.league.parsers.stats_site_game import parse_stats_site_game
-from homestand.league.types import GameId, GameReport
+from homestand.league.types import GameReport
 
 
 class StatsSiteClient(SiteClient):

@@ -8,6 +8,7 @@ from pydantic_core import from_json
 from homestand.core.season import Season
 from homestand.league.codes import GameKind, GameStatus, SeasonPeriod
 from homestand.league.errors import LeagueNoDataError
+from homestand.league.game_id import GameId
 from homestand.league.parsers.wire import (
     Count,
     ModelT,
@@ -20,7 +21,7 @@ from homestand.league.parsers.wire import (
     decode_json,
     validate_document,
 )
-from homestand.league.types import GameHeader, GameId, TeamRef
+from homestand.league.types import GameHeader, TeamRef
 
 _SEASON_HALVES: dict[str | None, SeasonPeriod] = {
     "1": SeasonPeriod.FIRST_HALF,

@@ -9,6 +9,7 @@ from typing import Literal
 from pydantic import Field
 
 from homestand.league.codes import GameStatus
+from homestand.league.game_id import GameId
 from homestand.league.parsers.main_site_wire import (
     EncodedRows,
     GameRow,
@@ -23,7 +24,7 @@ from homestand.league.parsers.wire import (
     WireModel,
     build_optional_player,
 )
-from homestand.league.types import EarlierDate, GameHeader, GameId, ScheduleGame
+from homestand.league.types import EarlierDate, GameHeader, ScheduleGame
 
 _STATUSES_BY_RESULT_CODE = {
     "0": GameStatus.FINAL,

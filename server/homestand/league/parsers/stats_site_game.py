@@ -7,6 +7,7 @@ from pydantic import AliasPath, Field, PlainValidator
 
 from homestand.league.codes import GameStatus, Position
 from homestand.league.errors import LeagueNoDataError
+from homestand.league.game_id import GameId
 from homestand.league.parsers.box_score import (
     BattingRow,
     PitchingRow,
@@ -29,7 +30,6 @@ from homestand.league.parsers.wire import (
 )
 from homestand.league.types import (
     GameHeader,
-    GameId,
     GameReport,
     LineupSlot,
     PlayerRef,

@@ -9,7 +9,7 @@ from homestand.core.clock import get_taipei_date
 from homestand.league.clients.main_site import MainSiteClient
 from homestand.league.clients.stats_site import StatsSiteClient
 from homestand.league.codes import GameKind
-from homestand.league.types import GameId
+from homestand.league.game_id import GameId
 
 BASE_URL = "http://league.example.com"
 PITCH_INTERVAL_SECONDS = 5

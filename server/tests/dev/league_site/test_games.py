@@ -10,7 +10,8 @@ from homestand.league.codes import (
     PitchResult,
     PlateAppearanceResult,
 )
-from homestand.league.types import Bases, GameId
+from homestand.league.game_id import GameId
+from homestand.league.types import Bases
 from tests.dev.league_site.clients import get_score
 
 # Includes the tie and the extra-inning game.

@@ -2,8 +2,8 @@ import pytest
 
 from homestand.core.clock import get_taipei_date
 from homestand.league.codes import GameKind, GameStatus
+from homestand.league.game_id import GameId
 from homestand.league.parsers.tokens import FORM_TOKEN_FIELD, find_form_token
-from homestand.league.types import GameId
 from tests.dev.league_site.clients import SiteClients, get_score
 from tests.support.captures import find_captures
 
