@@ -20,8 +20,9 @@ import { CountDots } from "./CountDots";
 import { InningLabel } from "./InningLabel";
 import { ScoreNumeral } from "./ScoreNumeral";
 
-/** Below this screen width, the inning label omits "Top" or "Bot" to leave room for the score. */
-const MIN_FULL_LABEL_WIDTH = 360;
+/** Below this screen width, a shorter inning label and a smaller diamond leave room for the score. */
+const NARROW_SCREEN_WIDTH = 360;
+const NARROW_DIAMOND_WIDTH = 42;
 
 type Props = { game: GameListing };
 
@@ -72,14 +73,14 @@ function TeamColumn({ game, side }: Props & { side: Side }) {
 function GameState({ game }: Props) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { width } = useWindowDimensions();
+  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
   const situation = getActiveSituation(game);
 
   if (situation) {
     return (
       <>
-        <InningLabel situation={situation} short={width < MIN_FULL_LABEL_WIDTH} />
-        <BaseDiamond bases={situation.bases} />
+        <InningLabel situation={situation} short={isNarrow} />
+        <BaseDiamond bases={situation.bases} width={isNarrow ? NARROW_DIAMOND_WIDTH : undefined} />
         <CountDots count={situation.outs} total={Math.max(situation.outs, 2)} color="text" />
       </>
     );
