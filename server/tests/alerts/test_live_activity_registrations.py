@@ -49,6 +49,14 @@ async def test_score_has_the_inning_outs_runners_and_players(database, live_game
     ]
 
 
+async def test_score_spells_out_zero_outs(database, live_game, guest_client):
+    await apply_reports(database, build_report(FIRST_PITCH))
+
+    score = (await guest_client.get(f"/live-activities/{GAME_ID}/score?language=en")).json()
+
+    assert score["situation_text"] == "No outs, bases empty"
+
+
 async def test_score_before_the_game_has_the_taipei_start_time(scheduled_game, guest_client):
     score = (await guest_client.get(f"/live-activities/{GAME_ID}/score?language=en")).json()
 

@@ -34,6 +34,7 @@ STALE = Template("Score may be out of date", "比分可能不是最新")
 PITCHER = Template("P {name}", "投 {name}")
 BATTER = Template("AB {name}", "打 {name}")
 SIDE_RETIRED = Template("Side retired", "攻守交換")
+NO_OUTS_AND_RUNNERS = Template("No outs, {runners}", "無人出局，{runners}")
 OUTS_AND_RUNNERS = Template("{outs} out, {runners}", "{outs} 出局，{runners}")
 RUNNERS_BY_OCCUPIED_BASES = {
     (False, False, False): Template("bases empty", "壘上無人"),
@@ -108,7 +109,8 @@ def _describe_situation(situation: Situation, language: Language) -> str:
         return SIDE_RETIRED.format(language)
     bases = situation.bases
     runners = RUNNERS_BY_OCCUPIED_BASES[bases.first, bases.second, bases.third]
-    return OUTS_AND_RUNNERS.format(language, outs=situation.outs, runners=runners.format(language))
+    template = OUTS_AND_RUNNERS if situation.outs else NO_OUTS_AND_RUNNERS
+    return template.format(language, outs=situation.outs, runners=runners.format(language))
 
 
 def _describe_player(situation: Situation, batting_half: Half, language: Language) -> str:
