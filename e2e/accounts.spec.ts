@@ -1,16 +1,12 @@
 import type { Page } from "@playwright/test";
 import { createUniqueEmail, getSignInCode, signIn } from "./support/accounts";
 import { API_URL } from "./support/addresses";
-import { expect, openApp, test } from "./support/app";
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name });
-}
+import { expect, getButton, openApp, pressButton, test } from "./support/app";
 
 async function requestCode(page: Page, email: string) {
   await page.getByRole("button", { name: "Sign in", exact: true }).click();
   await page.getByRole("textbox", { name: "Email" }).fill(email);
-  await getButton(page, "Send code").click();
+  await pressButton(page, "Send code");
   await expect(page.getByRole("heading", { name: "Check your email" })).toBeVisible();
 }
 
@@ -26,7 +22,7 @@ test("a new fan signs in with a pasted email and code, and chooses a name", asyn
   const code = await getSignInCode(page, email);
   await enterCode(page, ` ${code.slice(0, 3)} ${code.slice(3)}`);
   await page.getByRole("textbox", { name: "Display name" }).fill("外野小安");
-  await getButton(page, "Save").click();
+  await pressButton(page, "Save");
 
   await expect(page).toHaveURL("/account");
   await expect(getButton(page, "外野小安")).toContainText(email);
@@ -53,7 +49,7 @@ test("a favorite team chosen offline reaches a second phone", async ({ page, sec
   const { user } = await signIn(page, "fan");
   await signIn(secondPage, "fan", user.email);
   await openApp(page, "/account");
-  await getButton(page, "Favorite team").click();
+  await pressButton(page, "Favorite team");
 
   await page.context().setOffline(true);
   await page.getByRole("radio", { name: "TSG Hawks" }).click();
@@ -70,7 +66,7 @@ test("a favorite team chosen offline reaches a second phone", async ({ page, sec
 test("signing out offline revokes the session after reconnecting", async ({ page }) => {
   const { refresh_token } = await signIn(page, "fan");
   await openApp(page, "/account");
-  await getButton(page, "Sign out").click();
+  await pressButton(page, "Sign out");
 
   await page.context().setOffline(true);
   await page.getByRole("alertdialog").getByRole("button", { name: "Sign out" }).click();
@@ -88,10 +84,10 @@ test("deleting the account removes it from both phones", async ({ page, secondPa
   await signIn(secondPage, "fan", user.email);
   await openApp(page, "/account");
 
-  await getButton(page, "Delete account").click();
+  await pressButton(page, "Delete account");
   await expect(page.getByText("Cancel the subscription separately")).toBeVisible();
-  await getButton(page, "Delete account").click();
-  await getButton(page, "Delete permanently").click();
+  await pressButton(page, "Delete account");
+  await pressButton(page, "Delete permanently");
 
   await expect(page.getByText("You're browsing as a guest")).toBeVisible();
   await openApp(secondPage, "/account");

@@ -2,7 +2,7 @@ import type { Page } from "@playwright/test";
 import { signIn } from "./support/accounts";
 import { API_URL } from "./support/addresses";
 import { allowNotifications, openLockScreen, pauseLiveGameAtOpening } from "./support/alerts";
-import { expect, openApp, test } from "./support/app";
+import { expect, getButton, openApp, pressButton, test } from "./support/app";
 import { pressDevControl } from "./support/devPanel";
 import { controlLeague } from "./support/league";
 
@@ -54,10 +54,10 @@ test("a guest's live activity follows the game across a restart, to the final", 
 }) => {
   const game = await pauseLiveGameAtOpening();
   await openApp(page, `/games/${game.id}`);
-  await page.getByRole("button", { name: "Start live activity" }).click();
+  await pressButton(page, "Start live activity");
   await expect(page.getByText("The score is on your lock screen")).toBeVisible();
   await page.reload();
-  await expect(page.getByRole("button", { name: "Stop live activity" })).toBeVisible();
+  await expect(getButton(page, "Stop live activity")).toBeVisible();
   const activity = (await openLockScreen(page)).getByRole("group");
 
   await controlLeague("score-run", { side: "home" });

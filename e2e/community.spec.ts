@@ -1,10 +1,10 @@
 import type { Page } from "@playwright/test";
-import { signIn } from "./support/accounts";
-import { API_URL } from "./support/addresses";
-import { expect, openApp, test } from "./support/app";
+import { createApiUser, signIn } from "./support/accounts";
+import { createApiClient } from "./support/api";
+import { expect, openApp, pressButton, test } from "./support/app";
 import { buildTexts, refuseFirstSend, sendAsUser } from "./support/chat";
 import { controlLeague, getLeagueState } from "./support/league";
-import { createApiUser, longPress } from "./support/moderation";
+import { longPress } from "./support/moderation";
 import { openSwap } from "./support/swap";
 
 const OPENING_TIME = /^Chat opens at .*\d\d:\d\d$/;
@@ -70,7 +70,7 @@ test("acceptance 9: a listing that mentions a ticket is rejected", async ({ page
 
   await page.getByRole("textbox", { name: "Offering" }).fill("Trade ticket for cap");
   await page.getByRole("textbox", { name: "Wanting" }).fill("Cap");
-  await page.getByRole("button", { name: "Post listing" }).click();
+  await pressButton(page, "Post listing");
 
   await expect(page.getByText("Tickets and sales aren't allowed in Swap")).toBeVisible();
   await expect(page.getByRole("textbox", { name: "Offering" })).toHaveValue("Trade ticket for cap");
@@ -98,8 +98,7 @@ test("a deleted account's message reads 'deleted' on an open screen", async ({ p
   await sendAsUser(author, ["My last message"]);
   await expect(getMessage(page, "My last message")).toBeVisible();
 
-  const headers = { Authorization: `Bearer ${author.access_token}` };
-  await page.request.delete(`${API_URL}/me`, { headers, failOnStatusCode: true });
+  await createApiClient(author).delete("/me");
 
   await expect(getMessage(page, "My last message")).toBeHidden();
   await expect(getMessage(page, "deleted").last()).toBeVisible();
@@ -109,14 +108,14 @@ test("a fan opens a game's chat, starts a topic and posts in it", async ({ page 
   await signIn(page);
   await openApp(page, `/games/${(await getLeagueState()).live_game_id}`);
 
-  await page.getByRole("button", { name: "Open chat" }).click();
-  await page.getByRole("button", { name: "Start a topic" }).click();
+  await pressButton(page, "Open chat");
+  await pressButton(page, "Start a topic");
   await page.getByRole("textbox", { name: "Topic title" }).fill("Best seats");
-  await page.getByRole("button", { name: "Create topic" }).click();
+  await pressButton(page, "Create topic");
   await expect(page.getByRole("heading", { name: "Best seats" })).toBeVisible();
   await sendMessage(page, "Behind first base");
 
-  await page.getByRole("button", { name: "Game chat" }).click();
+  await pressButton(page, "Game chat");
   await expect(page.getByRole("log")).toContainText(/runs? scores?/);
   await expect(getMessage(page, "Behind first base")).toBeHidden();
 });
@@ -137,7 +136,7 @@ test("the list follows a busy room, loads earlier messages and counts new ones",
   await sendAsUser(liveAuthor, buildTexts("Latest", 2));
   await expect(getMessage(page, "First 12")).toBeInViewport();
 
-  await page.getByRole("button", { name: "2 new messages" }).click();
+  await pressButton(page, "2 new messages");
   await expect(getMessage(page, "Latest 2")).toBeInViewport();
 });
 

@@ -1,4 +1,4 @@
-import { expect, openApp, test } from "./support/app";
+import { expect, openApp, pressButton, test } from "./support/app";
 
 test.use({ viewport: { width: 1280, height: 800 } });
 
@@ -7,7 +7,7 @@ test("the desktop preview opens the dev panel in the phone frame", async ({ page
   const phone = page.getByTitle("Homestand").contentFrame();
   await phone.getByRole("heading", { name: "Today" }).waitFor();
 
-  await page.getByRole("button", { name: "Open dev panel" }).click();
+  await pressButton(page, "Open dev panel");
 
   await expect(phone.getByText("Test logins", { exact: true })).toBeVisible();
 });

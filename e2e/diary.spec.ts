@@ -1,12 +1,13 @@
 import { readFile } from "node:fs/promises";
 import type { Page } from "@playwright/test";
+import type { SignInResult } from "@/types/account";
 import { signIn } from "./support/accounts";
-import { API_URL } from "./support/addresses";
+import { createApiClient } from "./support/api";
 import { expect, openApp, test } from "./support/app";
 import { pressDevControl } from "./support/devPanel";
 import { fetchAllGames, filterByDragonsOutcome } from "./support/diaryEntries";
 
-function getButton(page: Page, name: string | RegExp) {
+function getExactButton(page: Page, name: string | RegExp) {
   return page.getByRole("button", { name, exact: true });
 }
 
@@ -15,20 +16,19 @@ function getInput(page: Page, name: string) {
 }
 
 async function startEntryForLatestFinal(page: Page) {
-  await getButton(page, "Add entry").click();
-  await getButton(page, /Final/).first().click();
+  await getExactButton(page, "Add entry").click();
+  await getExactButton(page, /Final/).first().click();
 }
 
 async function saveEntry(page: Page) {
-  await getButton(page, "Save").click();
-  await getButton(page, "Edit").waitFor();
+  await getExactButton(page, "Save").click();
+  await getExactButton(page, "Edit").waitFor();
 }
 
-async function fetchCheckedInGameIds(page: Page, accessToken: string) {
-  const options = { headers: { Authorization: `Bearer ${accessToken}` }, failOnStatusCode: true };
-  const { seasons } = await (await page.request.get(`${API_URL}/seasons`, options)).json();
-  const response = await page.request.get(`${API_URL}/seasons/${seasons[0]}/check-ins`, options);
-  return (await response.json()).game_ids;
+async function fetchCheckedInGameIds(account: SignInResult) {
+  const client = createApiClient(account);
+  const { seasons } = (await client.get("/seasons")).data;
+  return (await client.get(`/seasons/${seasons[0]}/check-ins`)).data.game_ids;
 }
 
 test("acceptance 5: 2 wins, 1 loss and 1 tie read 4 games, 2-1-1, win rate .667", async ({
@@ -42,43 +42,43 @@ test("acceptance 5: 2 wins, 1 loss and 1 tie read 4 games, 2-1-1, win rate .667"
   ];
   for (const game of attendedGames) {
     await openApp(page, `/games/${game.id}`);
-    await getButton(page, "Add to diary").click();
+    await getExactButton(page, "Add to diary").click();
     await saveEntry(page);
   }
 
   await openApp(page, "/diary");
 
-  const header = getButton(page, /^4 games, 2-1-1, win rate \.667/);
+  const header = getExactButton(page, /^4 games, 2-1-1, win rate \.667/);
   await expect(header.getByText(/\d/)).toHaveText([".667", "4", "2-1-1"]);
 });
 
 test("acceptance 6: a check-in 5 km away is refused with the distance, and not stored", async ({
   page,
 }) => {
-  const { access_token } = await signIn(page);
+  const account = await signIn(page);
   await openApp(page);
   await pressDevControl(page, "5 km away");
 
-  await getButton(page, "Check in").click();
+  await getExactButton(page, "Check in").click();
 
   await expect(page.getByText("You're 5.0 km from Tianmu")).toBeVisible();
-  expect(await fetchCheckedInGameIds(page, access_token)).toEqual([]);
+  expect(await fetchCheckedInGameIds(account)).toEqual([]);
 });
 
 test("a check-in at the ballpark is stored, and opens that game's diary entry", async ({
   page,
 }) => {
-  const { access_token } = await signIn(page);
+  const account = await signIn(page);
   await openApp(page);
 
-  await getButton(page, "Check in").click();
+  await getExactButton(page, "Check in").click();
   await expect(page.getByText(/^Checked in\. You unlocked/)).toBeVisible();
-  await getButton(page, "Write today's entry").click();
+  await getExactButton(page, "Write today's entry").click();
 
   await expect(page).toHaveURL("/diary/new");
-  await expect(getButton(page, /Dragons.*Tianmu/)).toBeVisible();
+  await expect(getExactButton(page, /Dragons.*Tianmu/)).toBeVisible();
   await expect(getInput(page, "Seat")).toBeVisible();
-  expect(await fetchCheckedInGameIds(page, access_token)).toHaveLength(1);
+  expect(await fetchCheckedInGameIds(account)).toHaveLength(1);
 });
 
 test("acceptance 11: an offline entry is pending, then synced, then on a second phone", async ({
@@ -94,18 +94,18 @@ test("acceptance 11: an offline entry is pending, then synced, then on a second 
   await startEntryForLatestFinal(page);
   await getInput(page, "Seat").fill("C8-12");
   await getInput(page, "Spending").fill("NT$1,280");
-  await getButton(page, "Add ticket photo").click();
-  await getButton(page, "Take a photo").click();
+  await getExactButton(page, "Add ticket photo").click();
+  await getExactButton(page, "Take a photo").click();
   await saveEntry(page);
-  await getButton(page, "Back").click();
-  await expect(getButton(page, /C8-12/)).toContainText("Pending sync");
+  await getExactButton(page, "Back").click();
+  await expect(getExactButton(page, /C8-12/)).toContainText("Pending sync");
 
   await page.context().setOffline(false);
-  await expect(getButton(page, /C8-12/)).toContainText("Synced");
+  await expect(getExactButton(page, /C8-12/)).toContainText("Synced");
 
   await signIn(secondPage, "fan", user.email);
   await openApp(secondPage, "/diary");
-  const syncedEntry = getButton(secondPage, /C8-12, NT\$1,280, Synced/);
+  const syncedEntry = getExactButton(secondPage, /C8-12, NT\$1,280, Synced/);
   await expect(syncedEntry.locator("img")).not.toHaveJSProperty("naturalWidth", 0);
 });
 
@@ -114,14 +114,14 @@ test("a fan edits an entry, then deletes it", async ({ page }) => {
   await startEntryForLatestFinal(page);
   await saveEntry(page);
 
-  await getButton(page, "Edit").click();
+  await getExactButton(page, "Edit").click();
   await getInput(page, "Note").fill("Walk-off in the ninth");
   await saveEntry(page);
   await expect(page.getByText("Walk-off in the ninth")).toBeVisible();
 
-  await getButton(page, "Edit").click();
-  await getButton(page, "Delete entry").click();
-  await getButton(page, "Delete").click();
+  await getExactButton(page, "Edit").click();
+  await getExactButton(page, "Delete entry").click();
+  await getExactButton(page, "Delete").click();
   await expect(page.getByText("Log your first ballpark visit")).toBeVisible();
 });
 
@@ -131,8 +131,8 @@ test("an entry is shared as a PNG file", async ({ page }) => {
   await saveEntry(page);
   const download = page.waitForEvent("download");
 
-  await getButton(page, "Share").click();
-  await getButton(page, "Share picture").click();
+  await getExactButton(page, "Share").click();
+  await getExactButton(page, "Share picture").click();
 
   const content = await readFile(await (await download).path());
   expect(content.toString("ascii", 1, 4)).toBe("PNG");

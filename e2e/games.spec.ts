@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 import { API_URL } from "./support/addresses";
-import { expect, openApp, test } from "./support/app";
+import { expect, getButton, openApp, pressButton, test } from "./support/app";
 import { controlLeague, getLeagueState } from "./support/league";
 
 const LIVE_GAME_SENTENCE = /Dragons \d+.*(Top|Bottom|Mid|End) \d+th/;
@@ -8,8 +8,8 @@ const LAST_UPDATED = /Last updated \d\d:\d\d/;
 
 async function openLiveGame(page: Page) {
   await openApp(page);
-  await page.getByRole("button", { name: LIVE_GAME_SENTENCE }).click();
-  await expect(page.getByRole("button", { name: "Scoring plays" })).toBeVisible();
+  await pressButton(page, LIVE_GAME_SENTENCE);
+  await expect(getButton(page, "Scoring plays")).toBeVisible();
 }
 
 test.beforeAll(() => controlLeague("restart-game"));
@@ -49,7 +49,7 @@ test("a launch without the server shows the cached scores and their time", async
 
   await page.reload();
 
-  await expect(page.getByRole("button", { name: LIVE_GAME_SENTENCE })).toBeVisible();
+  await expect(getButton(page, LIVE_GAME_SENTENCE)).toBeVisible();
   await page.context().setOffline(true);
   await expect(page.getByText(LAST_UPDATED)).toContainText("You're offline");
 });

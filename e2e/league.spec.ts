@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 import { formatMonthTitle, formatShortDate } from "@/utils/dateTime";
 import { API_URL } from "./support/addresses";
-import { expect, openApp, test } from "./support/app";
+import { expect, getButton, openApp, pressButton, test } from "./support/app";
 import { controlLeague } from "./support/league";
 import { selectOption } from "./support/schedule";
 
@@ -16,14 +16,14 @@ test("onboarding completes without the server, and does not return", async ({ pa
   await page.goto("/");
 
   await page.getByRole("radio", { name: "TSG Hawks" }).click();
-  await page.getByRole("button", { name: "Next" }).click();
-  await page.getByRole("button", { name: "Turn on notifications" }).click();
+  await pressButton(page, "Next");
+  await pressButton(page, "Turn on notifications");
 
   await expect(page.getByRole("heading", { name: "Today" })).toBeVisible();
   await page.unrouteAll();
   await page.reload();
   await page.getByRole("tab", { name: "Schedule" }).click();
-  await expect(page.getByRole("button", { name: "Team: Hawks" })).toBeVisible();
+  await expect(getButton(page, "Team: Hawks")).toBeVisible();
 });
 
 test("the schedule opens on today's game, and a swipe changes the month", async ({ page }) => {
@@ -46,7 +46,7 @@ test("a past season opens on its last Taiwan Series game", async ({ page }) => {
   await openApp(page, "/schedule");
   await selectOption(page, "Team", "All teams");
 
-  await page.getByRole("button", { name: "Season: " }).click();
+  await pressButton(page, "Season: ");
   await page.getByRole("radio").last().click();
   await page.getByText(/^Taiwan Series G\d$/).click();
 
@@ -72,9 +72,9 @@ test("the schedule and the standings open from the cache without the server", as
 test("a team table's column explains itself and sorts the clubs", async ({ page }) => {
   await openApp(page, "/stats");
   await page.getByRole("tab", { name: "Teams" }).click();
-  await page.getByRole("button", { name: "Pitching" }).click();
+  await pressButton(page, "Pitching");
 
-  await page.getByRole("button", { name: "Sort by Walks and hits per inning" }).click();
+  await pressButton(page, "Sort by Walks and hits per inning");
 
   await expect(page.getByRole("heading", { name: "Walks and hits per inning" })).toBeVisible();
   const values = (await page.getByLabel(/per inning \d\.\d\d$/).allInnerTexts()).map(Number);
@@ -85,16 +85,16 @@ test("a team table's column explains itself and sorts the clubs", async ({ page 
 test("the ERA leader card opens the pitching leaderboards", async ({ page }) => {
   await openApp(page, "/stats");
 
-  await page.getByRole("button", { name: /^ERA/ }).click();
+  await pressButton(page, /^ERA/);
 
-  const glossaryButtons = page.getByRole("button", { name: /^Explain [A-Z]+$/ });
+  const glossaryButtons = getButton(page, /^Explain [A-Z]+$/);
   await expect(glossaryButtons).toHaveText(["ERA", "SO", "SV", "W", "HLD"]);
 });
 
 test("the news of last season's champion opens the deciding game", async ({ page }) => {
   await openApp(page);
 
-  await page.getByRole("button", { name: "See all" }).click();
+  await pressButton(page, "See all");
   await page.getByRole("heading", { name: /win the \d{4} Taiwan Series/ }).click();
 
   await expect(page).toHaveURL(/games\/\d{4}-C-\d/);
@@ -104,8 +104,8 @@ test("a deep link on the first launch opens its screen before onboarding", async
   await page.goto("/news");
   await expect(page.getByRole("heading", { name: /Taiwan Series/ }).first()).toBeVisible();
 
-  await page.getByRole("button", { name: "Back" }).click();
+  await pressButton(page, "Back");
 
-  await page.getByRole("button", { name: "Skip" }).click();
+  await pressButton(page, "Skip");
   await expect(page.getByRole("heading", { name: "Today" })).toBeVisible();
 });

@@ -3,15 +3,12 @@ import type { Page } from "@playwright/test";
 import Papa from "papaparse";
 import { createUniqueEmail, getSignInCode, signIn } from "./support/accounts";
 import { API_URL } from "./support/addresses";
-import { expect, openApp, test } from "./support/app";
+import { createApiClient } from "./support/api";
+import { expect, getButton, openApp, pressButton, test } from "./support/app";
 import { pressDevControl } from "./support/devPanel";
 import { getLeagueState } from "./support/league";
 
 const AD_LABEL = /^Ad: /;
-
-async function pressButton(page: Page, name: string | RegExp) {
-  await page.getByRole("button", { name }).click();
-}
 
 async function startTrial(page: Page) {
   await pressButton(page, "Start free trial");
@@ -21,7 +18,7 @@ async function startTrial(page: Page) {
 test("acceptance 4: a free fan with 20 entries gets the paywall, and nothing is saved", async ({
   page,
 }) => {
-  const { access_token } = await signIn(page, "full-diary");
+  const client = createApiClient(await signIn(page, "full-diary"));
   await openApp(page, "/diary");
   await expect(page.getByText("All 20 free entries used")).toBeVisible();
 
@@ -30,10 +27,7 @@ test("acceptance 4: a free fan with 20 entries gets the paywall, and nothing is 
   await expect(page.getByText("You've filled all 20 free diary entries.")).toBeVisible();
   await pressButton(page, "Close");
   await expect(page.getByLabel(/^20 games/)).toBeVisible();
-  const response = await page.request.get(`${API_URL}/diary/changes`, {
-    headers: { Authorization: `Bearer ${access_token}` },
-  });
-  expect((await response.json()).entries).toHaveLength(20);
+  expect((await client.get("/diary/changes")).data.entries).toHaveLength(20);
 });
 
 test("acceptance 12: a Pro fan with 3 entries exports a header and 3 rows", async ({ page }) => {
@@ -88,12 +82,12 @@ test("a lapsed trial is not offered again", async ({ page }) => {
   await openApp(page, "/account");
   await pressButton(page, /Homestand Pro/);
   await startTrial(page);
-  await expect(page.getByRole("button", { name: /Pro yearly Trial ends/ })).toBeVisible();
+  await expect(getButton(page, /Pro yearly Trial ends/)).toBeVisible();
 
   await pressDevControl(page, "Expire");
   await pressButton(page, /Homestand Pro Ended/);
 
-  await expect(page.getByRole("button", { name: "Subscribe" })).toBeVisible();
+  await expect(getButton(page, "Subscribe")).toBeVisible();
   await expect(page.getByText(/free trial/)).toBeHidden();
 });
 
@@ -111,7 +105,7 @@ test("a monthly purchase is restored on a second phone", async ({ page, secondPa
   await pressButton(secondPage, "Restore purchases");
 
   await expect(secondPage.getByText("Pro restored")).toBeVisible();
-  await expect(secondPage.getByRole("button", { name: /Pro monthly Renews/ })).toBeVisible();
+  await expect(getButton(secondPage, /Pro monthly Renews/)).toBeVisible();
 });
 
 test("a purchase that missed the server is applied at the next launch", async ({ page }) => {
@@ -139,6 +133,6 @@ test("pitch data is locked, unlocked by Pro, and locked again after a lapse", as
   await expect(pitchRow).toBeVisible();
 
   await pressDevControl(page, "Expire");
-  await expect(page.getByRole("button", { name: "Unlock with Pro" })).toBeVisible();
+  await expect(getButton(page, "Unlock with Pro")).toBeVisible();
   await expect(pitchRow).toBeHidden();
 });

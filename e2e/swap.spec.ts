@@ -1,6 +1,5 @@
-import { signIn } from "./support/accounts";
-import { expect, openApp, test } from "./support/app";
-import { createApiUser } from "./support/moderation";
+import { createApiUser, signIn } from "./support/accounts";
+import { expect, getButton, openApp, pressButton, test } from "./support/app";
 import { getListingCard, openSwap, postListing } from "./support/swap";
 
 test("a Pro fan posts a listing with photos and finds it by search", async ({ page }) => {
@@ -8,14 +7,14 @@ test("a Pro fan posts a listing with photos and finds it by search", async ({ pa
   await openSwap(page);
 
   await page.getByRole("button", { name: "Post", exact: true }).click();
-  await page.getByRole("button", { name: "Add photos" }).click();
-  await page.getByRole("button", { name: "Choose from library" }).click();
+  await pressButton(page, "Add photos");
+  await pressButton(page, "Choose from library");
   await page.getByRole("textbox", { name: "Offering" }).fill("Mascot bobblehead");
   await page.getByRole("textbox", { name: "Wanting" }).fill("Away cap");
-  await page.getByRole("button", { name: "Post listing" }).click();
+  await pressButton(page, "Post listing");
 
-  await expect(page.getByRole("button", { name: "Mark as traded" })).toBeVisible();
-  await expect(page.getByRole("button", { name: /^Photo \d of 3/ })).toHaveCount(3);
+  await expect(getButton(page, "Mark as traded")).toBeVisible();
+  await expect(getButton(page, /^Photo \d of 3/)).toHaveCount(3);
   await page.getByRole("button", { name: "Back", exact: true }).click();
   await page.getByRole("searchbox").fill("BOBBLE");
   await expect(getListingCard(page, "主場球衣")).toBeHidden();
@@ -27,17 +26,17 @@ test("the grid shows an author's edit, trade and removal", async ({ page }) => {
   await openSwap(page);
 
   await getListingCard(page, "Felt pennant").click();
-  await page.getByRole("button", { name: "More" }).click();
-  await page.getByRole("button", { name: "Edit" }).click();
+  await pressButton(page, "More");
+  await pressButton(page, "Edit");
   await page.getByRole("textbox", { name: "Offering" }).fill("Signed pennant");
-  await page.getByRole("button", { name: "Save changes" }).click();
-  await page.getByRole("button", { name: "Mark as traded" }).click();
+  await pressButton(page, "Save changes");
+  await pressButton(page, "Mark as traded");
   await page.getByRole("button", { name: "Back", exact: true }).click();
   await expect(getListingCard(page, "Signed pennant")).toContainText("Traded");
 
   await getListingCard(page, "Signed pennant").click();
-  await page.getByRole("button", { name: "More" }).click();
-  await page.getByRole("button", { name: "Remove listing" }).click();
+  await pressButton(page, "More");
+  await pressButton(page, "Remove listing");
   await page.getByRole("alertdialog").getByRole("button", { name: "Remove" }).click();
   await expect(page.getByRole("searchbox")).toBeVisible();
   await expect(getListingCard(page, "Signed pennant")).toBeHidden();
@@ -50,12 +49,12 @@ test("a refused comment keeps its text and can be corrected", async ({ page }) =
   const input = page.getByRole("textbox", { name: "Add a comment" });
 
   await input.fill("I'll pay NT$300");
-  await page.getByRole("button", { name: "Send" }).click();
+  await pressButton(page, "Send");
   await expect(page.getByText("Tickets and sales aren't allowed in Swap")).toBeVisible();
   await expect(input).toHaveValue("I'll pay NT$300");
 
   await input.fill("I have a spare cap");
-  await page.getByRole("button", { name: "Send" }).click();
+  await pressButton(page, "Send");
   await expect(input).toHaveValue("");
   await expect(page.getByText("I have a spare cap")).toBeVisible();
 });

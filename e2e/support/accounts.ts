@@ -7,17 +7,26 @@ export function createUniqueEmail() {
   return `fan-${randomUUID().slice(0, 8)}@example.com`;
 }
 
+/** Returns a test login's tokens and profile, without signing a phone in. */
+export async function createApiUser(
+  page: Page,
+  persona: string,
+  email = createUniqueEmail(),
+): Promise<SignInResult> {
+  const response = await page.request.post(`${API_URL}/dev/test-logins/${persona}`, {
+    data: { email },
+    failOnStatusCode: true,
+  });
+  return response.json();
+}
+
 /**
  * Signs the phone in to a test login, and returns its tokens and profile. Call it before `openApp`;
  * an app that is already open is reloaded. The same `email` gives the same account on a second phone.
  * The favorite team of `openApp` counts as chosen after sign-in, so the account receives it.
  */
 export async function signIn(page: Page, persona = "fan", email = createUniqueEmail()) {
-  const response = await page.request.post(`${API_URL}/dev/test-logins/${persona}`, {
-    data: { email },
-    failOnStatusCode: true,
-  });
-  const result: SignInResult = await response.json();
+  const result = await createApiUser(page, persona, email);
   await page.addInitScript(storeSessionOnce, result);
   if (page.url().startsWith(APP_URL)) await page.reload();
   return result;

@@ -28,3 +28,11 @@ export async function openApp(page: Page, path = "/", preferences = {}) {
   );
   await page.goto(path);
 }
+
+export function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole("button", { name });
+}
+
+export function pressButton(page: Page, name: string | RegExp) {
+  return getButton(page, name).click();
+}

@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
 import type { Page } from "@playwright/test";
 import type { SignInResult } from "@/types/account";
+import { createApiClient } from "./api";
 import { openApp } from "./app";
-import { postAsUser } from "./moderation";
 
 export async function openSwap(page: Page, tabName = "Swap") {
   await openApp(page, "/community");
@@ -17,6 +17,6 @@ export function getListingCard(page: Page, offering: string) {
 export async function postListing(page: Page, author: SignInResult, offering: string) {
   const id = randomUUID();
   const draft = { id, offering, wanting: "Any cap", description: "", photo_keys: [] };
-  await postAsUser(page, author, "/swap/listings", draft);
+  await createApiClient(author).post("/swap/listings", draft);
   return id;
 }
