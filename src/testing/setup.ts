@@ -14,6 +14,11 @@ import { API_URL, mockServer } from "./mockServer";
 jest.mock("socket.io-client", () => ({ io: () => require("./fakeSocket").fakeSocket }));
 jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
 jest.mock("react-native-worklets", () => require("react-native-worklets/lib/module/mock"));
+// Expo Router's testing library installs Reanimated's mock, which lacks `useReducedMotion`.
+jest.mock("react-native-reanimated/mock", () => ({
+  ...jest.requireActual("react-native-reanimated/mock"),
+  useReducedMotion: () => false,
+}));
 jest.mock("react-native-keyboard-controller", () =>
   require("react-native-keyboard-controller/jest"),
 );
