@@ -2,8 +2,8 @@
 
 import os
 import shutil
-from collections.abc import Iterator
-from contextlib import contextmanager
+from collections.abc import AsyncIterator, Iterator
+from contextlib import aclosing, asynccontextmanager, contextmanager
 from pathlib import Path
 from urllib.parse import quote
 from uuid import uuid4
@@ -11,6 +11,9 @@ from uuid import uuid4
 import psycopg
 from psycopg import sql
 from sqlalchemy import make_url
+
+from homestand.core.database import Database
+from homestand.core.migrations import migrate_database
 
 DEFAULT_DATABASE_URL = "postgresql:///homestand_dev"
 DATA_ROOT = Path(__file__).parent.parent / ".dev-data"
@@ -55,6 +58,14 @@ def create_temporary_database() -> Iterator[str]:
         yield database_url
     finally:
         drop_database(database_url)
+
+
+@asynccontextmanager
+async def open_migrated_database() -> AsyncIterator[Database]:
+    with create_temporary_database() as database_url:
+        migrate_database(database_url)
+        async with aclosing(Database(database_url)) as database:
+            yield database
 
 
 def _get_database_name(database_url: str) -> str:

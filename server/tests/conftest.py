@@ -1,6 +1,6 @@
 import asyncio
 import os
-from contextlib import AsyncExitStack, aclosing
+from contextlib import AsyncExitStack
 
 import httpx
 import pytest
@@ -9,15 +9,13 @@ from sqlmodel import SQLModel
 from typer.testing import CliRunner
 
 from dev.app import build_dev_settings
-from dev.databases import create_temporary_database
+from dev.databases import open_migrated_database
 from dev.fakes.mail import FakeMailSender
 from dev.fakes.storage import FakeObjectStorage
 from dev.fakes.store import FakePurchaseVerifier
 from dev.http_server import serve_in_background
 from homestand.accounts.models import Role
 from homestand.cli import cli
-from homestand.core.database import Database
-from homestand.core.migrations import migrate_database
 from homestand.main import ApiAdapters, create_app
 from tests.support.clock import FakeClock
 from tests.support.games import create_game
@@ -30,10 +28,8 @@ from tests.support.users import DISTANT_FUTURE, build_access_token, create_user
 async def migrated_database():
     # A commit need not wait for the disk, because the database is temporary.
     os.environ.setdefault("PGOPTIONS", "-c synchronous_commit=off")
-    with create_temporary_database() as database_url:
-        migrate_database(database_url)
-        async with aclosing(Database(database_url)) as database:
-            yield database
+    async with open_migrated_database() as database:
+        yield database
 
 
 @pytest.fixture
