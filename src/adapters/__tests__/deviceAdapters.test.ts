@@ -3,7 +3,7 @@ import * as Notifications from "expo-notifications";
 import { signInTestUser } from "@/testing/accounts";
 import { GAME_ID } from "@/testing/builders/games";
 import { mockRoute } from "@/testing/mockServer";
-import { renderApp } from "@/testing/render";
+import { renderApp } from "";
 import { deviceAdapters } from "../deviceAdapters";
 
 // jest-expo mocks every other native module that the iOS adapters use.
