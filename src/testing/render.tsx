@@ -26,6 +26,10 @@ export function createWrapper(adapters = {}) {
   };
 }
 
+export function HeaderlessStack() {
+  return <Stack screenOptions={{ headerShown: false }} />;
+}
+
 export function renderComponent(element, { adapters = {} } = {}) {
   return render(element, { wrapper: createWrapper(adapters) });
 }
@@ -33,7 +37,7 @@ export function renderComponent(element, { adapters = {} } = {}) {
 /** Renders `element` as a screen that can open sign-in or the paywall, and enables fake timers. */
 export function renderScreen(element, { adapters = {} } = {}) {
   const routes = {
-    _layout: () => <Stack screenOptions={{ headerShown: false }} />,
+    _layout: HeaderlessStack,
     index: () => element,
     paywall: () => null,
     "sign-in": () => null,

@@ -53,13 +53,13 @@ describe("a signed-in fan", () => {
     await mountDiary();
   });
 
-  it("backs up an entry when it is saved", async () => {
+  test("backs up an entry when it is saved", async () => {
     await saveDraft();
 
     await waitForEntries([{ sync_state: "synced" }]);
   });
 
-  it("backs up a pending entry on reconnect", async () => {
+  test("backs up a pending entry on reconnect", async () => {
     setOnline(false);
     await saveDraft();
     await refreshDiary();
@@ -70,7 +70,7 @@ describe("a signed-in fan", () => {
     await waitForEntries([{ sync_state: "synced" }]);
   });
 
-  it("pulls another device's entry on return to the foreground", async () => {
+  test("pulls another device's entry on return to the foreground", async () => {
     focusManager.setFocused(false);
     mockPull({ entries: [buildServerEntry({ note: "remote" })] });
 
@@ -79,7 +79,7 @@ describe("a signed-in fan", () => {
     await waitForEntries([{ note: "remote" }]);
   });
 
-  it("backs up an entry over the limit after subscribing", async () => {
+  test("backs up an entry over the limit after subscribing", async () => {
     await storeDiaryEntries([buildRefusedEntry("entry_limit")]);
 
     await signInTestUser({ is_pro: true });
@@ -87,7 +87,7 @@ describe("a signed-in fan", () => {
     await waitForEntries([{ sync_state: "synced" }]);
   });
 
-  it("keeps saving on the phone while the session is expired", async () => {
+  test("keeps saving on the phone while the session is expired", async () => {
     await act(async () => useAuthStore.setState({ isSessionExpired: true }));
 
     await saveDraft();
@@ -102,14 +102,14 @@ describe("a signed-in fan", () => {
       await signOutTestUser();
     });
 
-    it("does not show or send it to another account", async () => {
+    test("does not show or send it to another account", async () => {
       await signInTestUser({ id: OTHER_USER_ID });
       await refreshDiary();
 
       expect({ entries: hooks.current.entries, writes }).toEqual({ entries: [], writes: [] });
     });
 
-    it("backs it up at the next sign-in", async () => {
+    test("backs it up at the next sign-in", async () => {
       await signInTestUser();
 
       await waitForEntries([{ sync_state: "synced" }]);
@@ -126,7 +126,7 @@ describe("a signed-in fan", () => {
       );
     }
 
-    it("uploads it under its key and repeats the write", async () => {
+    test("uploads it under its key and repeats the write", async () => {
       const uploads = mockRoute("post", "/media", { key: photo.key });
       mockMissingPhoto(() => uploads.length === 0);
 
@@ -136,7 +136,7 @@ describe("a signed-in fan", () => {
       expect(uploads[0].url).toContain(`key=${photo.key}`);
     });
 
-    it("has only that entry pending while storage is down", async () => {
+    test("has only that entry pending while storage is down", async () => {
       mockRefusal("post", "/media", "storage_unavailable", {}, 503);
       mockMissingPhoto();
 
@@ -150,7 +150,7 @@ describe("a signed-in fan", () => {
       });
     });
 
-    it("is told when the server cannot read it", async () => {
+    test("is told when the server cannot read it", async () => {
       mockRefusal("post", "/media", "invalid_image");
       mockMissingPhoto();
 
@@ -162,7 +162,7 @@ describe("a signed-in fan", () => {
 });
 
 describe("a guest", () => {
-  it("migrates the diary at sign-in", async () => {
+  test("migrates the diary at sign-in", async () => {
     const writes = mockDiaryServer();
     await storeDiaryEntries(buildDiaryEntries(2, { sync_state: "local" }));
     await mountDiary();
@@ -173,7 +173,7 @@ describe("a guest", () => {
     expect(writes.map(({ path }) => path)).toEqual(["/diary/migrate", "/diary/migrate"]);
   });
 
-  it("leaves no entry for the next account when the migration request fails", async () => {
+  test("leaves no entry for the next account when the migration request fails", async () => {
     await storeDiaryEntries([buildDiaryEntry({ sync_state: "local" })]);
     await signInTestUser();
     await mountDiary();
@@ -183,7 +183,7 @@ describe("a guest", () => {
     expect(hooks.current.entries).toEqual([]);
   });
 
-  it("gets the result of a game that was live when the entry was saved", async () => {
+  test("gets the result of a game that was live when the entry was saved", async () => {
     mockDiaryServer();
     await mountDiary();
     await saveDraft({ game: buildDiaryGame({ status: "live" }) });
@@ -194,7 +194,7 @@ describe("a guest", () => {
     expect(hooks.current.entries).toMatchObject([{ game: { status: "final", home_score: 9 } }]);
   });
 
-  it("gets a correction to an old final at startup", async () => {
+  test("gets a correction to an old final at startup", async () => {
     await storeDiaryEntries([buildDiaryEntry({ sync_state: "local" })]);
     mockRoute("get", "/diary/games", [buildGameSummary({ status: "final", home_score: 4 })]);
 

@@ -6,49 +6,52 @@ import { updatePreferences, usePreferencesStore } from "@/stores/preferencesStor
 import { buildUserProfile, signInTestUser } from "@/testing/accounts";
 import { API_URL, mockRoute, mockServer } from "@/testing/mockServer";
 
-const DRAGONS = "AAA011";
-const HAWKS = "AKP011";
+const DRAGONS_ID = "AAA011";
+const HAWKS_ID = "AKP011";
 
 function getFavoriteTeamId() {
   return usePreferencesStore.getState().favoriteTeamId;
 }
 
 test("signing in applies the account's favorite team", async () => {
-  updatePreferences({ favoriteTeamId: HAWKS });
+  updatePreferences({ favoriteTeamId: HAWKS_ID });
 
-  await signInTestUser({ favorite_team_id: DRAGONS });
+  await signInTestUser({ favorite_team_id: DRAGONS_ID });
 
-  expect(getFavoriteTeamId()).toBe(DRAGONS);
+  expect(getFavoriteTeamId()).toBe(DRAGONS_ID);
 });
 
 test("an account without a favorite team receives the phone's", async () => {
-  updatePreferences({ favoriteTeamId: HAWKS });
+  updatePreferences({ favoriteTeamId: HAWKS_ID });
   await signInTestUser({ favorite_team_id: null });
-  const requests = mockRoute("patch", "/me", buildUserProfile({ favorite_team_id: HAWKS }));
+  const requests = mockRoute("patch", "/me", buildUserProfile({ favorite_team_id: HAWKS_ID }));
 
   await uploadPreferences("en");
 
-  expect(await requests[0].json()).toEqual({ favorite_team_id: HAWKS });
+  expect(await requests[0].json()).toEqual({ favorite_team_id: HAWKS_ID });
 });
 
 test("a favorite team changed on another phone is applied", async () => {
-  await signInTestUser({ favorite_team_id: DRAGONS });
-  mockRoute("get", "/me", buildUserProfile({ favorite_team_id: HAWKS }));
+  await signInTestUser({ favorite_team_id: DRAGONS_ID });
+  mockRoute("get", "/me", buildUserProfile({ favorite_team_id: HAWKS_ID }));
 
   await refreshCurrentUser();
 
-  expect(getFavoriteTeamId()).toBe(HAWKS);
+  expect(getFavoriteTeamId()).toBe(HAWKS_ID);
 });
 
-test.each([HAWKS, null])("a refresh keeps the unsent favorite team %s", async (favoriteTeamId) => {
-  await signInTestUser({ favorite_team_id: DRAGONS });
-  updatePreferences({ favoriteTeamId });
-  mockRoute("get", "/me", buildUserProfile({ favorite_team_id: DRAGONS, is_pro: true }));
+test.each([HAWKS_ID, null])(
+  "a refresh keeps the unsent favorite team %s",
+  async (favoriteTeamId) => {
+    await signInTestUser({ favorite_team_id: DRAGONS_ID });
+    updatePreferences({ favoriteTeamId });
+    mockRoute("get", "/me", buildUserProfile({ favorite_team_id: DRAGONS_ID, is_pro: true }));
 
-  await refreshCurrentUser();
+    await refreshCurrentUser();
 
-  expect(getFavoriteTeamId()).toBe(favoriteTeamId);
-});
+    expect(getFavoriteTeamId()).toBe(favoriteTeamId);
+  },
+);
 
 test("the account receives the language that the app shows", async () => {
   await signInTestUser({ language: "en" });
@@ -60,7 +63,7 @@ test("the account receives the language that the app shows", async () => {
 });
 
 test("preferences that match the account are not sent", async () => {
-  await signInTestUser({ favorite_team_id: DRAGONS, language: "en" });
+  await signInTestUser({ favorite_team_id: DRAGONS_ID, language: "en" });
   const requests = mockRoute("patch", "/me", {});
 
   await uploadPreferences("en");

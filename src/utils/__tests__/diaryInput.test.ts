@@ -1,7 +1,7 @@
 import { parseCompanions, parseSpending } from "../diaryInput";
 
 describe("parseSpending", () => {
-  it.each([
+  test.each([
     "1280",
     "1,280",
     "１２８０",
@@ -20,13 +20,13 @@ describe("parseSpending", () => {
     expect(parseSpending(text)).toBe(1280);
   });
 
-  it("reads blank text as 0", () => {
+  test("reads blank text as 0", () => {
     expect(parseSpending("　")).toBe(0);
   });
 });
 
 describe("parseCompanions", () => {
-  it("splits on each kind of comma", () => {
+  test("splits on each kind of comma", () => {
     expect(parseCompanions("小安, 阿哲，爸爸、媽媽；Mary Ann")).toEqual([
       "小安",
       "阿哲",
@@ -36,7 +36,7 @@ describe("parseCompanions", () => {
     ]);
   });
 
-  it("drops blank and repeated names", () => {
+  test("drops blank and repeated names", () => {
     expect(parseCompanions("小安、、 小安，")).toEqual(["小安"]);
   });
 });

@@ -12,9 +12,9 @@ import {
   splitRecordByVenue,
 } from "../diaryInsights";
 
-const DRAGONS = "AAA011";
-const GUARDIANS = "AEO011";
-const LIONS = "ADD011";
+const DRAGONS_ID = "AAA011";
+const GUARDIANS_ID = "AEO011";
+const LIONS_ID = "ADD011";
 const AWAY_SCORES = { W: 3, T: 5, L: 7 };
 
 /** Returns one entry for each letter of `results`, each for another game. */
@@ -53,22 +53,22 @@ describe("streaks", () => {
 
 describe("record splits", () => {
   test("opponents are ordered by games attended", () => {
-    const entries = [...buildEntries("W"), ...buildEntries("WLT", {}, { away_team_id: LIONS })];
+    const entries = [...buildEntries("W"), ...buildEntries("WLT", {}, { away_team_id: LIONS_ID })];
 
     expect(splitRecordByOpponent(entries)).toMatchObject([
-      { subject: LIONS, record: { wins: 1, losses: 1, ties: 1 } },
-      { subject: GUARDIANS, record: { wins: 1, losses: 0, ties: 0 } },
+      { subject: LIONS_ID, record: { wins: 1, losses: 1, ties: 1 } },
+      { subject: GUARDIANS_ID, record: { wins: 1, losses: 0, ties: 0 } },
     ]);
   });
 
   test("the home team is an away supporter's opponent", () => {
     expect(
-      splitRecordByOpponent(buildEntries("W", { supported_team_id: GUARDIANS })),
-    ).toMatchObject([{ subject: DRAGONS, record: { losses: 1 } }]);
+      splitRecordByOpponent(buildEntries("W", { supported_team_id: GUARDIANS_ID })),
+    ).toMatchObject([{ subject: DRAGONS_ID, record: { losses: 1 } }]);
   });
 
   test("a game without the supported team has no opponent", () => {
-    expect(splitRecordByOpponent(buildEntries("W", { supported_team_id: LIONS }))).toEqual([]);
+    expect(splitRecordByOpponent(buildEntries("W", { supported_team_id: LIONS_ID }))).toEqual([]);
   });
 
   test("ballparks are grouped by id", () => {
@@ -97,9 +97,9 @@ describe("record splits", () => {
 });
 
 test("the main team ignores games in which the supported team did not play", () => {
-  const entries = [...buildEntries("WW", { supported_team_id: LIONS }), ...buildEntries("W")];
+  const entries = [...buildEntries("WW", { supported_team_id: LIONS_ID }), ...buildEntries("W")];
 
-  expect(findMainTeamId(entries)).toBe(DRAGONS);
+  expect(findMainTeamId(entries)).toBe(DRAGONS_ID);
 });
 
 describe("a team's own win rate", () => {
@@ -112,17 +112,17 @@ describe("a team's own win rate", () => {
       buildSchedule({ entries: [loss] }),
     ];
 
-    expect(calculateTeamWinRate(schedules, DRAGONS)).toBe(0.75);
+    expect(calculateTeamWinRate(schedules, DRAGONS_ID)).toBe(0.75);
   });
 
   test.each([
     ["a tie", { away_score: 5 }],
     ["a live game", { status: "live" }],
     ["a Taiwan Series game", { kind: "C" }],
-    ["a game of other teams", { home_team_id: LIONS }],
+    ["a game of other teams", { home_team_id: LIONS_ID }],
   ])("excludes %s", (_name, overrides) => {
     expect(
-      calculateTeamWinRate([buildSchedule({ entries: [{ ...win, ...overrides }] })], DRAGONS),
+      calculateTeamWinRate([buildSchedule({ entries: [{ ...win, ...overrides }] })], DRAGONS_ID),
     ).toBeNull();
   });
 });

@@ -18,20 +18,20 @@ const serverEntry = buildServerEntry({
 const buildResult = (overrides) => buildWriteResult(buildWrite(pendingEntry), overrides);
 
 describe("mergeWriteResult", () => {
-  it("takes the server's version of an applied write", () => {
+  test("takes the server's version of an applied write", () => {
     const merged = mergeWriteResult(pendingEntry, buildResult({ entry: serverEntry }));
 
     expect(merged).toMatchObject({ sync_state: "synced", note: "remote", unsynced_write: null });
   });
 
-  it.each([
+  test.each([
     ["edited", buildDiaryEntry({ id: pendingEntry.id, sync_state: "pending" })],
     ["deleted", pendingDeletion],
   ])("ignores the result for an entry %s during the request", (_name, record) => {
     expect(mergeWriteResult(record, buildResult())).toBe(record);
   });
 
-  it.each(["entry_limit", "photo_limit", "deleted", "unknown_game", "invalid"])(
+  test.each(["entry_limit", "photo_limit", "deleted", "unknown_game", "invalid"])(
     "keeps the content of an entry refused with %s",
     (status) => {
       expect(mergeWriteResult(pendingEntry, buildResult({ status }))).toEqual({
@@ -42,7 +42,7 @@ describe("mergeWriteResult", () => {
     },
   );
 
-  it("lists both devices' photos when there are too many", () => {
+  test("lists both devices' photos when there are too many", () => {
     const result = buildResult({ status: "too_many_photos", entry: serverEntry });
 
     expect(mergeWriteResult(pendingEntry, result).photo_keys).toEqual([
@@ -56,11 +56,11 @@ describe("mergePulledEntry", () => {
   const mergeServerEntry = (record, overrides) =>
     mergePulledEntry(record, { ...serverEntry, ...overrides }, randomUUID);
 
-  it("replaces a synced entry", () => {
+  test("replaces a synced entry", () => {
     expect(mergeServerEntry(buildDiaryEntry()).note).toBe("remote");
   });
 
-  it("drops a photo that another device removed", () => {
+  test("drops a photo that another device removed", () => {
     const record = buildDiaryEntry({ photo_keys: ["removed"] });
 
     const merged = mergeServerEntry(record, { removed_photo_keys: ["removed"] });
@@ -68,7 +68,7 @@ describe("mergePulledEntry", () => {
     expect(merged).toMatchObject({ sync_state: "synced", photo_keys: ["remote-photo"] });
   });
 
-  it.each([
+  test.each([
     ["an edit", { note: "local", updated_at: "2026-09-13T00:00:00Z" }],
     ["a photo", { photo_keys: ["local-photo"] }],
   ])("requeues a synced entry with %s that the server has lost", (_name, changes) => {
@@ -77,17 +77,17 @@ describe("mergePulledEntry", () => {
     expect(merged).toMatchObject({ ...changes, sync_state: "pending" });
   });
 
-  it.each([pendingEntry, pendingDeletion])("keeps a $sync_state record", (record) => {
+  test.each([pendingEntry, pendingDeletion])("keeps a $sync_state record", (record) => {
     expect(mergeServerEntry(record)).toBe(record);
   });
 
-  it("updates only the server's version of a refused entry", () => {
+  test("updates only the server's version of a refused entry", () => {
     const merged = mergeServerEntry(buildRefusedEntry("photo_limit", { note: "local" }));
 
     expect(merged).toMatchObject({ note: "local", refusal: { server_entry: { note: "remote" } } });
   });
 
-  it("requeues an entry whose unreadable photo another device has uploaded", () => {
+  test("requeues an entry whose unreadable photo another device has uploaded", () => {
     const record = buildRefusedEntry("photo_unreadable", { photo_keys: ["remote-photo"] });
 
     expect(mergeServerEntry(record)).toMatchObject({ sync_state: "pending", refusal: null });
@@ -95,11 +95,11 @@ describe("mergePulledEntry", () => {
 });
 
 describe("mergeDeletion", () => {
-  it("removes a synced entry", () => {
+  test("removes a synced entry", () => {
     expect(mergeDeletion(buildDiaryEntry())).toBeNull();
   });
 
-  it("keeps an entry with unsynced changes", () => {
+  test("keeps an entry with unsynced changes", () => {
     expect(mergeDeletion(pendingEntry)).toMatchObject({
       note: "local",
       refusal: { reason: "deleted" },

@@ -22,7 +22,7 @@ function buildEntryOnEarlierDate(status) {
 }
 
 describe("getOutcome", () => {
-  it.each([
+  test.each([
     ["the winner", "win", "AAA011"],
     ["the loser", "loss", "AEO011"],
     ["a team that did not play", "none", "ACN011"],
@@ -31,19 +31,19 @@ describe("getOutcome", () => {
     expect(getOutcome(buildDiaryEntry({ supported_team_id }))).toBe(expected);
   });
 
-  it("is a tie at 0-0", () => {
+  test("is a tie at 0-0", () => {
     expect(getOutcome(buildEntryWithScore("2026-A-1", 0, 0))).toBe("tie");
   });
 
-  it("is none until the game is final", () => {
+  test("is none until the game is final", () => {
     expect(getOutcome(buildDiaryEntry({ game: buildDiaryGame({ status: "live" }) }))).toBe("none");
   });
 
-  it("is none on a date on which the game was postponed", () => {
+  test("is none on a date on which the game was postponed", () => {
     expect(getOutcome(buildEntryOnEarlierDate("postponed"))).toBe("none");
   });
 
-  it("is the final result on a date on which the game was suspended", () => {
+  test("is the final result on a date on which the game was suspended", () => {
     expect(getOutcome(buildEntryOnEarlierDate("suspended"))).toBe("win");
   });
 });
@@ -53,7 +53,7 @@ test("an earlier date keeps its own ballpark", () => {
 });
 
 describe("calculateRecord", () => {
-  it("excludes ties from the win rate", () => {
+  test("excludes ties from the win rate", () => {
     const record = calculateRecord([
       buildEntryWithScore("2026-A-1", 5, 3),
       buildEntryWithScore("2026-A-2", 1, 0),
@@ -64,11 +64,11 @@ describe("calculateRecord", () => {
     expect(record).toEqual({ gameCount: 4, wins: 2, losses: 1, ties: 1, winRate: 2 / 3 });
   });
 
-  it("has no win rate without a win or a loss", () => {
+  test("has no win rate without a win or a loss", () => {
     expect(calculateRecord([buildEntryWithScore("2026-A-1", 3, 3)]).winRate).toBeNull();
   });
 
-  it("counts a game with several entries once", () => {
+  test("counts a game with several entries once", () => {
     const entries = [buildEntryOnEarlierDate("postponed"), buildDiaryEntry(), buildDiaryEntry()];
 
     expect(calculateRecord(entries)).toMatchObject({ gameCount: 1, wins: 1 });

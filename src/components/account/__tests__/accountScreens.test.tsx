@@ -33,7 +33,7 @@ async function renderAccount(userOverrides = {}, entries = []) {
 }
 
 /** A dialog renders after the screen, so its button is the last with its name. */
-function pressButton(name: string | RegExp) {
+function pressLastButton(name: string | RegExp) {
   fireEvent.press(screen.getAllByRole("button", { name }).at(-1));
 }
 
@@ -63,7 +63,7 @@ test("an expired session names the account to sign in to", async () => {
 describe("signing out with a pending entry", () => {
   beforeEach(async () => {
     await renderAccount({}, [buildDiaryEntry({ sync_state: "pending" })]);
-    pressButton("Sign out");
+    pressLastButton("Sign out");
   });
 
   test("warns first", () => {
@@ -73,7 +73,7 @@ describe("signing out with a pending entry", () => {
   test("keeps the entry for that account only", async () => {
     const accountDiary = getCurrentDiary();
 
-    pressButton("Sign out");
+    pressLastButton("Sign out");
 
     await screen.findByText("You're browsing as a guest");
     expect(getDiaryEntries()).toEqual([]);
@@ -85,7 +85,7 @@ describe("removing an expired account from the phone", () => {
   beforeEach(async () => {
     await renderAccount({}, [buildDiaryEntry({ sync_state: "pending" })]);
     act(() => void useAuthStore.setState({ isSessionExpired: true }));
-    pressButton("Remove from this phone");
+    pressLastButton("Remove from this phone");
   });
 
   test("warns of an entry that is not backed up", () => {
@@ -95,7 +95,7 @@ describe("removing an expired account from the phone", () => {
   test("erases its diary", async () => {
     const accountDiary = getCurrentDiary();
 
-    pressButton("Remove");
+    pressLastButton("Remove");
 
     await screen.findByText("You're browsing as a guest");
     expect(getDiaryEntries(accountDiary)).toEqual([]);
@@ -107,8 +107,8 @@ describe("deleting the account", () => {
     await renderAccount({}, [buildDiaryEntry()]);
     const accountDiary = getCurrentDiary();
     act(() => router.push("/account/delete"));
-    pressButton("Delete account");
-    pressButton("Delete permanently");
+    pressLastButton("Delete account");
+    pressLastButton("Delete permanently");
     return accountDiary;
   }
 
@@ -133,14 +133,14 @@ describe("deleting the account", () => {
 describe("editing the display name", () => {
   beforeEach(async () => {
     await renderAccount({ display_name: "天母小安" });
-    pressButton(/天母小安/);
+    pressLastButton(/天母小安/);
     fireEvent.changeText(screen.getByLabelText("Display name"), "外野小安");
   });
 
   test("saving returns to the profile with the new name", async () => {
     mockRoute("patch", "/me", buildUserProfile({ display_name: "外野小安" }));
 
-    pressButton("Save");
+    pressLastButton("Save");
 
     expect(await screen.findByRole("button", { name: /外野小安/ })).toBeVisible();
   });
@@ -148,17 +148,17 @@ describe("editing the display name", () => {
   test("a refusal is explained and keeps the text", async () => {
     mockRefusal("patch", "/me", "display_name_rejected");
 
-    pressButton("Save");
+    pressLastButton("Save");
 
     await screen.findByText("That name breaks the community rules. Try another.");
     expect(screen.getByLabelText("Display name")).toHaveDisplayValue("外野小安");
   });
 
   test("going back discards the edit only after confirmation", async () => {
-    pressButton("Back");
+    pressLastButton("Back");
     await screen.findByText("Discard the new name?");
 
-    pressButton("Discard");
+    pressLastButton("Discard");
 
     expect(await screen.findByRole("button", { name: /天母小安/ })).toBeVisible();
   });

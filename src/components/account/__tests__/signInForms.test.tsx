@@ -6,6 +6,7 @@ import { getCurrentUser, useAuthStore } from "@/stores/authStore";
 import { buildSignInResult, buildUserProfile } from "@/testing/accounts";
 import { buildDiaryEntries } from "@/testing/builders/diary";
 import { storeDiaryEntries } from "@/testing/diary";
+import { pressButton } from "@/testing/interactions";
 import { mockRefusal, mockRoute } from "@/testing/mockServer";
 import { renderComponent, setOnline } from "@/testing/render";
 
@@ -22,7 +23,7 @@ describe("EmailForm", () => {
     renderComponent(<EmailForm onCodeSent={jest.fn()} />);
 
     fireEvent.changeText(screen.getByLabelText("Email"), EMAIL);
-    fireEvent.press(screen.getByRole("button", { name: "Send code" }));
+    await pressButton("Send code");
 
     expect(await screen.findByRole("alert")).toHaveTextContent(expectedMessage);
   });
@@ -67,11 +68,11 @@ describe("CodeForm", () => {
     expect(getCurrentUser()?.email).toBe(EMAIL);
   });
 
-  test("asks for the missing digits", () => {
+  test("asks for the missing digits", async () => {
     renderCodeForm();
     enterCode("482");
 
-    fireEvent.press(screen.getByRole("button", { name: "Sign in" }));
+    await pressButton("Sign in");
 
     expect(screen.getByRole("alert")).toHaveTextContent("Enter all 6 digits.");
   });
@@ -106,7 +107,7 @@ describe("CodeForm", () => {
     renderCodeForm();
     enterCode("482917");
 
-    fireEvent.press(await screen.findByRole("button", { name: "Send a new code" }));
+    await pressButton("Send a new code");
 
     await screen.findByText(/Send a new code in/);
     expect(screen.getByLabelText("6-digit code")).toHaveDisplayValue("");

@@ -3,6 +3,7 @@ import { Linking } from "react-native";
 import { queryClient } from "@/services/queryClient";
 import { signInTestUser } from "@/testing/accounts";
 import { buildBilling } from "@/testing/builders/billing";
+import { pressButton } from "@/testing/interactions";
 import { mockRoute } from "@/testing/mockServer";
 import { renderComponent } from "@/testing/render";
 import { AdBanner } from "../AdBanner";
@@ -42,7 +43,7 @@ test("opens the sponsor's link", async () => {
 test("reports the ad by email to the contact address", async () => {
   await renderBanner(SPONSOR);
 
-  fireEvent.press(await screen.findByRole("button", { name: "Ad options" }));
+  await pressButton("Ad options");
   fireEvent.press(await screen.findByRole("button", { name: /Report this ad/, disabled: false }));
 
   expect(openUrl).toHaveBeenCalledWith(

@@ -6,6 +6,7 @@ import { updatePreferences } from "@/stores/preferencesStore";
 import { useSnackbarStore } from "@/stores/snackbarStore";
 import { signInTestUser } from "@/testing/accounts";
 import { buildAlertPreferences } from "@/testing/builders/alerts";
+import { pressButton } from "@/testing/interactions";
 import { API_URL, mockRefusal, mockRoute, mockServer } from "@/testing/mockServer";
 import { renderComponent, setOnline } from "@/testing/render";
 import { setFakePermission } from "../../../../dev/fakes/push";
@@ -108,7 +109,7 @@ test("a fan who was never asked can allow notifications here", async () => {
   await setFakePermission("undetermined");
   await openAlerts();
 
-  fireEvent.press(screen.getByRole("button", { name: "Allow notifications" }));
+  await pressButton("Allow notifications");
 
   await waitFor(() => expect(screen.queryByText("Notifications are off")).not.toBeOnTheScreen());
 });

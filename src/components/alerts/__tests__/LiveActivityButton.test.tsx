@@ -36,13 +36,13 @@ async function restartApp() {
   await launchApp();
 }
 
-async function pressButton(name) {
+async function pressEnabledButton(name) {
   fireEvent.press(await screen.findByRole("button", { name, disabled: false }));
 }
 
 async function startActivity(adapters = {}) {
   await launchApp(buildGameOverview(), adapters);
-  await pressButton("Start live activity");
+  await pressEnabledButton("Start live activity");
   await screen.findByText("The score is on your lock screen");
 }
 
@@ -82,7 +82,7 @@ test("stopping works offline, and reaches the server on reconnection", async () 
   await startActivity();
   setOnline(false);
 
-  await pressButton("Stop live activity");
+  await pressEnabledButton("Stop live activity");
   await screen.findByText("Removed from your lock screen");
   setOnline(true);
 
@@ -112,7 +112,7 @@ test("a refused registration removes the activity and gives the reason", async (
   mockRefusal("put", ACTIVITY_PATH, "live_activity_limit_reached", { limit: 4 });
   await launchApp();
 
-  await pressButton("Start live activity");
+  await pressEnabledButton("Start live activity");
 
   expect(await screen.findByText(/You can follow 4 games at a time/)).toBeOnTheScreen();
   expect(await listFakeScores()).toEqual([]);
@@ -122,7 +122,7 @@ test("a denied permission offers the phone's settings", async () => {
   await setFakePermission("denied");
   await launchApp();
 
-  await pressButton("Start live activity");
+  await pressEnabledButton("Start live activity");
 
   expect(await screen.findByRole("button", { name: /Open settings/i })).toBeOnTheScreen();
 });

@@ -6,6 +6,7 @@ import { TEST_USER_ID } from "@/testing/accounts";
 import { buildMessage } from "@/testing/builders/chat";
 import { buildAuthor } from "@/testing/builders/moderation";
 import { fakeSocket } from "@/testing/fakeSocket";
+import { pressButton } from "@/testing/interactions";
 import { mockRoute } from "@/testing/mockServer";
 import { createWrapper } from "@/testing/render";
 
@@ -61,10 +62,6 @@ export function reconnectSocket() {
 
 export function getComposer() {
   return screen.getByLabelText("Message");
-}
-
-export async function pressButton(name) {
-  await act(async () => fireEvent.press(screen.getByRole("button", { name })));
 }
 
 export async function sendText(text) {

@@ -1,9 +1,10 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { signInTestUser } from "@/testing/accounts";
 import { fakeSocket } from "@/testing/fakeSocket";
+import { pressButton } from "@/testing/interactions";
 import { mockRoute } from "@/testing/mockServer";
 import { setOnline } from "@/testing/render";
-import { buildQuota, getComposer, openLounge, pressButton } from "./chatScreens";
+import { buildQuota, getComposer, openLounge } from "./chatScreens";
 
 async function openLoungeWithQuota(remainingCount) {
   await signInTestUser();

@@ -17,6 +17,7 @@ import {
   buildPlateAppearance,
   GAME_ID,
 } from "@/testing/builders/games";
+import { pressButton } from "@/testing/interactions";
 import { mockRefusal, mockRoute } from "@/testing/mockServer";
 import { renderScreen, setOnline } from "@/testing/render";
 import {
@@ -24,7 +25,6 @@ import {
   emitStateEvent,
   getComposer,
   mockHistory,
-  pressButton,
   reconnectSocket,
   renderChat,
 } from "./chatScreens";

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { buildUserProfile, signInTestUser, signOutTestUser } from "@/testing/accounts";
 import { fakeSocket } from "@/testing/fakeSocket";
+import { pressButton } from "@/testing/interactions";
 import { mockRoute } from "@/testing/mockServer";
 import {
   buildOwnMessage,
@@ -9,7 +10,6 @@ import {
   getComposer,
   getEmittedPayloads,
   openLounge,
-  pressButton,
   sendText,
   waitForRequests,
 } from "./chatScreens";

@@ -4,6 +4,7 @@ import { signInTestUser } from "@/testing/accounts";
 import { buildMessage } from "@/testing/builders/chat";
 import { buildAuthor } from "@/testing/builders/moderation";
 import { fakeSocket } from "@/testing/fakeSocket";
+import { pressButton } from "@/testing/interactions";
 import { API_URL, mockRoute, mockServer } from "@/testing/mockServer";
 import {
   emitServerEvent,
@@ -11,7 +12,6 @@ import {
   getEmittedPayloads,
   mockHistory,
   openLounge,
-  pressButton,
   reconnectSocket,
 } from "./chatScreens";
 

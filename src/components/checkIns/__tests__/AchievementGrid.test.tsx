@@ -1,5 +1,6 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { AchievementGrid } from "@/components/checkIns/AchievementGrid";
+import { pressButton } from "@/testing/interactions";
 import { mockRoute } from "@/testing/mockServer";
 import { renderComponent } from "@/testing/render";
 
@@ -25,7 +26,7 @@ test("a locked achievement shows its progress", async () => {
 test("pressing an achievement shows its rule", async () => {
   renderComponent(<AchievementGrid />);
 
-  fireEvent.press(await screen.findByRole("button", { name: /Diehard/ }));
+  await pressButton(/Diehard/);
 
   expect(screen.getByText("Check in at 30 games.")).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { LocationError } from "@/adapters/locationProvider";
 import { TodayCheckIn } from "@/components/checkIns/TodayCheckIn";
@@ -6,6 +6,7 @@ import { signInTestUser } from "@/testing/accounts";
 import { buildDiaryEntry } from "@/testing/builders/diary";
 import { buildGameSummary, buildVenue } from "@/testing/builders/games";
 import { storeDiaryEntries } from "@/testing/diary";
+import { pressButton } from "@/testing/interactions";
 import { mockRefusal, mockRoute } from "@/testing/mockServer";
 import { renderScreen, setOnline } from "@/testing/render";
 
@@ -21,7 +22,7 @@ async function renderCheckIn(adapters = {}) {
 
 async function pressCheckIn(adapters = {}) {
   await renderCheckIn(adapters);
-  fireEvent.press(screen.getByRole("button", { name: "Check in" }));
+  await pressButton("Check in");
 }
 
 test("a check-in names the achievement that it unlocked", async () => {
@@ -63,7 +64,7 @@ test("a check-in offers to open the game's existing entry", async () => {
 test("a guest's check-in continues after sign-in", async () => {
   mockRoute("post", "/check-ins", { season_check_in_count: 2, unlocked_achievements: [] });
   renderScreen(<TodayCheckIn games={[buildGameSummary()]} />);
-  fireEvent.press(screen.getByRole("button", { name: "Check in" }));
+  await pressButton("Check in");
 
   await signInTestUser();
   act(() => router.back());
@@ -76,7 +77,7 @@ test("a denied permission links to the phone's settings", async () => {
   const getCurrentPosition = () => Promise.reject(new LocationError("permission_denied"));
   await pressCheckIn({ systemSettings, locationProvider: { getCurrentPosition } });
 
-  fireEvent.press(await screen.findByRole("button", { name: "Open settings" }));
+  await pressButton("Open settings");
 
   expect(systemSettings.openAppSettings).toHaveBeenCalled();
 });

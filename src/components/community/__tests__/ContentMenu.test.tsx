@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { useState } from "react";
 import { signInTestUser, TEST_USER_ID } from "@/testing/accounts";
 import { buildAuthor } from "@/testing/builders/moderation";
+import { pressButton } from "@/testing/interactions";
 import { mockRefusal, mockRoute } from "@/testing/mockServer";
 import { renderComponent } from "@/testing/render";
 import { ContentMenu } from "../ContentMenu";
@@ -23,15 +24,11 @@ function renderMessage(author = buildAuthor()) {
   return screen.getByLabelText("Message");
 }
 
-function pressButton(name) {
-  fireEvent.press(screen.getByRole("button", { name }));
-}
-
-function sendReport(menuItem) {
+async function sendReport(menuItem) {
   fireEvent(renderMessage(), "longPress");
-  pressButton(menuItem);
+  await pressButton(menuItem);
   fireEvent.press(screen.getByRole("radio", { name: "Spam" }));
-  pressButton("Send report");
+  await pressButton("Send report");
 }
 
 test.each([
@@ -41,7 +38,7 @@ test.each([
   await signInTestUser();
   const requests = mockRoute("post", "/reports", null);
 
-  sendReport(menuItem);
+  await sendReport(menuItem);
 
   await waitFor(() => expect(screen.queryByRole("radio", { name: "Spam" })).toBeNull());
   expect(await requests[0].json()).toEqual({ ...expectedTarget, reason: "spam" });
@@ -51,7 +48,7 @@ test("keeps the reason and explains a refused report", async () => {
   await signInTestUser();
   mockRefusal("post", "/reports", "rate_limited");
 
-  sendReport("Report");
+  await sendReport("Report");
 
   expect(await screen.findByRole("alert")).toHaveTextContent(/Too many tries/);
   expect(screen.getByRole("radio", { name: "Spam" })).toBeChecked();
@@ -65,10 +62,10 @@ test("asks for confirmation after the Block accessibility action", async () => {
   expect(screen.getByText("Block 府城路人?")).toBeVisible();
 });
 
-test("asks a guest to sign in", () => {
+test("asks a guest to sign in", async () => {
   fireEvent(renderMessage(), "longPress");
 
-  pressButton("Report");
+  await pressButton("Report");
 
   expect(screen.getByText("Sign in to report or block")).toBeVisible();
 });

@@ -1,5 +1,4 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { Stack } from "expo-router";
 import { renderRouter } from "expo-router/testing-library";
 import DiaryScreen from "@/app/(tabs)/diary";
 import DiaryEntryScreen from "@/app/diary/[id]";
@@ -11,13 +10,13 @@ import { buildGameSummary } from "@/testing/builders/games";
 import { buildSchedule } from "@/testing/builders/schedule";
 import { getDiaryEntries, storeDiaryEntries } from "@/testing/diary";
 import { mockRoute } from "@/testing/mockServer";
-import { createWrapper } from "@/testing/render";
+import { createWrapper, HeaderlessStack } from "@/testing/render";
 import { AddToDiaryButton } from "../AddToDiaryButton";
 import { ExportDiaryRow } from "../ExportDiaryRow";
 import { SeasonRecap } from "../SeasonRecap";
 
 const ROUTES = {
-  _layout: () => <Stack screenOptions={{ headerShown: false }} />,
+  _layout: HeaderlessStack,
   index: SeasonRecap,
   account: ExportDiaryRow,
   game: () => <AddToDiaryButton game={buildGameSummary({ status: "final" })} />,

@@ -1,11 +1,10 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { Stack } from "expo-router";
 import { renderRouter } from "expo-router/testing-library";
 import TodayScreen from "@/app/(tabs)/index";
 import GameScreen from "@/app/games/[id]";
 import { buildGameDetail, GAME_ID } from "@/testing/builders/games";
 import { mockRoute } from "@/testing/mockServer";
-import { createWrapper } from "@/testing/render";
+import { createWrapper, HeaderlessStack } from "@/testing/render";
 
 export const GAME_PATH = `/games/${GAME_ID}`;
 
@@ -20,7 +19,7 @@ export function mockSnapshot(path, body, headers = {}) {
 export function renderGameScreens(initialUrl) {
   jest.useFakeTimers({ now: NOW });
   const routes = {
-    _layout: () => <Stack screenOptions={{ headerShown: false }} />,
+    _layout: HeaderlessStack,
     index: TodayScreen,
     "games/[id]": GameScreen,
   };

@@ -3,6 +3,7 @@ import { renderRouter } from "expo-router/testing-library";
 import ModerationLayout from "@/app/moderation/_layout";
 import { signInTestUser } from "@/testing/accounts";
 import { buildModeratorAction } from "@/testing/builders/moderation";
+import { pressButton } from "@/testing/interactions";
 import { mockRefusal, mockRoute } from "@/testing/mockServer";
 import { createWrapper, renderComponent } from "@/testing/render";
 import { ActionCard } from "../ActionCard";
@@ -19,9 +20,9 @@ async function openNewsForm(role) {
   return renderRouter(ROUTES, { initialUrl: "/moderation/news", wrapper: createWrapper() });
 }
 
-function submitHeadline(headline) {
+async function submitHeadline(headline) {
   fireEvent.changeText(screen.getByLabelText("Headline in Chinese"), headline);
-  fireEvent.press(screen.getByRole("button", { name: "Publish" }));
+  await pressButton("Publish");
 }
 
 async function confirmPublication() {
@@ -39,9 +40,9 @@ test("publishes news with its category and club after confirmation", async () =>
   const requests = mockRoute("post", "/moderation/news", { action_id: "action-1" });
   const app = await openNewsForm("moderator");
 
-  fireEvent.press(screen.getByRole("button", { name: "Injury" }));
-  fireEvent.press(screen.getByRole("button", { name: "Lions" }));
-  submitHeadline("先發投手休養兩週");
+  await pressButton("Injury");
+  await pressButton("Lions");
+  await submitHeadline("先發投手休養兩週");
   await confirmPublication();
 
   await waitFor(() => expect(app.getPathname()).toBe("/"));
@@ -55,7 +56,7 @@ test("publishes news with its category and club after confirmation", async () =>
 test("retries failed news with the same id", async () => {
   const failedRequests = mockRefusal("post", "/moderation/news", "service_unavailable");
   const app = await openNewsForm("moderator");
-  submitHeadline("先發投手休養兩週");
+  await submitHeadline("先發投手休養兩週");
   await confirmPublication();
   await screen.findByRole("alert");
   const retriedRequests = mockRoute("post", "/moderation/news", { action_id: "action-1" });

@@ -1,7 +1,8 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { SnackbarHost } from "@/components/ui/SnackbarHost";
 import { signInTestUser, TEST_USER_ID } from "@/testing/accounts";
 import { buildAuthor, buildReviewItem } from "@/testing/builders/moderation";
+import { pressButton } from "@/testing/interactions";
 import { mockRefusal, mockRoute } from "@/testing/mockServer";
 import { renderComponent } from "@/testing/render";
 import { ReviewQueue } from "../ReviewQueue";
@@ -59,7 +60,7 @@ test("sends a decision with the revision that was shown", async () => {
   const requests = mockRoute("post", DECISIONS_PATH, { action_id: "action-1" });
   await renderQueue();
 
-  fireEvent.press(screen.getByRole("button", { name: "Hide" }));
+  await pressButton("Hide");
 
   await screen.findByText("No open reports");
   expect(await requests[0].json()).toEqual({
@@ -73,7 +74,7 @@ test("sends a decision with the revision that was shown", async () => {
 test("asks before suspending", async () => {
   await renderQueue();
 
-  fireEvent.press(screen.getByRole("button", { name: "Suspend 7 days" }));
+  await pressButton("Suspend 7 days");
 
   expect(screen.getByText("Suspend 府城路人?")).toBeVisible();
 });
@@ -82,10 +83,10 @@ test("undoes a decision from the snackbar after its card is gone", async () => {
   mockRoute("post", DECISIONS_PATH, { action_id: "action-1" });
   mockRoute("post", "/moderation/actions/action-1/undo", null);
   await renderQueue();
-  fireEvent.press(screen.getByRole("button", { name: "Dismiss" }));
+  await pressButton("Dismiss");
   await screen.findByText("No open reports");
 
-  fireEvent.press(screen.getByRole("button", { name: "Undo" }));
+  await pressButton("Undo");
 
   expect(await screen.findByText("Undone")).toBeOnTheScreen();
 });
@@ -94,7 +95,7 @@ test("reloads the queue when another moderator decided first", async () => {
   mockRefusal("post", DECISIONS_PATH, "review_outdated");
   await renderQueue();
 
-  fireEvent.press(screen.getByRole("button", { name: "Hide" }));
+  await pressButton("Hide");
 
   await screen.findByText("No open reports");
   expect(screen.getByText("This item has changed or was already reviewed.")).toBeOnTheScreen();

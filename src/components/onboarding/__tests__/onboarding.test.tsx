@@ -7,6 +7,7 @@ import TeamStepScreen from "@/app/onboarding/index";
 import NotificationsStepScreen from "@/app/onboarding/notifications";
 import { SnackbarHost } from "@/components/ui/SnackbarHost";
 import { updatePreferences, usePreferencesStore } from "@/stores/preferencesStore";
+import { pressButton } from "@/testing/interactions";
 import { createWrapper } from "@/testing/render";
 import { OnboardingGate } from "../OnboardingGate";
 
@@ -36,7 +37,7 @@ function launchApp({ initialUrl = "/", requestPermission = jest.fn(async () => "
 
 async function completeTeamStep() {
   fireEvent.press(await screen.findByRole("radio", { name: "Wei Chuan Dragons" }));
-  fireEvent.press(screen.getByRole("button", { name: "Next" }));
+  await pressButton("Next");
   return screen.findByRole("button", { name: "Turn on notifications" });
 }
 
@@ -88,7 +89,7 @@ test("a guest who denies the permission is not asked to sign in", async () => {
 test("Skip completes onboarding without a favorite team", async () => {
   launchApp();
 
-  fireEvent.press(await screen.findByRole("button", { name: "Skip" }));
+  await pressButton("Skip");
 
   await screen.findByText("Today screen");
   expect(usePreferencesStore.getState()).toMatchObject({

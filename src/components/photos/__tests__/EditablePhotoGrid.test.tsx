@@ -1,6 +1,7 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { useState } from "react";
 import { buildPickedPhoto } from "@/testing/builders/diary";
+import { pressButton } from "@/testing/interactions";
 import { renderComponent } from "@/testing/render";
 import { EditablePhotoGrid } from "../EditablePhotoGrid";
 
@@ -13,10 +14,6 @@ function StatefulGrid({ photoCount }) {
 
 function renderGrid(photoCount, adapters = {}) {
   renderComponent(<StatefulGrid photoCount={photoCount} />, { adapters });
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole("button", { name }));
 }
 
 test("the library fills only the remaining cells", async () => {

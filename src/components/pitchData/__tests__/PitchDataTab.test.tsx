@@ -1,6 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { buildUserProfile, signInTestUser } from "@/testing/accounts";
 import { buildGameDetail, buildPlateAppearance, GAME_ID } from "@/testing/builders/games";
+import { pressButton } from "@/testing/interactions";
 import { mockRefusal, mockRoute } from "@/testing/mockServer";
 import { renderComponent } from "@/testing/render";
 import { PitchDataTab } from "../PitchDataTab";
@@ -35,10 +36,6 @@ function buildTab(gameOverrides = {}) {
 
 function mockAtBats(atBats) {
   return mockRoute("get", PITCH_DATA_PATH, { plate_appearances: atBats });
-}
-
-function pressButton(name) {
-  fireEvent.press(screen.getByRole("button", { name }));
 }
 
 describe("without Pro", () => {
@@ -83,8 +80,8 @@ describe("with Pro", () => {
     expect(screen.getByRole("radio", { checked: true })).toHaveTextContent(/153km\/h2395rpm/);
   });
 
-  test("tapping a marker selects its row", () => {
-    pressButton("Location of pitch 1");
+  test("tapping a marker selects its row", async () => {
+    await pressButton("Location of pitch 1");
 
     expect(screen.getByRole("radio", { checked: true })).toHaveTextContent(/131km\/h/);
   });
@@ -95,16 +92,16 @@ describe("with Pro", () => {
     expect(screen.getByRole("button", { name: "Location of pitch 1" })).toBeSelected();
   });
 
-  test("lists an untracked pitch without plotting it", () => {
-    pressButton("Previous at-bat");
+  test("lists an untracked pitch without plotting it", async () => {
+    await pressButton("Previous at-bat");
 
     expect(screen.getByRole("radio", { name: /Not tracked/ })).toBeVisible();
     expect(screen.queryByRole("button", { name: "Location of pitch 2" })).toBeNull();
   });
 
-  test("picks an at-bat of another inning from the sheet", () => {
-    pressButton(/高立辰/);
-    pressButton("1st");
+  test("picks an at-bat of another inning from the sheet", async () => {
+    await pressButton(/高立辰/);
+    await pressButton("1st");
     fireEvent.press(screen.getByRole("radio", { name: /方奕安/ }));
 
     expect(screen.getByText("Bottom 1st · At-bat 1")).toBeVisible();
@@ -119,7 +116,7 @@ describe("with Pro", () => {
   });
 
   test("keeps an earlier at-bat selected as the game goes on", async () => {
-    pressButton("Previous at-bat");
+    await pressButton("Previous at-bat");
     mockAtBats([buildAtBat(1, "方奕安", [141, null]), AT_BATS[1], NEXT_AT_BAT]);
 
     screen.rerender(buildTab(LATER_UPDATE));

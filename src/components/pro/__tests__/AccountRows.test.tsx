@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import { SnackbarHost } from "@/components/ui/SnackbarHost";
 import { buildUserProfile, signInTestUser } from "@/testing/accounts";
@@ -8,6 +8,7 @@ import {
   mockSubscription,
   PROOF,
 } from "@/testing/builders/billing";
+import { pressButton } from "@/testing/interactions";
 import { mockRefusal, mockRoute } from "@/testing/mockServer";
 import { renderComponent } from "@/testing/render";
 import { RestorePurchasesRow } from "../RestorePurchasesRow";
@@ -35,14 +36,14 @@ describe("SubscriptionRow", () => {
     await signInTestUser({ is_pro: true });
     renderComponent(<SubscriptionRow />);
 
-    fireEvent.press(await screen.findByRole("button", { name: /Pro yearly/ }));
-    fireEvent.press(screen.getByRole("button", { name: "Manage subscription" }));
+    await pressButton(/Pro yearly/);
+    await pressButton("Manage subscription");
 
     expect(openUrl).toHaveBeenCalledWith("https://apps.apple.com/account/subscriptions");
   });
 });
 
-describe("RestorePurchasesRow", () => {
+describe("RestorePurchasesRow", async () => {
   async function pressRestore(billingOverrides = {}) {
     await signInTestUser();
     renderComponent(
@@ -52,7 +53,7 @@ describe("RestorePurchasesRow", () => {
       </>,
       { adapters: { billing: buildBilling(billingOverrides) } },
     );
-    fireEvent.press(screen.getByRole("button", { name: "Restore purchases" }));
+    await pressButton("Restore purchases");
   }
 
   test("sends the restored proof to the server", async () => {

@@ -8,6 +8,7 @@ import {
   mockSubscription,
   PROOF,
 } from "@/testing/builders/billing";
+import { pressButton } from "@/testing/interactions";
 import { mockRefusal } from "@/testing/mockServer";
 import { renderComponent, setOnline } from "@/testing/render";
 import { PaywallOffer } from "../PaywallOffer";
@@ -16,10 +17,6 @@ function renderPaywall(billingOverrides = {}) {
   const billing = buildBilling(billingOverrides);
   renderComponent(<PaywallScreen />, { adapters: { billing } });
   return billing;
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole("button", { name }));
 }
 
 describe("offer", () => {

@@ -9,6 +9,7 @@ import {
   buildStandingsEntry,
   buildTeamStatsTable,
 } from "@/testing/builders/stats";
+import { pressByRole } from "@/testing/interactions";
 import { mockRefusal, mockRoute } from "@/testing/mockServer";
 import { createWrapper, setOnline } from "@/testing/render";
 
@@ -24,10 +25,6 @@ function openStats(overrides = {}) {
 
 function openStandings(rows) {
   openStats({ tables: [{ period: "second_half", rows }] });
-}
-
-async function pressByRole(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
 }
 
 describe("standings", () => {

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { buildUserProfile, signInTestUser } from "@/testing/accounts";
 import { buildListing } from "@/testing/builders/swap";
+import { pressButton } from "@/testing/interactions";
 import { mockRefusal, mockRoute } from "@/testing/mockServer";
 import { renderComponent, setOnline } from "@/testing/render";
 import { CommentBar } from "../CommentBar";
@@ -19,9 +20,9 @@ function typeComment(text = TEXT) {
   fireEvent.changeText(screen.getByLabelText("Add a comment…"), text);
 }
 
-function sendComment() {
+async function sendComment() {
   typeComment();
-  fireEvent.press(screen.getByRole("button", { name: "Send" }));
+  await pressButton("Send");
 }
 
 test("offers Pro to a free fan instead of the input", async () => {
@@ -69,7 +70,7 @@ test("keeps the draft on screen once the listing is traded", async () => {
 test("keeps text that is typed while a comment is being sent", async () => {
   mockRoute("post", COMMENTS_PATH, {});
   const onSent = await renderBar();
-  sendComment();
+  await sendComment();
 
   typeComment("And a towel");
 
@@ -80,7 +81,7 @@ test("keeps text that is typed while a comment is being sent", async () => {
 test("removes a refusal once the text is edited", async () => {
   mockRefusal("post", COMMENTS_PATH, "swap_rule_violation");
   await renderBar();
-  sendComment();
+  await sendComment();
   await screen.findByRole("alert");
 
   typeComment("And a towel");
@@ -102,8 +103,8 @@ test("sends a first comment only after the rules are accepted", async () => {
   const requests = mockRoute("post", COMMENTS_PATH, {});
   await renderBar({ has_accepted_rules: false });
 
-  sendComment();
-  fireEvent.press(screen.getByRole("button", { name: "Agree and continue" }));
+  await sendComment();
+  await pressButton("Agree and continue");
 
   await screen.findByDisplayValue("");
   expect(requests).toHaveLength(1);
@@ -112,11 +113,11 @@ test("sends a first comment only after the rules are accepted", async () => {
 test("retries a failed comment with the same id", async () => {
   const failedRequests = mockRefusal("post", COMMENTS_PATH, "service_unavailable");
   await renderBar();
-  sendComment();
+  await sendComment();
   await screen.findByRole("alert");
   const retriedRequests = mockRoute("post", COMMENTS_PATH, {});
 
-  fireEvent.press(screen.getByRole("button", { name: "Send" }));
+  await pressButton("Send");
 
   await screen.findByDisplayValue("");
   expect(await retriedRequests[0].json()).toEqual(await failedRequests[0].json());
@@ -127,7 +128,7 @@ test("shows the end date after a refusal reveals a new suspension", async () => 
   mockRoute("get", "/me", buildUserProfile({ suspended_until: "2099-01-01T00:00:00Z" }));
   await renderBar();
 
-  sendComment();
+  await sendComment();
 
   expect(await screen.findByText(/suspended until Thu, Jan 1 at 08:00/)).toBeVisible();
 });

@@ -6,6 +6,7 @@ import EditListingScreen from "@/app/swap/[id]/edit";
 import NewListingScreen from "@/app/swap/new";
 import { signInTestUser } from "@/testing/accounts";
 import { buildListing } from "@/testing/builders/swap";
+import { pressButton } from "@/testing/interactions";
 import { mockRefusal, mockRoute } from "@/testing/mockServer";
 import { createWrapper } from "@/testing/render";
 
@@ -24,20 +25,16 @@ async function openScreen(initialUrl, profile = { is_pro: true }) {
   return renderRouter(ROUTES, { initialUrl, wrapper: createWrapper() });
 }
 
-function pressButton(name) {
-  fireEvent.press(screen.getByRole("button", { name }));
-}
-
-function submitListing(offering, wanting) {
+async function submitListing(offering, wanting) {
   fireEvent.changeText(screen.getByLabelText("Offering"), offering);
   fireEvent.changeText(screen.getByLabelText("Wanting"), wanting);
-  pressButton("Post listing");
+  await pressButton("Post listing");
 }
 
 test("treats whitespace as a missing item", async () => {
   await openScreen("/swap/new");
 
-  submitListing("Home jersey", " ");
+  await submitListing("Home jersey", " ");
 
   expect(await screen.findByRole("alert")).toHaveTextContent("Say what you'd like in return.");
 });
@@ -46,7 +43,7 @@ test("keeps the text that the ticket rule refused", async () => {
   mockRefusal("post", "/swap/listings", "swap_rule_violation", { field: "offering" });
   await openScreen("/swap/new");
 
-  submitListing("Trade ticket for cap", "Cap");
+  await submitListing("Trade ticket for cap", "Cap");
 
   await screen.findByText("Tickets and sales aren't allowed in Swap");
   expect(screen.getByLabelText("Offering")).toHaveDisplayValue("Trade ticket for cap");
@@ -55,11 +52,11 @@ test("keeps the text that the ticket rule refused", async () => {
 test("retries a failed listing with the same id", async () => {
   const failedRequests = mockRefusal("post", "/swap/listings", "service_unavailable");
   await openScreen("/swap/new");
-  submitListing("Home jersey", "Away cap");
+  await submitListing("Home jersey", "Away cap");
   await screen.findByRole("alert");
   const retriedRequests = mockRoute("post", "/swap/listings", buildListing());
 
-  pressButton("Post listing");
+  await pressButton("Post listing");
 
   await screen.findByText("Comments");
   expect(await retriedRequests[0].json()).toEqual(await failedRequests[0].json());
@@ -68,7 +65,7 @@ test("retries a failed listing with the same id", async () => {
 test("opens the paywall when a free fan submits the form", async () => {
   const app = await openScreen("/swap/new", { is_pro: false });
 
-  submitListing("Home jersey", "Away cap");
+  await submitListing("Home jersey", "Away cap");
 
   expect(app.getPathnameWithParams()).toBe("/paywall?reason=swap");
 });
@@ -78,7 +75,7 @@ test("asks before discarding typed text", async () => {
   fireEvent.changeText(screen.getByLabelText("Offering"), "Home jersey");
   await screen.findByDisplayValue("Home jersey");
 
-  pressButton("Close");
+  await pressButton("Close");
 
   expect(await screen.findByText("Discard your changes?")).toBeVisible();
 });
@@ -94,7 +91,7 @@ test("saves an edit with the listing's existing photos", async () => {
   const app = await openScreen("/swap/listing-1/edit");
 
   fireEvent.changeText(await screen.findByLabelText("Wanting"), "Towel");
-  pressButton("Save changes");
+  await pressButton("Save changes");
 
   await waitFor(() => expect(app.getPathname()).toBe("/"));
   expect(await requests[0].json()).toMatchObject({ wanting: "Towel", photo_keys: ["photo-1"] });
@@ -104,10 +101,10 @@ test("replaces an open listing once its author is blocked", async () => {
   mockRoute("get", LISTING_PATH, buildListing());
   mockRoute("put", "/blocks/author-1", null);
   await openScreen("/swap/listing-1");
-  fireEvent.press(await screen.findByRole("button", { name: "More" }));
+  await pressButton("More");
 
-  pressButton("Block");
-  pressButton("Block");
+  await pressButton("Block");
+  await pressButton("Block");
 
   expect(await screen.findByText("This listing is no longer available")).toBeVisible();
 });
@@ -116,7 +113,7 @@ test("disables Edit for a hidden listing", async () => {
   mockRoute("get", LISTING_PATH, buildListing({ state: "hidden" }));
   await openScreen("/swap/listing-1", { id: "author-1", is_pro: true });
 
-  fireEvent.press(await screen.findByRole("button", { name: "More" }));
+  await pressButton("More");
 
   expect(screen.getByRole("button", { name: /^Edit/ })).toBeDisabled();
 });

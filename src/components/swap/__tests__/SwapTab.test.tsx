@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { signInTestUser } from "@/testing/accounts";
 import { buildListing } from "@/testing/builders/swap";
+import { pressButton } from "@/testing/interactions";
 import { mockRoute } from "@/testing/mockServer";
 import { renderScreen } from "@/testing/render";
 import { SwapTab } from "../SwapTab";
@@ -40,7 +41,7 @@ test("hides a blocked author's listing that is still in the loaded list", async 
   const card = await screen.findByRole("button", { name: /^Home jersey/ });
 
   fireEvent(card, "accessibilityAction", { nativeEvent: { actionName: "block" } });
-  fireEvent.press(screen.getByRole("button", { name: "Block" }));
+  await pressButton("Block");
 
   expect(await screen.findByText("Nothing to swap yet")).toBeVisible();
 });

@@ -38,7 +38,7 @@ const findEntry = (id) => getDiaryEntries().find((entry) => entry.id === id);
 beforeEach(() => signInTestUser());
 
 describe("saving", () => {
-  it("keeps a pending entry and its photo across a restart", async () => {
+  test("keeps a pending entry and its photo across a restart", async () => {
     const photo = buildPickedPhoto();
     await createEntry({ ticket_photo: photo });
 
@@ -50,7 +50,7 @@ describe("saving", () => {
     expect(await fakePhotoStorage.findPhotoUri(photo.key)).toBe(photo.uri);
   });
 
-  it("writes only the saved entry of 1,000", async () => {
+  test("writes only the saved entry of 1,000", async () => {
     await storeDiaryEntries(buildDiaryEntries(1000));
     const [entry] = getDiaryEntries();
     AsyncStorage.multiSet.mockClear();
@@ -61,7 +61,7 @@ describe("saving", () => {
     expect(writtenPairs.map(([key]) => key)).toEqual([getStorageKey(entry.id)]);
   });
 
-  it("dates an edit after the version it replaces when the clock is behind", async () => {
+  test("dates an edit after the version it replaces when the clock is behind", async () => {
     const entry = buildDiaryEntry({ updated_at: "2099-01-01T00:00:00.123456Z" });
     await storeDiaryEntries([entry]);
 
@@ -70,7 +70,7 @@ describe("saving", () => {
     expect(findEntry(entry.id).updated_at).toBe("2099-01-01T00:00:00.124Z");
   });
 
-  it("does not remove a photo that arrived while the editor was open", async () => {
+  test("does not remove a photo that arrived while the editor was open", async () => {
     const original = buildDiaryEntry({ photo_keys: ["shown"] });
     await storeDiaryEntries([{ ...original, photo_keys: ["shown", "pulled"] }]);
 
@@ -79,7 +79,7 @@ describe("saving", () => {
     expect(findEntry(original.id).unsynced_write.removed_photo_keys).toEqual(["shown"]);
   });
 
-  it("names the photos removed by every edit since the last sync", async () => {
+  test("names the photos removed by every edit since the last sync", async () => {
     const entry = buildDiaryEntry({ photo_keys: ["first", "second"] });
     await editEntry(entry, { photos: [{ key: "second" }] });
 
@@ -88,7 +88,7 @@ describe("saving", () => {
     expect(findEntry(entry.id).unsynced_write.removed_photo_keys).toEqual(["first", "second"]);
   });
 
-  it("rejects and changes nothing when the disk is full", async () => {
+  test("rejects and changes nothing when the disk is full", async () => {
     const photo = buildPickedPhoto();
     const writePairs = AsyncStorage.multiSet.getMockImplementation();
     // The first write copies the photo, and the second stores the entry.
@@ -111,23 +111,23 @@ describe("at the free limits", () => {
 
   beforeEach(() => storeDiaryEntries([...photoEntries, ...plainEntries]));
 
-  it("rejects a new entry", async () => {
+  test("rejects a new entry", async () => {
     await expect(createEntry()).rejects.toMatchObject({ code: "entry_limit" });
   });
 
-  it("rejects photos on a fourth entry", async () => {
+  test("rejects photos on a fourth entry", async () => {
     await expect(
       editEntry(plainEntries[0], { photos: [buildPickedPhoto()] }),
     ).rejects.toMatchObject({ code: "photo_limit" });
   });
 
-  it("accepts more photos on an entry that has one", async () => {
+  test("accepts more photos on an entry that has one", async () => {
     const id = await editEntry(photoEntries[0], { photos: [buildPickedPhoto()] });
 
     expect(findEntry(id).photo_keys).toHaveLength(1);
   });
 
-  it("accepts one of two concurrent entries after a deletion", async () => {
+  test("accepts one of two concurrent entries after a deletion", async () => {
     await deleteEntry(getCurrentDiary(), plainEntries[0].id);
 
     await Promise.allSettled([createEntry(), createEntry()]);
@@ -135,7 +135,7 @@ describe("at the free limits", () => {
     expect(getDiaryEntries()).toHaveLength(20);
   });
 
-  it("accepts a new entry with photos from Pro", async () => {
+  test("accepts a new entry with photos from Pro", async () => {
     await createEntry({ photos: [buildPickedPhoto()] }, true);
 
     expect(getDiaryEntries()).toHaveLength(21);
@@ -143,7 +143,7 @@ describe("at the free limits", () => {
 });
 
 describe("a refused entry", () => {
-  it("returns to the account's version when discarded", async () => {
+  test("returns to the account's version when discarded", async () => {
     const server_entry = buildDiaryEntry();
     const refusal = { reason: "photo_limit", server_entry };
     await storeDiaryEntries([
@@ -155,7 +155,7 @@ describe("a refused entry", () => {
     expect(getDiaryEntries()).toEqual([server_entry]);
   });
 
-  it("is saved as new with the photos that the phone holds", async () => {
+  test("is saved as new with the photos that the phone holds", async () => {
     const entry = buildRefusedEntry("deleted", { note: "kept", photo_keys: ["local", "remote"] });
     await fakePhotoStorage.savePhoto("local", "file:///local.jpg");
     await storeDiaryEntries([entry]);
@@ -171,7 +171,7 @@ describe("a refused entry", () => {
 describe("loading", () => {
   const damagedEntry = buildDiaryEntry();
 
-  it.each([
+  test.each([
     ["truncated JSON", '{"version":1,"rec'],
     ["a missing game", JSON.stringify({ version: 1, record: { ...damagedEntry, game: null } })],
     ["a later format", JSON.stringify({ version: 2, record: damagedEntry })],
@@ -184,7 +184,7 @@ describe("loading", () => {
     expect(store.getState()).toMatchObject({ entries: [{ id }], unreadableIds: [damagedEntry.id] });
   });
 
-  it("pulls from the start after an unreadable entry was discarded", async () => {
+  test("pulls from the start after an unreadable entry was discarded", async () => {
     await getCurrentDiary().saveCursor("epoch:7");
     await AsyncStorage.setItem(getStorageKey(damagedEntry.id), "{");
     await discardUnreadableEntries(await reloadDiary());
@@ -194,7 +194,7 @@ describe("loading", () => {
     expect(store.getState()).toMatchObject({ cursor: null, unreadableIds: [] });
   });
 
-  it("reports a storage failure", async () => {
+  test("reports a storage failure", async () => {
     AsyncStorage.getAllKeys
       .mockRejectedValueOnce(new Error("I/O"))
       .mockRejectedValueOnce(new Error("I/O"));

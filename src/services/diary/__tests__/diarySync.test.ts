@@ -35,7 +35,7 @@ describe("syncDiary", () => {
     await getCurrentDiary().saveCursor("epoch:7");
   });
 
-  it("resends a synced entry that a full pull does not list", async () => {
+  test("resends a synced entry that a full pull does not list", async () => {
     mockPull({ is_first_page: true });
 
     await runSync();
@@ -43,7 +43,7 @@ describe("syncDiary", () => {
     expect(writes).toMatchObject([{ id: entry.id, updated_at: entry.updated_at }]);
   });
 
-  it.each([
+  test.each([
     ["a full pull lists", { is_first_page: true, entries: [buildServerEntry({ id: entry.id })] }],
     ["a full pull deletes", { is_first_page: true, deleted_entry_ids: [entry.id] }],
     ["an incremental pull does not list", { is_first_page: false }],
@@ -55,7 +55,7 @@ describe("syncDiary", () => {
     expect(writes).toEqual([]);
   });
 
-  it("keeps the cursor if the disk is too full for the page", async () => {
+  test("keeps the cursor if the disk is too full for the page", async () => {
     mockPull({ entries: [buildServerEntry()], cursor: "epoch:8" });
     AsyncStorage.multiSet.mockRejectedValueOnce(new Error("disk full"));
 
@@ -67,7 +67,7 @@ describe("syncDiary", () => {
     });
   });
 
-  it("restores a corrupt entry with a full pull", async () => {
+  test("restores a corrupt entry with a full pull", async () => {
     await AsyncStorage.setItem(`diary:${TEST_USER_ID}:entry:${entry.id}`, "{");
     await reloadDiary();
     const requests = mockPull({ entries: [buildServerEntry({ id: entry.id })] });
@@ -81,7 +81,7 @@ describe("syncDiary", () => {
 });
 
 describe("getNextSyncDelayMs", () => {
-  it.each([
+  test.each([
     [1, 5_000],
     [3, 20_000],
     [50, 300_000],
@@ -89,7 +89,7 @@ describe("getNextSyncDelayMs", () => {
     expect(getNextSyncDelayMs({ consecutiveFailureCount, entries: [] }, 0)).toBe(expected);
   });
 
-  it("is a minute while an entry's game is in progress", () => {
+  test("is a minute while an entry's game is in progress", () => {
     const game = buildDiaryGame({ status: "live" });
     const state = { consecutiveFailureCount: 0, entries: [buildDiaryEntry({ game })] };
 
