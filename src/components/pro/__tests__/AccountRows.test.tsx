@@ -43,7 +43,7 @@ describe("SubscriptionRow", () => {
   });
 });
 
-describe("RestorePurchasesRow", async () => {
+describe("RestorePurchasesRow", () => {
   async function pressRestore(billingOverrides = {}) {
     await signInTestUser();
     renderComponent(
