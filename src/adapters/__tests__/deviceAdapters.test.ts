@@ -1,9 +1,10 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import * as Notifications from "expo-notifications";
+import { renderRouter } from "expo-router/testing-library";
 import { signInTestUser } from "@/testing/accounts";
 import { GAME_ID } from "@/testing/builders/games";
 import { mockRoute } from "@/testing/mockServer";
-import { renderApp } from "";
+import { createWrapper } from "@/testing/render";
 import { deviceAdapters } from "../deviceAdapters";
 
 // jest-expo mocks every other native module that the iOS adapters use.
@@ -28,15 +29,19 @@ jest.mock("expo-notifications", () => ({
   getLastNotificationResponse: jest.fn(() => null),
 }));
 
+function launchApp() {
+  return renderRouter("src/app", { wrapper: createWrapper(deviceAdapters) });
+}
+
 test("the app starts with the device adapters", async () => {
-  renderApp("/", { adapters: deviceAdapters });
+  launchApp();
 
   expect(await screen.findByText("Community")).toBeOnTheScreen();
 });
 
 test("signing in links the native push token", async () => {
   const linkRequests = mockRoute("put", "/alerts/device", null);
-  renderApp("/", { adapters: deviceAdapters });
+  launchApp();
   await screen.findByText("Community");
 
   await signInTestUser();
@@ -51,7 +56,7 @@ test("an alert that launched the app opens its game", async () => {
     notification: { request: { content } },
   });
 
-  const app = renderApp("/", { adapters: deviceAdapters });
+  const app = launchApp();
 
   await waitFor(() => expect(app.getPathname()).toBe(`/games/${GAME_ID}`));
 });
