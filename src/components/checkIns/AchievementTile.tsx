@@ -22,7 +22,7 @@ export function AchievementTile({ achievement, onPress }: Props) {
       <AppText variant="secondaryBold" align="center" style={styles.title}>
         {t(`achievements.items.${code}.title`)}
       </AppText>
-      <AppText variant="caption" color="textMuted">
+      <AppText compact variant="caption" color="textMuted">
         {unlocked_at
           ? formatNumericDate(unlocked_at, language)
           : t("achievements.progress", { progress, target })}

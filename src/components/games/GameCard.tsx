@@ -49,7 +49,13 @@ export const GameCard = memo(function GameCard({
         <Divider vertical />
         <View style={styles.details}>
           <GameStatus game={game} />
-          <AppText variant="secondary" color="textSecondary" align="center">
+          <AppText
+            compact
+            numberOfLines={2}
+            variant="secondary"
+            color="textSecondary"
+            align="center"
+          >
             {game.rescheduled_date
               ? t("games.movedTo", {
                   date: formatMonthDay(game.rescheduled_date, language).replace(

@@ -23,7 +23,7 @@ export function AppText({
   style,
   ...props
 }: AppTextProps) {
-  const hasLimitedScale = compact || variant.startsWith("numeral");
+  const hasLimitedScale = compact || variant === "title" || variant.startsWith("numeral");
   return (
     <Text
       numberOfLines={compact ? 1 : undefined}

@@ -54,6 +54,7 @@ export function ListRow({
       </View>
       {value !== undefined && (
         <AppText
+          compact
           variant="secondary"
           color="textSecondary"
           align="right"

@@ -3,7 +3,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { maxFontScale, sizes, spacing } from "@/constants/theme";
+import { sizes, spacing } from "@/constants/theme";
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
 import { Row } from "./Row";
@@ -16,7 +16,7 @@ export function RootHeader({ title, subtitle, actions }: Props) {
   return (
     <Row gap={0} style={styles.header}>
       <Row align="baseline" style={styles.titles}>
-        <AppText role="heading" variant="title" maxFontSizeMultiplier={maxFontScale.compact}>
+        <AppText role="heading" variant="title">
           {title}
         </AppText>
         {subtitle !== undefined && (

@@ -16,7 +16,7 @@ export function SectionHeader({ title, detail, action, style }: Props) {
         {title}
       </AppText>
       {detail !== undefined && (
-        <AppText variant="secondary" color="textSecondary">
+        <AppText compact variant="secondary" color="textSecondary">
           {detail}
         </AppText>
       )}

@@ -9,7 +9,7 @@ export function StatFigure({ value, label, labelColor = "textSecondary" }: Props
   return (
     <View accessible aria-label={`${label} ${value}`} style={styles.figure}>
       <AppText variant="numeralMedium">{value}</AppText>
-      <AppText variant="caption" color={labelColor} align="center">
+      <AppText compact numberOfLines={2} variant="caption" color={labelColor} align="center">
         {label}
       </AppText>
     </View>
