@@ -8,9 +8,10 @@ from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from homestand.accounts.auth_sessions import SESSION_IDLE_LIFETIME
-from homestand.accounts.models import User
+from homestand.accounts.service import get_account
 from homestand.alerts.models import Device
 from homestand.alerts.schemas import PushAddress
+from homestand.core.database import FOR_NO_KEY_UPDATE
 
 MAX_DEVICES_PER_USER = 10
 
@@ -19,7 +20,7 @@ async def link_device(
     session: AsyncSession, *, user_id: UUID, address: PushAddress, now: datetime
 ) -> None:
     """Above `MAX_DEVICES_PER_USER`, the least recently registered devices are unlinked."""
-    await session.exec(select(User.id).where(User.id == user_id).with_for_update(key_share=True))
+    await get_account(session, user_id=user_id, lock=FOR_NO_KEY_UPDATE)
     # Deleting the previous account's row also deletes its pending deliveries.
     await session.exec(
         delete(Device).where(col(Device.token) == address.token, col(Device.user_id) != user_id)

@@ -81,8 +81,8 @@ def _find_subject_team(event: GameEvent, game: Game, matchup: Matchup) -> Team |
     """Return the team that scored or won."""
     if event.play:
         return matchup.away if event.play.half is Half.TOP else matchup.home
-    if event.kind is GameEventKind.END and game.away_score != game.home_score:
-        return matchup.away if game.away_score > game.home_score else matchup.home
+    if event.kind is GameEventKind.END and game.winner_id:
+        return matchup.away if game.winner_id == game.away_team_id else matchup.home
     return None
 
 
