@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { onlineManager } from "@tanstack/react-query";
-import { cleanup, configure } from "@testing-library/react-native";
+import { notifyManager, onlineManager } from "@tanstack/react-query";
+import { act, cleanup, configure } from "@testing-library/react-native";
 import { i18n } from "@/locales/i18n";
 import { setApiUrl } from "@/services/apiClient";
 import { diariesByAccountId } from "@/services/diary/diaryRegistry";
@@ -31,6 +31,8 @@ jest.mock("@react-native-async-storage/async-storage", () =>
 
 configure({ asyncUtilTimeout: 10_000 });
 setApiUrl(API_URL);
+// A response can arrive between two steps of a test, outside `act`.
+notifyManager.setNotifyFunction((notify) => act(notify));
 
 beforeAll(() => mockServer.listen());
 
