@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 import type { TFunction } from "i18next";
 import { signIn } from "../support/accounts";
-import { openApp } from "../support/app";
+import { expect, openApp } from "../support/app";
 import { buildTexts, sendAsUser } from "../support/chat";
 import { getLeagueState } from "../support/league";
 import { createApiUser, longPress } from "../support/moderation";
@@ -90,6 +90,7 @@ test("game room", async ({ page, t }) => {
   await sendMessage(page, t, getProjectText());
   await page.getByText(t("chat.outgoing.sending")).waitFor({ state: "hidden" });
   await captureScreen(page, "game-room");
+  await expect(page.getByText(getProjectText()).last()).toBeInViewport({ ratio: 1 });
   await sendMessage(page, t, HELD_TEXT);
   await page.getByText(t("community.state.held")).waitFor();
   await captureScreen(page, "game-room-held");

@@ -1,3 +1,4 @@
+import { notifyManager } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 import { QUOTA_QUERY_KEY, ROOM_SCHEDULE_QUERY_KEY, THREADS_QUERY_KEY } from "@/constants/chat";
 import { refreshCurrentUser } from "@/services/accountService";
@@ -46,7 +47,8 @@ async function emitMessage(roomId: string, message: OutgoingMessage): Promise<vo
     if (receipt.message.author?.id !== getCurrentUser()?.id) return;
     updateHistory(roomId, (history) => addMessages(history, [receipt.message]));
     queryClient.setQueryData(QUOTA_QUERY_KEY, receipt.quota);
-    removeOutgoingMessage(roomId, id);
+    // Query observers update on the next tick. Removing the message sooner would blink its row.
+    notifyManager.schedule(() => removeOutgoingMessage(roomId, id));
   } catch (error) {
     updateOutbox(roomId, (outbox) => applyFailure(outbox, message, error));
     if (!isTransientError(error)) await reloadRestrictions();
