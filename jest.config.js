@@ -8,6 +8,7 @@ module.exports = {
   testMatch: ["**/*.test.ts?(x)"],
   // With a cold cache, the first render of a route transforms its modules inside the test.
   testTimeout: 120000,
+  maxWorkers: 2,
   setupFilesAfterEnv: ["<rootDir>/src/testing/setup.ts"],
   transform: { "\\.mjs$": preset.transform["\\.[jt]sx?$"] },
   transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>

@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { notifyManager, onlineManager } from "@tanstack/react-query";
+import { notifyManager, onlineManager, timeoutManager } from "@tanstack/react-query";
 import { act, cleanup, configure } from "@testing-library/react-native";
 import { i18n } from "@/locales/i18n";
 import { setApiUrl } from "@/services/apiClient";
@@ -33,6 +33,13 @@ configure({ asyncUtilTimeout: 10_000 });
 setApiUrl(API_URL);
 // A response can arrive between two steps of a test, outside `act`.
 notifyManager.setNotifyFunction((notify) => act(notify));
+// A cache entry's expiry timer would keep the process running after the last test.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearInterval: (timer) => clearInterval(timer),
+});
 
 beforeAll(() => mockServer.listen());
 
