@@ -1,10 +1,10 @@
 import type { Page } from "@playwright/test";
 import type { TFunction } from "i18next";
-import { signIn } from "../support/accounts";
+import { createApiUser, signIn } from "../support/accounts";
 import { expect, openApp } from "../support/app";
 import { buildTexts, sendAsUser } from "../support/chat";
 import { getLeagueState } from "../support/league";
-import { createApiUser, longPress } from "../support/moderation";
+import { longPress } from "../support/moderation";
 import { captureScreen, test } from "./capture";
 
 const HELD_TEXT = "加賴領明牌，穩贏";

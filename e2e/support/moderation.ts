@@ -1,7 +1,5 @@
 import type { Locator } from "@playwright/test";
 
-export { createApiUser } from "./accounts";
-
 const LONG_PRESS_DURATION_MS = 800;
 
 export async function longPress(locator: Locator) {

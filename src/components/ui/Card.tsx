@@ -6,11 +6,10 @@ export type CardProps = ViewProps & {
   variant?: "filled" | "outline" | "highlight" | "selected";
   padded?: boolean;
   onPress?: () => void;
-  onLongPress?: () => void;
 };
 
 export function Card({ variant = "filled", padded = true, style, children, ...props }: CardProps) {
-  const Container = props.onPress || props.onLongPress ? Touchable : View;
+  const Container = props.onPress ? Touchable : View;
   return (
     <Container style={[styles.card, styles[variant], padded && styles.padded, style]} {...props}>
       {children}

@@ -6,19 +6,11 @@ type Props = {
   progress: number;
   label: string;
   color?: ColorName;
-  trackColor?: ColorName;
   height?: number;
   style?: StyleProp<ViewStyle>;
 };
 
-export function ProgressBar({
-  progress,
-  label,
-  color = "accent",
-  trackColor = "surfaceRaised",
-  height = 6,
-  style,
-}: Props) {
+export function ProgressBar({ progress, label, color = "accent", height = 6, style }: Props) {
   const percent = Math.round(Math.min(Math.max(progress, 0), 1) * 100);
   return (
     <View
@@ -28,7 +20,7 @@ export function ProgressBar({
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={[styles.track, { height, backgroundColor: colors[trackColor] }, style]}
+      style={[styles.track, { height }, style]}
     >
       <View style={[styles.fill, { width: `${percent}%`, backgroundColor: colors[color] }]} />
     </View>
@@ -36,6 +28,6 @@ export function ProgressBar({
 }
 
 const styles = StyleSheet.create({
-  track: { borderRadius: radii.pill, overflow: "hidden" },
+  track: { borderRadius: radii.pill, overflow: "hidden", backgroundColor: colors.surfaceRaised },
   fill: { height: "100%", borderRadius: radii.pill },
 });
